@@ -1,0 +1,70 @@
+import { tzOffset } from '@date-fns/tz';
+import {
+  addDays,
+  DAY_MS,
+  MINUTE_MS,
+  toInstant,
+  type CalendarDate,
+  type DateRange,
+  type Instant,
+  type TimeOfDay,
+} from './dates';
+
+export interface WallClock {
+  date: CalendarDate;
+  time: TimeOfDay;
+}
+
+/** `start` is included and `end` is not. */
+export interface InstantRange {
+  start: Instant;
+  end: Instant;
+}
+
+const dayStartOffsetCache = new Map<string, number>();
+
+function lookUpOffsetMs(epochMs: number, timeZone: string): number {
+  return tzOffset(timeZone, new Date(epochMs)) * MINUTE_MS;
+}
+
+function getDayStartOffsetMs(epochDay: number, timeZone: string): number {
+  const cacheKey = `${timeZone} ${epochDay}`;
+  const offsetMs = dayStartOffsetCache.get(cacheKey) ?? lookUpOffsetMs(epochDay * DAY_MS, timeZone);
+  dayStartOffsetCache.set(cacheKey, offsetMs);
+  return offsetMs;
+}
+
+/** Each look-up runs Intl, which is slow on Hermes, so a UTC day with no clock change uses one cached offset. */
+function getOffsetMs(epochMs: number, timeZone: string): number {
+  const epochDay = Math.floor(epochMs / DAY_MS);
+  const offsetMs = getDayStartOffsetMs(epochDay, timeZone);
+  return offsetMs === getDayStartOffsetMs(epochDay + 1, timeZone) ? offsetMs : lookUpOffsetMs(epochMs, timeZone);
+}
+
+export function toWallClock(instant: Instant, timeZone: string): WallClock {
+  const epochMs = Date.parse(instant);
+  const localText = toInstant(epochMs + getOffsetMs(epochMs, timeZone));
+  return { date: localText.slice(0, 10), time: localText.slice(11, 16) };
+}
+
+export function toLocalDate(instant: Instant, timeZone: string): CalendarDate {
+  return toWallClock(instant, timeZone).date;
+}
+
+/** A time that a clock change repeats resolves to its first occurrence; one that it skips moves forward. */
+export function fromWallClock({ date, time }: WallClock, timeZone: string): Instant {
+  const localMs = Date.parse(`${date}T${time}:00.000Z`);
+  const earlierOffsetMs = getOffsetMs(localMs - DAY_MS, timeZone);
+  const laterOffsetMs = getOffsetMs(localMs + DAY_MS, timeZone);
+  const validOffsetMs = [earlierOffsetMs, laterOffsetMs].find(
+    (offsetMs) => getOffsetMs(localMs - offsetMs, timeZone) === offsetMs,
+  );
+  return toInstant(localMs - (validOffsetMs ?? earlierOffsetMs));
+}
+
+export function toInstantRange(range: DateRange, timeZone: string): InstantRange {
+  return {
+    start: fromWallClock({ date: range.firstDate, time: '00:00' }, timeZone),
+    end: fromWallClock({ date: addDays(range.lastDate, 1), time: '00:00' }, timeZone),
+  };
+}
