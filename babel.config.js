@@ -1,9 +1,8 @@
-const path = require('node:path');
-
 module.exports = {
   presets: ['module:@react-native/babel-preset'],
   plugins: [
-    ['module-resolver', { alias: { '@': path.join(__dirname, 'src') } }],
+    // A relative alias keeps absolute paths out of the output, so that cached transforms suit any checkout.
+    ['module-resolver', { cwd: __dirname, alias: { '@': './src' }, extensions: ['.ts', '.tsx'] }],
     // The worklets plugin must be last.
     'react-native-worklets/plugin',
   ],
