@@ -1,0 +1,18 @@
+const { resolveApiUrl } = require('./api-url');
+
+/**
+ * Babel plugin that replaces `process.env.PRITCHEL_API_URL` with the address of the build.
+ * @param {typeof import('@babel/core')} babel
+ * @returns {import('@babel/core').PluginObj}
+ */
+module.exports = function inlineApiUrl({ types }) {
+  return {
+    visitor: {
+      MemberExpression(path, state) {
+        if (!path.matchesPattern('process.env.PRITCHEL_API_URL')) return;
+        const isRelease = state.file.opts.envName === 'production';
+        path.replaceWith(types.stringLiteral(resolveApiUrl(process.env, isRelease)));
+      },
+    },
+  };
+};
