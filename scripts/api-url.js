@@ -1,12 +1,14 @@
+/** The iOS simulator shares the host's loopback address; `npm run android` forwards the port with adb. */
+const DEBUG_API_URL = 'http://localhost:8000';
+
 /**
  * Returns the API's address for a phone build, without a trailing slash.
- * @param {Record<string, string | undefined>} environment
+ * @param {string | undefined} configuredUrl
  * @param {boolean} isRelease
  * @returns {string}
  */
-function resolveApiUrl(environment, isRelease) {
-  const debugUrl = `http://localhost:${environment.PRITCHEL_API_PORT ?? 8000}`;
-  const apiUrl = environment.PRITCHEL_API_URL || (isRelease ? '' : debugUrl);
+function resolveApiUrl(configuredUrl, isRelease) {
+  const apiUrl = configuredUrl || (isRelease ? '' : DEBUG_API_URL);
   const allowedSchemes = isRelease ? ['https://'] : ['https://', 'http://'];
   if (!URL.canParse(apiUrl) || !allowedSchemes.some((scheme) => apiUrl.startsWith(scheme))) {
     throw new Error(

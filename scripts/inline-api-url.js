@@ -11,7 +11,7 @@ module.exports = function inlineApiUrl({ types }) {
       MemberExpression(path, state) {
         if (!path.matchesPattern('process.env.PRITCHEL_API_URL')) return;
         const isRelease = state.file.opts.envName === 'production';
-        path.replaceWith(types.stringLiteral(resolveApiUrl(process.env, isRelease)));
+        path.replaceWith(types.stringLiteral(resolveApiUrl(process.env.PRITCHEL_API_URL, isRelease)));
       },
     },
   };
