@@ -3,6 +3,7 @@ module.exports = {
   plugins: [
     // A relative alias keeps absolute paths out of the output, so that cached transforms suit any checkout.
     ['module-resolver', { cwd: __dirname, alias: { '@': './src' }, extensions: ['.ts', '.tsx'] }],
+    './scripts/inline-api-url.js',
     // The worklets plugin must be last.
     'react-native-worklets/plugin',
   ],
