@@ -10,8 +10,9 @@ module.exports = function inlineApiUrl({ types }) {
     visitor: {
       MemberExpression(path, state) {
         if (!path.matchesPattern('process.env.PRITCHEL_API_URL')) return;
+        const { PRITCHEL_API_URL: configuredUrl } = process.env;
         const isRelease = state.file.opts.envName === 'production';
-        path.replaceWith(types.stringLiteral(resolveApiUrl(process.env.PRITCHEL_API_URL, isRelease)));
+        path.replaceWith(types.stringLiteral(resolveApiUrl(configuredUrl, isRelease)));
       },
     },
   };
