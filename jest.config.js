@@ -1,5 +1,6 @@
 /** Dependencies that ship untranspiled code or ES modules only. */
 const TRANSPILED_PACKAGE_PREFIXES = [
+  '@formatjs',
   '@react-native',
   '@react-navigation',
   '@shopify',
