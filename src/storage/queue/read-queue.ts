@@ -1,0 +1,60 @@
+import { and, count, countDistinct, eq, gt, isNull, max, or, sql } from 'drizzle-orm';
+import type { Entity } from '@/domain/records';
+import type { Database } from '@/storage/database';
+import { syncOps } from '@/storage/schema/sync';
+import type { QueuedOp } from './queue-ops';
+
+/** An op rejected with this code is sent again with every push, so it uploads as soon as the farrier subscribes. */
+export const SUBSCRIPTION_REQUIRED_CODE = 'subscription_required';
+
+const MAX_BATCH_OP_COUNT = 500;
+/** Far below the server's 5 MB limit, so that a batch finishes within the request timeout on a weak signal. */
+const MAX_BATCH_BYTE_COUNT = 256 * 1024;
+
+/** Returns the next ops to push after `afterSequence`. An op larger than the byte limit is a batch of its own. */
+export async function listNextBatch(db: Database, afterSequence: number): Promise<QueuedOp[]> {
+  const isSendable = or(isNull(syncOps.rejectionCode), eq(syncOps.rejectionCode, SUBSCRIPTION_REQUIRED_CODE));
+  const rows = await db
+    .select({ op: syncOps, byteCount: sql<number>`length(cast(${syncOps.payload} as blob))` })
+    .from(syncOps)
+    .where(and(gt(syncOps.sequence, afterSequence), isSendable))
+    .orderBy(syncOps.sequence)
+    .limit(MAX_BATCH_OP_COUNT);
+
+  const batch: QueuedOp[] = [];
+  let batchByteCount = 0;
+  for (const { op, byteCount } of rows) {
+    batchByteCount += byteCount;
+    if (batch.length > 0 && batchByteCount > MAX_BATCH_BYTE_COUNT) break;
+    batch.push(op);
+  }
+  return batch;
+}
+
+/** Returns 0 when the queue is empty. */
+export async function getLatestOpSequence(db: Database): Promise<number> {
+  const row = await db
+    .select({ sequence: max(syncOps.sequence) })
+    .from(syncOps)
+    .get();
+  return row?.sequence ?? 0;
+}
+
+export async function listPendingIds(db: Database, entity: Entity): Promise<string[]> {
+  const rows = await db.selectDistinct({ id: syncOps.entityId }).from(syncOps).where(eq(syncOps.entity, entity));
+  return rows.map(({ id }) => id);
+}
+
+export interface QueueCounts {
+  /** Records with at least one queued op. */
+  pendingRecordCount: number;
+  rejectedOpCount: number;
+}
+
+export async function countQueue(db: Database): Promise<QueueCounts> {
+  const row = await db
+    .select({ pendingRecordCount: countDistinct(syncOps.entityId), rejectedOpCount: count(syncOps.rejectionCode) })
+    .from(syncOps)
+    .get();
+  return row ?? { pendingRecordCount: 0, rejectedOpCount: 0 };
+}

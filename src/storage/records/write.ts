@@ -1,0 +1,127 @@
+import { eq } from 'drizzle-orm';
+import { indexById } from '@/domain/collections';
+import { toInstant, type Instant } from '@/domain/dates';
+import { createId } from '@/domain/ids';
+import type { Entity, FieldsByEntity, RecordMetadata } from '@/domain/records';
+import { upsertRows } from '@/storage/bulk-insert';
+import { queueOps, type NewOp } from '@/storage/queue/queue-ops';
+import type { Transaction } from '@/storage/store';
+import { NOT_DELETED, reviveDeletionSet, tombstoneWithDescendants } from './cascade';
+import { getEntityTable, getInitialServerFields, listEditableFieldNames, RELATIONS } from './entities';
+import { listStoredRecords } from './find';
+
+// The only write path for synced records: each function changes rows and queues their ops in the same transaction.
+
+export type RecordInput<E extends Entity> = { id: string } & FieldsByEntity[E];
+export type RecordChange<E extends Entity> = { id: string } & Partial<FieldsByEntity[E]>;
+
+type FieldValues = Record<string, unknown>;
+
+/** A version is always later than the version that it replaces, whatever the clocks say. */
+function getNextUpdatedAt(now: Instant, previous: RecordMetadata | undefined): Instant {
+  return previous && previous.updatedAt >= now ? toInstant(Date.parse(previous.updatedAt) + 1) : now;
+}
+
+function pickFields(source: object, fieldNames: string[]): FieldValues {
+  return Object.fromEntries(fieldNames.map((fieldName) => [fieldName, (source as FieldValues)[fieldName]]));
+}
+
+async function restoreDeletedParents(transaction: Transaction, entity: Entity, records: object[]): Promise<void> {
+  for (const { parent, parentIdColumn } of RELATIONS.filter(({ child }) => child === entity)) {
+    const parentIds = records.map((record) => (record as FieldValues)[parentIdColumn.name] as string | null);
+    const parents = await listStoredRecords(transaction.db, parent, [
+      ...new Set(parentIds.filter((id) => id !== null)),
+    ]);
+    const deletedParentIds = parents.filter(({ deleted }) => deleted).map(({ id }) => id);
+    if (deletedParentIds.length > 0) await restoreRecords(transaction, parent, deletedParentIds);
+  }
+}
+
+async function writeVersions(transaction: Transaction, entity: Entity, changes: { id: string }[]): Promise<void> {
+  const fieldNames = listEditableFieldNames(entity);
+  const ids = changes.map(({ id }) => id);
+  const storedRecords = indexById<RecordMetadata>(await listStoredRecords(transaction.db, entity, ids));
+  const records: RecordMetadata[] = [];
+  const ops: NewOp[] = [];
+  const revivedDeletionIds = new Set<string>();
+
+  for (const change of changes) {
+    const stored = storedRecords.get(change.id);
+    const fields = pickFields({ ...stored, ...change }, fieldNames);
+    const missingFieldName = fieldNames.find((fieldName) => fields[fieldName] === undefined);
+    if (missingFieldName) throw new Error(`${entity} ${change.id} has no value for field ${missingFieldName}`);
+    if (stored && !stored.deleted && JSON.stringify(fields) === JSON.stringify(pickFields(stored, fieldNames)))
+      continue;
+
+    const version = { id: change.id, versionId: createId(), updatedAt: getNextUpdatedAt(transaction.now, stored) };
+    const record = { ...getInitialServerFields(entity), ...stored, ...fields, ...version, ...NOT_DELETED };
+    records.push(record);
+    storedRecords.set(record.id, record);
+    if (stored?.deletionId) revivedDeletionIds.add(stored.deletionId);
+    ops.push({
+      id: version.versionId,
+      entity,
+      entityId: change.id,
+      op: 'upsert',
+      payload: { ...fields, updatedAt: version.updatedAt },
+      baseVersionId: stored?.versionId ?? null,
+      changesDeletion: stored?.deleted ?? false,
+    });
+  }
+  if (ops.length === 0) return;
+
+  await restoreDeletedParents(transaction, entity, records);
+  for (const deletionId of revivedDeletionIds) await reviveDeletionSet(transaction, deletionId);
+  await upsertRows(transaction, getEntityTable(entity), records);
+  await queueOps(transaction, ops);
+}
+
+/**
+ * Creates or replaces records; an unchanged one queues no op. Saving a deleted record, or a record under a deleted
+ * parent, restores what those deletions took.
+ */
+export function saveRecords<E extends Entity>(
+  transaction: Transaction,
+  entity: E,
+  inputs: RecordInput<E>[],
+): Promise<void> {
+  return writeVersions(transaction, entity, inputs);
+}
+
+/** Like `saveRecords`, for stored records: fields that a change leaves out keep their stored values. */
+export function updateRecords<E extends Entity>(
+  transaction: Transaction,
+  entity: E,
+  changes: RecordChange<E>[],
+): Promise<void> {
+  return writeVersions(transaction, entity, changes);
+}
+
+/** Brings back each record with everything that its deletion took, and its deleted ancestors first. */
+export function restoreRecords(transaction: Transaction, entity: Entity, ids: readonly string[]): Promise<void> {
+  const changes = ids.map((id) => ({ id }));
+  return writeVersions(transaction, entity, changes);
+}
+
+/** Deletes each record with its descendants. `restoreRecords` undoes it. */
+export async function deleteRecords(transaction: Transaction, entity: Entity, ids: readonly string[]): Promise<void> {
+  const table = getEntityTable(entity);
+  const storedRecords = await listStoredRecords(transaction.db, entity, ids);
+  const ops: NewOp[] = [];
+  for (const stored of storedRecords.filter(({ deleted }) => !deleted)) {
+    const opId = createId();
+    const updatedAt = getNextUpdatedAt(transaction.now, stored);
+    await tombstoneWithDescendants(transaction, entity, stored.id, { deletionId: opId, deletedAt: transaction.now });
+    await transaction.db.update(table).set({ versionId: opId, updatedAt }).where(eq(table.id, stored.id));
+    ops.push({
+      id: opId,
+      entity,
+      entityId: stored.id,
+      op: 'delete',
+      payload: { updatedAt },
+      baseVersionId: stored.versionId,
+      changesDeletion: true,
+    });
+  }
+  if (ops.length > 0) await queueOps(transaction, ops);
+}

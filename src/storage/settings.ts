@@ -1,0 +1,14 @@
+import type { Settings } from '@/domain/records';
+import type { Database } from './database';
+import { settings } from './schema/records';
+
+/** Returns null only before the account's first sign-in on this device. */
+export async function findSettings(db: Database): Promise<Settings | null> {
+  return (await db.select().from(settings).get()) ?? null;
+}
+
+export async function getSettings(db: Database): Promise<Settings> {
+  const row = await findSettings(db);
+  if (!row) throw new Error('table settings has no row');
+  return row;
+}

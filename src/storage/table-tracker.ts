@@ -1,0 +1,12 @@
+// Drizzle quotes every table name, so these patterns find the tables of any statement that it builds.
+const READ_TABLE_PATTERN = /\b(?:from|join) "(\w+)"/gi;
+const WRITTEN_TABLE_PATTERN = /^\s*(?:insert into|update|delete from) "(\w+)"/i;
+
+export function listReadTables(statements: string[]): Set<string> {
+  const matches = statements.flatMap((statement) => [...statement.matchAll(READ_TABLE_PATTERN)]);
+  return new Set(matches.flatMap((match) => match[1] ?? []));
+}
+
+export function listWrittenTables(statements: string[]): Set<string> {
+  return new Set(statements.flatMap((statement) => WRITTEN_TABLE_PATTERN.exec(statement)?.[1] ?? []));
+}
