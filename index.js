@@ -10,6 +10,7 @@ import { nativeLinks } from './src/platform/native/links';
 import { nativeLocale } from './src/platform/native/locale';
 import { createNetwork } from './src/platform/native/network';
 import { systemPickers } from './src/platform/native/pickers';
+import { nativeShare } from './src/platform/native/share';
 import { opSqliteDriver } from './src/platform/native/sql';
 
 /** @type {import('./src/platform/device').Device} */
@@ -24,6 +25,7 @@ const device = {
   network: createNetwork(process.env.PRITCHEL_API_URL),
   pickers: systemPickers,
   pushGateway: null,
+  share: nativeShare,
   sql: opSqliteDriver,
 };
 

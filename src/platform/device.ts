@@ -7,6 +7,7 @@ import type { Links } from './links';
 import type { DeviceLocale } from './locale';
 import type { Network } from './network';
 import type { PushGateway } from './push-gateway';
+import type { Share } from './share';
 import type { SqlDriver } from './sql';
 
 /** Everything that the app needs from the phone. The entry point creates it and passes it to `App`. */
@@ -21,5 +22,6 @@ export interface Device {
   pickers: DateTimePickers;
   /** Null when the build has no push service; the WebSocket then carries every signal. */
   pushGateway: PushGateway | null;
+  share: Share;
   sql: SqlDriver;
 }

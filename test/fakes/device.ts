@@ -9,6 +9,7 @@ import { createFakeLinks } from './links';
 import { createFakeLocale } from './locale';
 import { createFakeNetwork } from './network';
 import { createFakePickers } from './pickers';
+import { createFakeShare } from './share';
 import { createFakeSqlDriver } from './sql';
 
 function createDefaultFakes() {
@@ -22,6 +23,7 @@ function createDefaultFakes() {
     network: createFakeNetwork(),
     pickers: createFakePickers(),
     pushGateway: createFakePushGateway(),
+    share: createFakeShare(),
     sql: createFakeSqlDriver(),
   } satisfies Device;
 }
