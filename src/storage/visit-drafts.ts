@@ -1,0 +1,63 @@
+import { and, isNull } from 'drizzle-orm';
+import type { Photo } from '@/domain/records';
+import type { VisitFormValues } from '@/domain/visit-form';
+import { isLive, isOneOf } from './conditions';
+import type { Database } from './database';
+import { deleteDeviceValue, findDeviceValue, saveDeviceValue } from './device-values';
+import { photos } from './schema/records';
+import type { Transaction } from './store';
+
+// A draft stays on the device. Its photos are ordinary unassigned photos that it lists by id, so discarding the draft
+// leaves them in the tray.
+
+/** A horse has one draft of a new visit, and one for each visit that is being edited. */
+export function getVisitDraftKey(horseId: string, editedVisitId: string | null): string {
+  return `visitDraft/${horseId}/${editedVisitId ?? 'new'}`;
+}
+
+function getPhotoIdsKey(draftKey: string): string {
+  return `${draftKey}/photoIds`;
+}
+
+async function listDraftPhotoIds(db: Database, draftKey: string): Promise<string[]> {
+  return (await findDeviceValue<string[]>(db, getPhotoIdsKey(draftKey))) ?? [];
+}
+
+export function findDraftValues(db: Database, draftKey: string): Promise<VisitFormValues | null> {
+  return findDeviceValue(db, draftKey);
+}
+
+export function saveDraftValues(transaction: Transaction, draftKey: string, values: VisitFormValues): Promise<void> {
+  return saveDeviceValue(transaction, draftKey, values);
+}
+
+/** Omits photos that were deleted, or assigned from the tray, after they were added. */
+export async function listDraftPhotos(db: Database, draftKey: string): Promise<Photo[]> {
+  const photoIds = await listDraftPhotoIds(db, draftKey);
+  if (photoIds.length === 0) return [];
+  return db
+    .select()
+    .from(photos)
+    .where(and(isOneOf(photos.id, photoIds), isLive(photos), isNull(photos.visitId)))
+    .orderBy(photos.takenAt);
+}
+
+export async function addDraftPhotos(
+  transaction: Transaction,
+  draftKey: string,
+  photoIds: readonly string[],
+): Promise<void> {
+  const storedIds = await listDraftPhotoIds(transaction.db, draftKey);
+  await saveDeviceValue(transaction, getPhotoIdsKey(draftKey), [...new Set([...storedIds, ...photoIds])]);
+}
+
+export async function removeDraftPhoto(transaction: Transaction, draftKey: string, photoId: string): Promise<void> {
+  const storedIds = await listDraftPhotoIds(transaction.db, draftKey);
+  const remainingIds = storedIds.filter((id) => id !== photoId);
+  await saveDeviceValue(transaction, getPhotoIdsKey(draftKey), remainingIds);
+}
+
+export async function deleteDraft(transaction: Transaction, draftKey: string): Promise<void> {
+  await deleteDeviceValue(transaction, draftKey);
+  await deleteDeviceValue(transaction, getPhotoIdsKey(draftKey));
+}
