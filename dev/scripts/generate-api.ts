@@ -6,7 +6,10 @@ import openapiTypeScript, { astToString, COMMENT_HEADER } from 'openapi-typescri
 import { PROJECT_DIRECTORY, PYTHON_PATH, SERVER_DIRECTORY } from './paths';
 
 async function generateFiles(): Promise<Record<string, string>> {
-  const document = execFileSync(PYTHON_PATH, ['-m', 'dev.print_openapi'], { cwd: SERVER_DIRECTORY, encoding: 'utf8' });
+  const document = execFileSync(PYTHON_PATH, ['-m', 'dev.write_openapi', '--stdout'], {
+    cwd: SERVER_DIRECTORY,
+    encoding: 'utf8',
+  });
   const types = COMMENT_HEADER + astToString(await openapiTypeScript(JSON.parse(document)));
   return { 'server/openapi.json': document, 'src/api/schema.d.ts': types };
 }

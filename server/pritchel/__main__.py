@@ -1,0 +1,3 @@
+from pritchel.cli import cli
+
+cli(prog_name="pritchel")

@@ -1,0 +1,51 @@
+"""Wires the feature routers and the middleware into an application."""
+
+import asyncio
+from collections.abc import AsyncIterator
+from contextlib import asynccontextmanager
+
+from fastapi import FastAPI
+from fastapi.middleware.gzip import GZipMiddleware
+
+from pritchel import health
+from pritchel.auth.router import router as auth_router
+from pritchel.body_limit import BodyLimitMiddleware
+from pritchel.context import Adapters, create_context
+from pritchel.dependencies import MAX_REQUEST_TRANSACTIONS
+from pritchel.errors import ErrorResponse, install_error_handlers
+from pritchel.logs import RequestLogMiddleware
+from pritchel.settings import Settings
+from pritchel.sync.router import router as sync_router
+
+ROUTERS = [
+    health.router,
+    auth_router,
+    sync_router,
+]
+
+
+def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
+    context = create_context(settings, adapters)
+
+    @asynccontextmanager
+    async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
+        yield
+        context.engine.dispose()
+
+    app = FastAPI(
+        title="Pritchel",
+        version="1",
+        lifespan=manage_lifespan,
+        docs=None,
+        responses={"4XX": {"model": ErrorResponse}, "5XX": {"model": ErrorResponse}},
+        generate_unique_id_function=lambda route: route.name,
+    )
+    app.state.context = context
+    app.state.transaction_semaphore = asyncio.Semaphore(MAX_REQUEST_TRANSACTIONS)
+    install_error_handlers(app)
+    app.add_middleware(BodyLimitMiddleware)
+    app.add_middleware(GZipMiddleware, compresslevel=1)
+    app.add_middleware(RequestLogMiddleware)
+    for router in ROUTERS:
+        app.include_router(router)
+    return app

@@ -1,0 +1,48 @@
+"""What a process is built from. The API and the worker share one context type."""
+
+from collections.abc import Callable
+from dataclasses import dataclass
+from typing import TypeVar
+
+from fastapi.concurrency import run_in_threadpool
+from sqlalchemy import Engine
+from sqlalchemy.orm import Session, sessionmaker
+
+from pritchel.clock import Clock
+from pritchel.database import create_database_engine
+from pritchel.mail import MailSender
+from pritchel.settings import Settings
+
+ResultT = TypeVar("ResultT")
+
+
+@dataclass(frozen=True, kw_only=True)
+class Adapters:
+    """Everything that reaches outside the process, other than PostgreSQL. Each entry point supplies its own."""
+
+    clock: Clock
+    mail_sender: MailSender
+
+
+@dataclass(frozen=True)
+class AppContext:
+    settings: Settings
+    adapters: Adapters
+    engine: Engine
+    database: sessionmaker[Session]
+    """`with context.database.begin() as session:` runs one transaction."""
+
+
+def create_context(settings: Settings, adapters: Adapters) -> AppContext:
+    engine = create_database_engine(settings.database_url)
+    return AppContext(settings, adapters, engine, sessionmaker(engine, expire_on_commit=False))
+
+
+async def run_in_transaction(context: AppContext, operation: Callable[[Session], ResultT]) -> ResultT:
+    """Run and commit `operation` in a thread, for async code that must hold no connection between its steps."""
+
+    def run_operation() -> ResultT:
+        with context.database.begin() as session:
+            return operation(session)
+
+    return await run_in_threadpool(run_operation)

@@ -1,0 +1,99 @@
+"""The engine factory, the declarative base, bulk writes and the migration runner."""
+
+from collections.abc import Iterable, Mapping, Sequence
+from datetime import datetime
+from typing import Any, ClassVar
+from uuid import UUID
+
+import alembic.command
+import alembic.config
+from pydantic import PostgresDsn
+from pydantic_core import to_json
+from sqlalchemy import (
+    ARRAY,
+    JSON,
+    URL,
+    ColumnElement,
+    DateTime,
+    Engine,
+    MetaData,
+    SQLColumnExpression,
+    Table,
+    Text,
+    Uuid,
+    any_,
+    create_engine,
+    func,
+    literal,
+    literal_column,
+    make_url,
+    select,
+)
+from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.orm import DeclarativeBase, Session
+
+POOL_SIZE = 5
+MAX_CONNECTIONS = 20
+CONNECTION_OPTIONS: dict[str, Any] = {
+    "connect_timeout": 5,
+    # TCP keepalives detect a database host that disappeared without closing its connections.
+    "keepalives_idle": 30,
+    "keepalives_interval": 5,
+    "keepalives_count": 3,
+    "tcp_user_timeout": 30_000,
+    "client_encoding": "utf8",
+    "options": "-c timezone=UTC -c statement_timeout=30s -c jit=off",
+}
+
+
+class Base(DeclarativeBase):
+    metadata = MetaData(
+        naming_convention={
+            "pk": "pk_%(table_name)s",
+            "fk": "fk_%(table_name)s_%(column_0_N_name)s",
+            "uq": "uq_%(table_name)s_%(column_0_N_name)s",
+            "ix": "ix_%(table_name)s_%(column_0_N_name)s",
+            "ck": "ck_%(table_name)s_%(constraint_name)s",
+        }
+    )
+    type_annotation_map: ClassVar = {str: Text, datetime: DateTime(timezone=True)}
+
+
+def build_engine_url(database_url: PostgresDsn | str) -> URL:
+    return make_url(str(database_url)).set(drivername="postgresql+psycopg")
+
+
+def create_database_engine(database_url: PostgresDsn | str) -> Engine:
+    return create_engine(
+        build_engine_url(database_url),
+        connect_args=CONNECTION_OPTIONS,
+        pool_size=POOL_SIZE,
+        max_overflow=MAX_CONNECTIONS - POOL_SIZE,
+        pool_timeout=10,
+        pool_pre_ping=True,
+        hide_parameters=True,
+        json_serializer=lambda value: to_json(value).decode(),
+    )
+
+
+def is_any_of(column: SQLColumnExpression[Any], ids: Iterable[UUID]) -> ColumnElement[bool]:
+    """Like `column.in_(ids)`, but with one array parameter, so that any number of ids fits in a statement."""
+    return column == any_(literal(list(ids), ARRAY(Uuid)))
+
+
+def upsert_rows(session: Session, table: Table, rows: Sequence[Mapping[str, object]]) -> None:
+    """Insert or replace `rows`, which hold every column, in one statement with one JSON parameter."""
+    if not rows:
+        return
+    column_names = table.columns.keys()
+    source = func.json_populate_recordset(literal_column(f"NULL::{table.name}"), literal(rows, JSON))
+    statement = insert(table).from_select(column_names, select(source.table_valued(*column_names)))
+    replaced_values = {column.name: statement.excluded[column.name] for column in table.c if not column.primary_key}
+    session.execute(statement.on_conflict_do_update(constraint=table.primary_key, set_=replaced_values))
+
+
+def migrate_database(database_url: PostgresDsn | str) -> None:
+    """Apply every pending migration in one transaction."""
+    config = alembic.config.Config(attributes={"database_url": database_url})
+    config.set_main_option("script_location", "pritchel:migrations")
+    alembic.command.upgrade(config, "head")

@@ -1,0 +1,27 @@
+"""The production composition root."""
+
+from fastapi import FastAPI
+
+from pritchel.app import create_app
+from pritchel.clock import SystemClock
+from pritchel.context import Adapters, AppContext, create_context
+from pritchel.logs import configure_logging
+from pritchel.mail import SmtpMailSender
+from pritchel.settings import Settings, SmtpSettings, load_settings
+
+
+def create_production_adapters() -> Adapters:
+    return Adapters(
+        clock=SystemClock(),
+        mail_sender=SmtpMailSender(load_settings(SmtpSettings)),
+    )
+
+
+def create_production_context() -> AppContext:
+    configure_logging()
+    return create_context(load_settings(Settings), create_production_adapters())
+
+
+def create_production_app() -> FastAPI:
+    configure_logging()
+    return create_app(load_settings(Settings), create_production_adapters())

@@ -1,0 +1,20 @@
+import uvicorn
+
+GRACEFUL_SHUTDOWN_SECONDS = 20
+MAX_WEBSOCKET_MESSAGE_BYTES = 4096
+
+
+def run_server(app_factory: str, host: str, port: int, worker_count: int) -> None:
+    """Serve the `module:function` that `app_factory` names. SIGTERM lets requests in flight finish first."""
+    uvicorn.run(
+        app_factory,
+        factory=True,
+        host=host,
+        port=port,
+        workers=worker_count,
+        log_config=None,
+        access_log=False,
+        server_header=False,
+        timeout_graceful_shutdown=GRACEFUL_SHUTDOWN_SECONDS,
+        ws_max_size=MAX_WEBSOCKET_MESSAGE_BYTES,
+    )

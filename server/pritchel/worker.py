@@ -1,0 +1,50 @@
+"""The job registry, and the Celery worker that runs it."""
+
+from datetime import timedelta
+from threading import Thread
+
+import structlog
+from celery import Celery
+from celery.beat import Service
+
+from pritchel.auth.cleanup import delete_expired_auth_rows
+from pritchel.context import AppContext
+from pritchel.jobs import Job, run_job
+from pritchel.sync.purge import PhotoPurgeHook, purge_all_tombstones
+
+PHOTO_PURGE_HOOKS: list[PhotoPurgeHook] = []
+
+JOBS = [
+    Job("delete_expired_auth_rows", timedelta(hours=1), delete_expired_auth_rows),
+    Job("purge_tombstones", timedelta(days=1), lambda context: purge_all_tombstones(context, PHOTO_PURGE_HOOKS)),
+]
+
+logger = structlog.get_logger()
+
+
+def run_worker(context: AppContext) -> None:
+    """Run every job at start and then at its interval, until SIGTERM or SIGINT lets the running jobs finish."""
+    # Each worker schedules for itself and `run_job` excludes the others, so no shared broker is needed.
+    celery = Celery("pritchel", broker="memory://")
+    celery.conf.update(worker_hijack_root_logger=False, worker_enable_remote_control=False, task_ignore_result=True)
+    jobs_by_name = {job.name: job for job in JOBS}
+
+    @celery.task(name="run_named_job")
+    def run_named_job(name: str) -> None:
+        try:
+            run_job(context, jobs_by_name[name])
+        except Exception:
+            # Celery's own report would include the exception's message, which may quote a user's data.
+            logger.exception("job_failed", job=name)
+
+    for job in JOBS:
+        celery.add_periodic_task(job.interval.total_seconds(), run_named_job.s(job.name), name=job.name)
+        run_named_job.delay(job.name)
+
+    scheduler = Service(celery, scheduler_cls="celery.beat:Scheduler")
+    Thread(target=scheduler.start, daemon=True).start()
+    try:
+        celery.Worker(pool="threads", concurrency=len(JOBS), quiet=True, redirect_stdouts=False).start()
+    finally:
+        scheduler.stop()
+        context.engine.dispose()
