@@ -1,0 +1,127 @@
+/** HTTP calls to the development API, shared by the seed, the panel and the tests. */
+import { v4 as createUuid } from 'uuid';
+import { DAY_MS, toInstant, type Instant } from '@/domain/dates';
+import { TEST_PASSWORD } from './seed/logins';
+
+const MAX_PUSH_OP_COUNT = 500;
+
+export interface Account {
+  apiUrl: string;
+  email: string;
+  password: string;
+  farrierId: string;
+  token: string;
+}
+
+export interface RecordedEmail {
+  to: string;
+  subject: string;
+  body: string;
+}
+
+/** A record to push. `versionId` is the version that it replaces, and is absent or null for a new record. */
+export interface PushableRecord {
+  id: string;
+  versionId?: string | null;
+}
+
+/** Records by entity name, such as `{ client: [...], horse: [...] }`. List parents before their children. */
+export type RecordsByEntity = Record<string, readonly PushableRecord[]>;
+
+export class HttpError extends Error {
+  constructor(
+    readonly status: number,
+    message: string,
+  ) {
+    super(message);
+  }
+}
+
+/** Sends `body` as JSON and returns the parsed response. Throws `HttpError` for a status other than 2xx. */
+export async function requestJson<Result>(
+  { apiUrl, token }: { apiUrl: string; token?: string },
+  method: string,
+  path: string,
+  body?: unknown,
+): Promise<Result> {
+  const response = await fetch(apiUrl + path, {
+    method,
+    headers: { 'Content-Type': 'application/json', ...(token && { Authorization: `Bearer ${token}` }) },
+    body: JSON.stringify(body),
+  });
+  const text = await response.text();
+  if (!response.ok) throw new HttpError(response.status, `${method} ${path} returned ${response.status}: ${text}`);
+  return JSON.parse(text || 'null');
+}
+
+async function authenticate(apiUrl: string, path: string, body: { email: string; password: string }): Promise<Account> {
+  const { token, farrier } = await requestJson<{ token: string; farrier: { id: string } }>(
+    { apiUrl },
+    'POST',
+    path,
+    body,
+  );
+  return { apiUrl, email: body.email, password: body.password, farrierId: farrier.id, token };
+}
+
+export function logIn(apiUrl: string, email: string, password: string): Promise<Account> {
+  return authenticate(apiUrl, '/auth/login', { email, password });
+}
+
+/** Creates an account in London with a unique email, unless `overrides` says otherwise. */
+export function createAccount(
+  apiUrl: string,
+  overrides: Partial<Record<'email' | 'password' | 'displayName' | 'timeZone' | 'regionCode', string>> = {},
+): Promise<Account> {
+  const defaults = {
+    email: `farrier-${createUuid().slice(0, 8)}@example.com`,
+    password: TEST_PASSWORD,
+    displayName: 'Tom Hartley',
+    timeZone: 'Europe/London',
+    regionCode: 'GB',
+  };
+  return authenticate(apiUrl, '/auth/signup', { ...defaults, ...overrides });
+}
+
+/** Upserts `recordsByEntity` as another device would. Throws unless the server applies every op. */
+export async function pushRecords(account: Account, recordsByEntity: RecordsByEntity): Promise<void> {
+  const createdAt = toInstant(Date.now());
+  const ops = Object.entries(recordsByEntity).flatMap(([entity, records]) =>
+    records.map((record) => ({
+      id: createUuid(),
+      entity,
+      entityId: record.id,
+      op: 'upsert',
+      payload: { ...record, updatedAt: createdAt },
+      baseVersionId: record.versionId ?? null,
+      createdAt,
+    })),
+  );
+  for (let startIndex = 0; startIndex < ops.length; startIndex += MAX_PUSH_OP_COUNT) {
+    const batch = ops.slice(startIndex, startIndex + MAX_PUSH_OP_COUNT);
+    const { results } = await requestJson<{ results: { status: string }[] }>(account, 'POST', '/sync/push', {
+      ops: batch,
+    });
+    const failedIndex = results.findIndex((result) => result.status !== 'applied');
+    if (failedIndex >= 0) {
+      throw new Error(`Push of ${JSON.stringify(batch[failedIndex])} gave ${JSON.stringify(results[failedIndex])}`);
+    }
+  }
+}
+
+export async function setEntitlement(
+  { apiUrl, email }: Account,
+  dates: { trialEndsAt: Instant; entitlementExpiresAt: Instant | null },
+): Promise<void> {
+  await requestJson({ apiUrl }, 'POST', '/dev/entitlement', { email, ...dates });
+}
+
+export function expireEntitlement(account: Account): Promise<void> {
+  return setEntitlement(account, { trialEndsAt: toInstant(Date.now() - 30 * DAY_MS), entitlementExpiresAt: null });
+}
+
+/** Returns the emails that the fake sender recorded for `address`, oldest first. */
+export async function listEmails(apiUrl: string, address: string): Promise<RecordedEmail[]> {
+  const emails = await requestJson<RecordedEmail[]>({ apiUrl }, 'GET', '/dev/emails');
+  return emails.filter((email) => email.to === address);
+}

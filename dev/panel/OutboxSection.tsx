@@ -1,0 +1,39 @@
+import { useQuery } from '@tanstack/react-query';
+import type { ReactElement } from 'react';
+import { Row, Section } from './controls';
+
+const POLL_INTERVAL_MS = 2000;
+const MAX_MESSAGE_COUNT = 4;
+
+interface OutboxSectionProps<Message> {
+  title: string;
+  /** A development route that returns every recorded message, oldest first. */
+  url: string;
+  describeMessage(message: Message): { label: string; detail: string };
+}
+
+/** Lists the latest messages that one of the server's fake senders recorded. */
+export function OutboxSection<Message>({ title, url, describeMessage }: OutboxSectionProps<Message>): ReactElement {
+  const { data: messages = [], isError } = useQuery({
+    queryKey: [url],
+    queryFn: async (): Promise<Message[]> => {
+      const response = await fetch(url);
+      if (!response.ok) throw new Error(`GET ${url} returned status ${response.status}`);
+      return response.json();
+    },
+    refetchInterval: POLL_INTERVAL_MS,
+    retry: false,
+  });
+
+  return (
+    <Section title={title}>
+      {messages.length === 0 && <Row detail={isError ? 'The API is not answering.' : 'None yet.'} />}
+      {messages
+        .slice(-MAX_MESSAGE_COUNT)
+        .reverse()
+        .map((message, messageIndex) => (
+          <Row key={messageIndex} {...describeMessage(message)} />
+        ))}
+    </Section>
+  );
+}

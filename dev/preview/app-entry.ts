@@ -1,0 +1,4 @@
+import { App } from '@/app/App';
+import { startPreview } from './start-preview';
+
+startPreview(App);
