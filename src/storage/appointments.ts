@@ -1,0 +1,88 @@
+import { and, eq, gt, gte, lt, ne } from 'drizzle-orm';
+import { getSlotEnd, isOverlapping, MAX_DURATION_MIN, type TimeSlot } from '@/domain/appointments';
+import type { Booking } from '@/domain/booking-suggestions';
+import { indexById } from '@/domain/collections';
+import { addMinutes, type DateRange, type Instant } from '@/domain/dates';
+import { createId } from '@/domain/ids';
+import { proposeNextAppointment, type NextAppointment } from '@/domain/next-appointment';
+import type { AppointmentFields } from '@/domain/records';
+import type { Stop } from '@/domain/stops';
+import { toInstantRange } from '@/domain/time-zones';
+import { isLive } from './conditions';
+import type { Database } from './database';
+import { listDueHorses, type LocalDay } from './due-horses';
+import { findRecord } from './records/find';
+import { saveRecords, updateRecords } from './records/write';
+import { appointments, clients } from './schema/records';
+import { findStop, listStopsWhere } from './stops';
+import type { Transaction } from './store';
+
+export type AppointmentInput = Omit<AppointmentFields, 'remindedByHandFor'>;
+
+const isNotCancelled = ne(appointments.status, 'cancelled');
+
+/** Lists the appointments that overlap `slot`, other than cancelled ones and the one with `slot.id`. */
+export async function listOverlappingStops(db: Database, slot: TimeSlot & { id?: string }): Promise<Stop[]> {
+  const nearbyStops = await listStopsWhere(
+    db,
+    and(
+      gt(appointments.start, addMinutes(slot.start, -MAX_DURATION_MIN)),
+      lt(appointments.start, getSlotEnd(slot)),
+      isNotCancelled,
+    ),
+  );
+  return nearbyStops.filter(({ appointment }) => appointment.id !== slot.id && isOverlapping(appointment, slot));
+}
+
+export function listBookings(db: Database, range: DateRange, timeZone: string): Promise<Booking[]> {
+  const { start, end } = toInstantRange(range, timeZone);
+  return db
+    .select({ start: appointments.start, durationMin: appointments.durationMin, town: clients.town })
+    .from(appointments)
+    .innerJoin(clients, eq(clients.id, appointments.clientId))
+    .where(and(gte(appointments.start, start), lt(appointments.start, end), isLive(appointments), isNotCancelled))
+    .orderBy(appointments.start);
+}
+
+/** Returns null until every horse is logged, and once the horses have their next bookings. */
+export async function findNextAppointment(
+  db: Database,
+  day: LocalDay,
+  appointmentId: string,
+): Promise<NextAppointment | null> {
+  const stop = await findStop(db, appointmentId);
+  if (!stop) return null;
+  const dueHorses = await listDueHorses(db, day, { clientId: stop.client.id });
+  return proposeNextAppointment(stop, indexById(dueHorses), day);
+}
+
+/** Returns the new appointment's id. */
+export async function createAppointment(transaction: Transaction, input: AppointmentInput): Promise<string> {
+  const id = createId();
+  await saveRecords(transaction, 'appointment', [{ ...input, id, remindedByHandFor: null }]);
+  return id;
+}
+
+export function updateAppointment(
+  transaction: Transaction,
+  change: { id: string } & Partial<AppointmentFields>,
+): Promise<void> {
+  return updateRecords(transaction, 'appointment', [change]);
+}
+
+/** Does not check for overlaps; see `listOverlappingStops`. */
+export function rescheduleAppointment(
+  transaction: Transaction,
+  { id, start }: { id: string; start: Instant },
+): Promise<void> {
+  return updateAppointment(transaction, { id, start });
+}
+
+export async function removeAppointmentHorse(
+  transaction: Transaction,
+  { id, horseId }: { id: string; horseId: string },
+): Promise<void> {
+  const appointment = await findRecord(transaction.db, 'appointment', id);
+  if (!appointment) return;
+  await updateAppointment(transaction, { id, horseIds: appointment.horseIds.filter((other) => other !== horseId) });
+}
