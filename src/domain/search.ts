@@ -1,0 +1,30 @@
+/** Latin letters that Unicode normalisation does not decompose, and the apostrophes that keyboards substitute. */
+const REPLACEMENTS: Record<string, string> = {
+  ø: 'o',
+  ł: 'l',
+  đ: 'd',
+  ß: 'ss',
+  æ: 'ae',
+  œ: 'oe',
+  "'": '',
+  '‘': '',
+  '’': '',
+};
+const REPLACEMENT_PATTERN = new RegExp(`[${Object.keys(REPLACEMENTS).join('')}]`, 'g');
+
+/** Returns `text` in lower case, without accents, apostrophes or extra spaces. The result also serves as a sort key. */
+export function normaliseForSearch(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .toLowerCase()
+    .replace(REPLACEMENT_PATTERN, (character) => REPLACEMENTS[character] ?? character)
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/** Returns a predicate that accepts a result of `normaliseForSearch` when it contains every word of `query`. */
+export function createSearchMatcher(query: string): (normalisedText: string) => boolean {
+  const words = normaliseForSearch(query).split(' ');
+  return (normalisedText) => words.every((word) => normalisedText.includes(word));
+}

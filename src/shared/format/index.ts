@@ -1,0 +1,3 @@
+export * from './formatter';
+export * from './formatter-context';
+export * from './text';

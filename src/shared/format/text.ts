@@ -1,0 +1,24 @@
+/** Returns "1 horse" or "1,200 horses". Pass `pluralNoun` when it is not `noun` with an s. */
+export function formatCount(count: number, noun: string, pluralNoun = `${noun}s`): string {
+  const groupedDigits = String(count).replace(/\B(?=(\d{3})+$)/g, ',');
+  return `${groupedDigits} ${count === 1 ? noun : pluralNoun}`;
+}
+
+/** Returns "45 min", "1 h" or "2 h 30". */
+export function formatDuration(durationMin: number): string {
+  const hourCount = Math.floor(durationMin / 60);
+  const minuteCount = durationMin % 60;
+  if (hourCount === 0) return `${minuteCount} min`;
+  return minuteCount === 0 ? `${hourCount} h` : `${hourCount} h ${String(minuteCount).padStart(2, '0')}`;
+}
+
+/** Joins the parts that have text with a middle dot: "Malvern · 3 horses". */
+export function joinDetails(parts: readonly (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}
+
+/** Returns the first letter or digit of the first word of `name`, and of its last word when `maximumCount` is 2. */
+export function getInitials(name: string, maximumCount: 1 | 2 = 2): string {
+  const [first = '', ...rest] = name.split(/\s+/).flatMap((word) => word.match(/[\p{L}\p{N}]/u)?.[0] ?? []);
+  return (maximumCount === 2 ? first + (rest.at(-1) ?? '') : first).toUpperCase();
+}

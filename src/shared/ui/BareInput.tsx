@@ -1,0 +1,36 @@
+import type { ReactElement, Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { createThemedStyles, MAX_FONT_SCALE, sizes, typography, useTheme } from '@/shared/theme';
+
+export interface BareInputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+}
+
+/** A themed TextInput with no frame. Its parent shows the focus. */
+export function BareInput({ style, ...inputProps }: BareInputProps): ReactElement {
+  const styles = useStyles();
+  const { colours, isDark } = useTheme();
+  return (
+    <TextInput
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      keyboardAppearance={isDark ? 'dark' : 'light'}
+      placeholderTextColor={colours.textSecondary}
+      {...inputProps}
+      style={[styles.input, style]}
+    />
+  );
+}
+
+const useStyles = createThemedStyles(({ colours }) => ({
+  input: {
+    flex: 1,
+    minWidth: 0,
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: 0,
+    fontFamily: typography.body.fontFamily,
+    fontSize: typography.body.fontSize,
+    color: colours.textPrimary,
+    outlineStyle: 'solid',
+    outlineWidth: 0,
+  },
+}));

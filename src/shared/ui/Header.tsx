@@ -1,0 +1,56 @@
+import { NavigationContext } from '@react-navigation/native';
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import X from 'lucide-react-native/icons/x';
+import { useContext, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing } from '@/shared/theme';
+import { HeaderAction, type HeaderActionProps } from './HeaderAction';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+const LEADING_BUTTONS = { back: { label: 'Back', icon: ChevronLeft }, close: { label: 'Close', icon: X } };
+
+export interface HeaderProps {
+  title?: string;
+  /** Use `close` for a form or a task, and `back` for everything else. */
+  leading?: 'back' | 'close';
+  /** Defaults to going back one screen. */
+  onLeave?(): void;
+  action?: HeaderActionProps;
+  /** Custom content, before `action`. */
+  trailing?: ReactNode;
+}
+
+export function Header({ title, leading = 'back', onLeave, action, trailing }: HeaderProps): ReactElement {
+  const navigation = useContext(NavigationContext);
+  return (
+    <View style={styles.header}>
+      <View style={styles.side}>
+        <IconButton
+          {...LEADING_BUTTONS[leading]}
+          tone="textPrimary"
+          onPress={onLeave ?? (() => navigation?.goBack())}
+          style={styles.leadingButton}
+        />
+      </View>
+      {!!title && (
+        <Text role="heading" variant="section" align="center" numberOfLines={2} style={styles.title}>
+          {title}
+        </Text>
+      )}
+      <View style={[styles.side, styles.trailing]}>
+        {trailing}
+        {action && <HeaderAction {...action} />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: sizes.screenMargin },
+  // Both sides grow from the same minimum, which centres the title unless one side's content is wider.
+  side: { flexGrow: 1, flexShrink: 0, minWidth: 72, flexDirection: 'row', alignItems: 'center' },
+  leadingButton: { marginLeft: -spacing.md },
+  title: { flexShrink: 1 },
+  trailing: { justifyContent: 'flex-end', gap: spacing.md },
+});

@@ -1,0 +1,97 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles, sizes, spacing, useIsLargeText, useTheme } from '@/shared/theme';
+import type { Icon } from './icon';
+import { Text } from './Text';
+import { Touchable, type TouchableProps } from './Touchable';
+
+export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-label' | 'aria-checked' | 'isDisabled'> {
+  /** A string, or nested Text elements. */
+  title: ReactNode;
+  /** A string, or nested Text elements. */
+  subtitle?: ReactNode;
+  tone?: 'primary' | 'secondary' | 'accent' | 'danger';
+  icon?: Icon;
+  /** Content before the text, such as an Avatar. */
+  leading?: ReactNode;
+  /** Secondary text at the end of the row, such as a setting's value. */
+  value?: string;
+  /** Non-interactive content at the end of the row, such as a Badge. */
+  trailing?: ReactNode;
+  /** A control at the end of the row. It sits outside the row's own target, so screen readers reach both. */
+  action?: ReactNode;
+  hasChevron?: boolean;
+  hasDivider?: boolean;
+  onPress?(): void;
+  /** Extra lines under the subtitle. */
+  children?: ReactNode;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  tone = 'primary',
+  icon: LeadingIcon,
+  leading,
+  value,
+  trailing,
+  action,
+  hasChevron = false,
+  hasDivider = true,
+  onPress,
+  children,
+  ...touchableProps
+}: ListRowProps): ReactElement {
+  const styles = useStyles();
+  const { colours } = useTheme();
+  const isLargeText = useIsLargeText();
+  const content = (
+    <>
+      {LeadingIcon && <LeadingIcon size={sizes.icon} color={tone === 'danger' ? colours.danger : colours.accent} />}
+      {leading}
+      <View style={isLargeText ? styles.stackedBody : styles.body}>
+        <View style={!isLargeText && styles.lines}>
+          <Text variant="bodyStrong" tone={tone} numberOfLines={3}>
+            {title}
+          </Text>
+          {!!subtitle && (
+            <Text variant="secondary" tone="secondary" numberOfLines={4}>
+              {subtitle}
+            </Text>
+          )}
+          {children}
+        </View>
+        {!!value && (
+          <Text tone="secondary" numberOfLines={2} style={!isLargeText && styles.value}>
+            {value}
+          </Text>
+        )}
+        {trailing && <View>{trailing}</View>}
+      </View>
+      {hasChevron && <ChevronRight size={20} color={colours.textSecondary} />}
+    </>
+  );
+  return (
+    <View style={[styles.row, hasDivider && styles.divider]}>
+      {onPress ? (
+        <Touchable {...touchableProps} onPress={onPress} style={styles.content}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {action}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colours }) => ({
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  divider: { borderBottomWidth: 1, borderBottomColor: colours.divider },
+  content: { flex: 1, minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 11 },
+  body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  stackedBody: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
+  lines: { flex: 1 },
+  value: { maxWidth: '55%', textAlign: 'right' },
+}));

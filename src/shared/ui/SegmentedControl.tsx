@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { createThemedStyles, radius, spacing, useIsLargeText } from '@/shared/theme';
+import { useControlSurface } from './control-surface';
+import type { Option } from './option';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+const TRACK_PADDING = 3;
+
+interface SegmentedControlProps<Value> {
+  /** Names the group for screen readers. */
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange(value: NoInfer<Value>): void;
+}
+
+export function SegmentedControl<Value extends string | number>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  const styles = useStyles();
+  const isLargeText = useIsLargeText();
+  return (
+    <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: useControlSurface() }]}>
+      {options.map((option) => {
+        const isSelected = option.value === value;
+        return (
+          <Touchable
+            key={option.value}
+            role="radio"
+            aria-checked={isSelected}
+            hitSlop={{ top: 5, bottom: 5 }}
+            onPress={() => onChange(option.value)}
+            style={[styles.segment, isLargeText && styles.fittedSegment, isSelected && styles.selected]}
+          >
+            <Text
+              variant="secondary"
+              weight={isSelected ? 'semibold' : 'medium'}
+              tone={isSelected ? 'primary' : 'secondary'}
+              align="center"
+            >
+              {option.label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colours }) => ({
+  track: { flexDirection: 'row', flexWrap: 'wrap', padding: TRACK_PADDING, borderRadius: radius.control },
+  segment: {
+    flexGrow: 1,
+    flexBasis: 0,
+    minHeight: 38,
+    justifyContent: 'center',
+    borderRadius: radius.control - TRACK_PADDING,
+    borderWidth: 1,
+    borderColor: 'transparent',
+  },
+  fittedSegment: { flexBasis: 'auto', paddingHorizontal: spacing.sm },
+  selected: { backgroundColor: colours.surfaceRaised, borderColor: colours.divider },
+}));

@@ -1,0 +1,47 @@
+import { create } from 'zustand';
+import type { Action } from './action';
+
+export interface Toast {
+  message: string;
+  action?: Action;
+}
+
+export interface Toaster {
+  /** Replaces the toast on screen, if any. */
+  show(toast: Toast): void;
+  dismiss(): void;
+}
+
+interface ToastState {
+  toast: Toast | null;
+  /** Distance from the bottom of the window that clears the focused screen's tab bar or footer. */
+  clearance: number;
+  /** Mounted hosts, oldest first. Only the last one renders, because an open sheet covers the app's host. */
+  hostIds: string[];
+}
+
+export const useToastStore = create<ToastState>(() => ({ toast: null, clearance: 0, hostIds: [] }));
+
+/** Shows toasts from outside React. */
+export const toaster: Toaster = {
+  show: (toast) => useToastStore.setState({ toast: { ...toast } }),
+  dismiss: () => useToastStore.setState({ toast: null }),
+};
+
+export function useToast(): Toaster {
+  return toaster;
+}
+
+export function setToastClearance(clearance: number): void {
+  useToastStore.setState({ clearance });
+}
+
+/** Returns a function that unregisters the host. Removing the last host discards the toast. */
+export function registerToastHost(hostId: string): () => void {
+  useToastStore.setState(({ hostIds }) => ({ hostIds: [...hostIds, hostId] }));
+  return () =>
+    useToastStore.setState(({ hostIds, toast }) => ({
+      hostIds: hostIds.filter((id) => id !== hostId),
+      toast: hostIds.length > 1 ? toast : null,
+    }));
+}
