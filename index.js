@@ -3,26 +3,36 @@ import { AppRegistry } from 'react-native';
 import { name as appName } from './app.json';
 import { App } from './src/app/App';
 import { systemClock } from './src/platform/clock';
+import { nativeCamera } from './src/platform/native/camera';
 import { createConnectivity } from './src/platform/native/connectivity';
 import { keychainCredentialStore } from './src/platform/native/credentials';
+import { nativeFileSystem } from './src/platform/native/file-system';
 import { nativeHaptics } from './src/platform/native/haptics';
+import { createImageCodec } from './src/platform/native/image-codec';
 import { nativeLinks } from './src/platform/native/links';
 import { nativeLocale } from './src/platform/native/locale';
 import { createNetwork } from './src/platform/native/network';
+import { nativePermissions } from './src/platform/native/permissions';
+import { nativePhotoLibrary } from './src/platform/native/photo-library';
 import { systemPickers } from './src/platform/native/pickers';
 import { nativeShare } from './src/platform/native/share';
 import { opSqliteDriver } from './src/platform/native/sql';
 
 /** @type {import('./src/platform/device').Device} */
 const device = {
+  camera: nativeCamera,
   clock: systemClock,
   connectivity: createConnectivity(),
   credentials: keychainCredentialStore,
+  files: nativeFileSystem,
   haptics: nativeHaptics,
+  imageCodec: createImageCodec(nativeFileSystem),
   links: nativeLinks,
   locale: nativeLocale,
   // scripts/inline-api-url.js replaces this expression at bundle time.
   network: createNetwork(process.env.PRITCHEL_API_URL),
+  permissions: nativePermissions,
+  photoLibrary: nativePhotoLibrary,
   pickers: systemPickers,
   pushGateway: null,
   share: nativeShare,

@@ -1,5 +1,6 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { CameraSection } from './CameraSection';
 import type { SectionProps } from './controls';
 import { DeviceSection } from './DeviceSection';
 import { EmailsSection } from './EmailsSection';
@@ -15,6 +16,7 @@ export function Panel(props: SectionProps): ReactElement {
       <h1>Pritchel preview</h1>
       <DeviceSection {...props} />
       <LoginsSection {...props} />
+      <CameraSection {...props} />
       <LinksSection {...props} />
       <EmailsSection {...props} />
     </QueryClientProvider>

@@ -1,12 +1,18 @@
 import { systemClock } from '@/platform/clock';
 import type { Device } from '@/platform/device';
+import { createSkiaImageCodec } from '@/platform/skia-image-codec';
 import { createFakeHaptics } from '../../test/fakes/haptics';
 import { createFakeLocale } from '../../test/fakes/locale';
+import { createPreviewCamera } from '../stand-ins/camera';
 import { createPreviewConnectivity } from '../stand-ins/connectivity';
 import { createPreviewCredentialStore } from '../stand-ins/credentials';
 import type { DeviceStorage } from '../stand-ins/device-storage';
+import { createSimulatedFileSystem } from '../stand-ins/file-system';
+import { createIndexedDbFileBackend } from '../stand-ins/indexed-db-files';
 import { createPreviewLinks } from '../stand-ins/links';
 import { createPreviewNetwork } from '../stand-ins/network';
+import { createSimulatedPermissions, INITIAL_PERMISSION_STATE } from '../stand-ins/permissions';
+import { createPreviewPhotoLibrary } from '../stand-ins/photo-library';
 import { DatePicker } from '../stand-ins/pickers/DatePicker';
 import { TimePicker } from '../stand-ins/pickers/TimePicker';
 import { createFakePushGateway } from '../stand-ins/push-gateway';
@@ -16,14 +22,20 @@ import { createPreviewSqlDriver } from '../stand-ins/sql';
 export function createPreviewDevice(storage: DeviceStorage, apiUrl: string) {
   const connectivity = createPreviewConnectivity(storage);
   const network = createPreviewNetwork(apiUrl, connectivity);
+  const files = createSimulatedFileSystem(createIndexedDbFileBackend(storage), network);
   return {
+    camera: createPreviewCamera(storage, files),
     clock: systemClock,
     connectivity,
     credentials: createPreviewCredentialStore(storage),
+    files,
     haptics: createFakeHaptics(),
+    imageCodec: createSkiaImageCodec(files),
     links: createPreviewLinks(),
     locale: createFakeLocale(),
     network,
+    permissions: createSimulatedPermissions(storage.createStateStore('permissions', INITIAL_PERMISSION_STATE)),
+    photoLibrary: createPreviewPhotoLibrary(files),
     pickers: { DatePicker, TimePicker },
     pushGateway: createFakePushGateway(`preview-${storage.deviceName}`),
     sql: createPreviewSqlDriver(storage),

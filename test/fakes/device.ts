@@ -8,9 +8,12 @@ import { createFakeHaptics } from './haptics';
 import { createFakeLinks } from './links';
 import { createFakeLocale } from './locale';
 import { createFakeNetwork } from './network';
+import { createFakePhotoDevices } from './photo-devices';
 import { createFakePickers } from './pickers';
 import { createFakeShare } from './share';
 import { createFakeSqlDriver } from './sql';
+
+type FakePhotoDevices = ReturnType<typeof createFakePhotoDevices>;
 
 function createDefaultFakes() {
   return {
@@ -25,15 +28,16 @@ function createDefaultFakes() {
     pushGateway: createFakePushGateway(),
     share: createFakeShare(),
     sql: createFakeSqlDriver(),
-  } satisfies Device;
+  } satisfies Omit<Device, keyof FakePhotoDevices>;
 }
 
-export type FakeDevice = ReturnType<typeof createDefaultFakes>;
+export type FakeDevice = ReturnType<typeof createDefaultFakes> & FakePhotoDevices;
 
 /** Returns a device of fakes. Its `network`, overridden or not, fails while its `connectivity` is offline. */
 export function createFakeDevice<Overrides extends Partial<Device> = object>(
   overrides?: Overrides,
 ): Omit<FakeDevice, keyof Overrides> & Overrides {
   const device = Object.assign(createDefaultFakes(), overrides);
-  return { ...device, network: createInterruptibleNetwork(device.network, device.connectivity) };
+  const network = createInterruptibleNetwork(device.network, device.connectivity);
+  return { ...createFakePhotoDevices(network), ...device, network };
 }

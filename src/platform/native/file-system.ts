@@ -1,0 +1,69 @@
+import RNFS from 'react-native-fs';
+import type { FileSystem } from '@/platform/file-system';
+
+/** Photos are kept by the server, so they stay out of iCloud backups. */
+function createParentDirectory(path: string): Promise<void> {
+  return RNFS.mkdir(path.slice(0, path.lastIndexOf('/')), { NSURLIsExcludedFromBackupKey: true });
+}
+
+async function removePath(path: string): Promise<void> {
+  if (await RNFS.exists(path)) await RNFS.unlink(path);
+}
+
+async function writeFile(path: string, contents: string, encoding: 'base64' | 'utf8'): Promise<void> {
+  await createParentDirectory(path);
+  await RNFS.writeFile(path, contents, encoding);
+}
+
+/** Rejects as soon as `signal` aborts, because a stopped or interrupted job may never settle. */
+function awaitJob<Result>(
+  job: { jobId: number; promise: Promise<Result> },
+  stopJob: (jobId: number) => void,
+  signal: AbortSignal,
+): Promise<Result> {
+  return new Promise((resolve, reject) => {
+    const abortJob = () => {
+      stopJob(job.jobId);
+      reject(new Error(`transfer job ${job.jobId} was aborted`));
+    };
+    job.promise.finally(() => signal.removeEventListener('abort', abortJob)).then(resolve, reject);
+    if (signal.aborted) abortJob();
+    else signal.addEventListener('abort', abortJob);
+  });
+}
+
+export const nativeFileSystem: FileSystem = {
+  documentsDirectory: RNFS.DocumentDirectoryPath,
+  cacheDirectory: RNFS.CachesDirectoryPath,
+  exists: (path) => RNFS.exists(path),
+  readBase64: (path) => RNFS.readFile(path, 'base64'),
+  writeBase64: (path, base64) => writeFile(path, base64, 'base64'),
+  writeText: (path, text) => writeFile(path, text, 'utf8'),
+  async move(sourcePath, targetPath) {
+    await createParentDirectory(targetPath);
+    // iOS refuses to move onto an existing file.
+    await removePath(targetPath);
+    await RNFS.moveFile(sourcePath, targetPath);
+  },
+  remove: removePath,
+  async listFiles(directory) {
+    const items = (await RNFS.exists(directory)) ? await RNFS.readDir(directory) : [];
+    return items
+      .filter((item) => item.isFile())
+      .map((item) => ({ name: item.name, byteCount: item.size, modifiedAtMs: item.mtime?.getTime() ?? 0 }));
+  },
+  setModifiedAt: (path, epochMs) => RNFS.touch(path, new Date(epochMs)),
+  getFreeByteCount: async () => (await RNFS.getFSInfo()).freeSpace,
+  getUri: async (path) => `file://${encodeURI(path)}`,
+  async upload({ url, headers, path, signal }) {
+    const files = [{ name: 'file', filename: 'photo.jpg', filepath: path, filetype: 'image/jpeg' }];
+    const job = RNFS.uploadFiles({ toUrl: url, method: 'PUT', headers, files });
+    const { statusCode, body } = await awaitJob(job, RNFS.stopUpload, signal);
+    return { status: statusCode, body };
+  },
+  async download({ url, headers, path, signal }) {
+    await createParentDirectory(path);
+    const job = RNFS.downloadFile({ fromUrl: url, toFile: path, headers });
+    return (await awaitJob(job, RNFS.stopDownload, signal)).statusCode;
+  },
+};

@@ -1,0 +1,10 @@
+import { createWorkletRuntime, runOnRuntimeAsync } from 'react-native-worklets';
+import type { FileSystem } from '@/platform/file-system';
+import type { ImageCodec } from '@/platform/image-codec';
+import { createSkiaImageCodec, resizeToJpeg } from '@/platform/skia-image-codec';
+
+/** Compresses on a worker thread, so that neither the shutter nor a scrolling list waits for it. */
+export function createImageCodec(files: FileSystem): ImageCodec {
+  const runtime = createWorkletRuntime({ name: 'image-codec' });
+  return createSkiaImageCodec(files, (data, size) => runOnRuntimeAsync(runtime, resizeToJpeg, data, size));
+}
