@@ -1,10 +1,8 @@
 import Joi from 'joi';
-
-export const SHORT_TEXT_MAX_LENGTH = 200;
-export const NOTES_MAX_LENGTH = 10_000;
+import { MAX_SHORT_TEXT_LENGTH } from '@/domain/records';
 
 /** Accepts trimmed text, which may be empty. */
-export function createTextSchema(maxLength = SHORT_TEXT_MAX_LENGTH): Joi.StringSchema {
+export function createTextSchema(maxLength = MAX_SHORT_TEXT_LENGTH): Joi.StringSchema {
   return Joi.string()
     .trim()
     .allow('')
@@ -13,11 +11,11 @@ export function createTextSchema(maxLength = SHORT_TEXT_MAX_LENGTH): Joi.StringS
 }
 
 /** Accepts trimmed text, and converts empty text to null. */
-export function createNullableTextSchema(maxLength = SHORT_TEXT_MAX_LENGTH): Joi.StringSchema {
+export function createNullableTextSchema(maxLength = MAX_SHORT_TEXT_LENGTH): Joi.StringSchema {
   return createTextSchema(maxLength).empty('').default(null);
 }
 
-export function createRequiredTextSchema(emptyMessage: string, maxLength = SHORT_TEXT_MAX_LENGTH): Joi.StringSchema {
+export function createRequiredTextSchema(emptyMessage: string, maxLength = MAX_SHORT_TEXT_LENGTH): Joi.StringSchema {
   return createTextSchema(maxLength).empty('').required().messages({ 'any.required': emptyMessage });
 }
 
