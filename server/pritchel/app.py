@@ -15,21 +15,26 @@ from pritchel.dependencies import MAX_REQUEST_TRANSACTIONS
 from pritchel.errors import ErrorResponse, install_error_handlers
 from pritchel.logs import RequestLogMiddleware
 from pritchel.settings import Settings
+from pritchel.sync.live_router import router as live_router
+from pritchel.sync.live_updates import NotificationRelay
 from pritchel.sync.router import router as sync_router
 
 ROUTERS = [
     health.router,
     auth_router,
     sync_router,
+    live_router,
 ]
 
 
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     context = create_context(settings, adapters)
+    notification_relay = NotificationRelay(context.engine)
 
     @asynccontextmanager
     async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
-        yield
+        async with notification_relay.listen():
+            yield
         context.engine.dispose()
 
     app = FastAPI(
@@ -41,6 +46,7 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
     )
     app.state.context = context
+    app.state.notification_relay = notification_relay
     app.state.transaction_semaphore = asyncio.Semaphore(MAX_REQUEST_TRANSACTIONS)
     install_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)

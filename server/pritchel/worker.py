@@ -5,7 +5,7 @@ from threading import Thread
 
 import structlog
 from celery import Celery
-from celery.beat import Service
+from celery.beat import Scheduler, Service
 
 from pritchel.auth.cleanup import delete_expired_auth_rows
 from pritchel.context import AppContext
@@ -25,7 +25,7 @@ logger = structlog.get_logger()
 def run_worker(context: AppContext) -> None:
     """Run every job at start and then at its interval, until SIGTERM or SIGINT lets the running jobs finish."""
     # Each worker schedules for itself and `run_job` excludes the others, so no shared broker is needed.
-    celery = Celery("pritchel", broker="memory://")
+    celery = Celery("pritchel", broker="memory://localhost")
     celery.conf.update(worker_hijack_root_logger=False, worker_enable_remote_control=False, task_ignore_result=True)
     jobs_by_name = {job.name: job for job in JOBS}
 
@@ -41,7 +41,7 @@ def run_worker(context: AppContext) -> None:
         celery.add_periodic_task(job.interval.total_seconds(), run_named_job.s(job.name), name=job.name)
         run_named_job.delay(job.name)
 
-    scheduler = Service(celery, scheduler_cls="celery.beat:Scheduler")
+    scheduler = Service(celery, scheduler_cls=Scheduler)
     Thread(target=scheduler.start, daemon=True).start()
     try:
         celery.Worker(pool="threads", concurrency=len(JOBS), quiet=True, redirect_stdouts=False).start()

@@ -1,0 +1,91 @@
+"""Relays PostgreSQL notifications to the WebSockets of this process."""
+
+import asyncio
+from collections import defaultdict
+from collections.abc import AsyncIterator, Iterator
+from contextlib import asynccontextmanager, contextmanager, suppress
+from dataclasses import dataclass, field
+
+import psycopg
+import structlog
+from sqlalchemy import Engine
+
+from pritchel.database import CONNECTION_OPTIONS
+from pritchel.notifications import RECORDS_CHANGED_CHANNEL, SESSIONS_REVOKED_CHANNEL
+
+RECONNECT_DELAY_SECONDS = 0.5
+
+logger = structlog.get_logger()
+
+
+@dataclass(eq=False)
+class Subscription:
+    """The notifications that one WebSocket has yet to handle. Repeats coalesce, so a slow device costs no memory."""
+
+    _channels: set[str] = field(default_factory=set)
+    _has_channels: asyncio.Event = field(default_factory=asyncio.Event)
+
+    def notify(self, *channels: str) -> None:
+        self._channels.update(channels)
+        self._has_channels.set()
+
+    def notify_all_channels(self) -> None:
+        """Stand in for any notification that may have been missed."""
+        self.notify(RECORDS_CHANGED_CHANNEL, SESSIONS_REVOKED_CHANNEL)
+
+    async def wait_for_channels(self) -> set[str]:
+        await self._has_channels.wait()
+        self._has_channels.clear()
+        channels, self._channels = self._channels, set()
+        return channels
+
+
+class NotificationRelay:
+    def __init__(self, engine: Engine) -> None:
+        self._connection_options = engine.dialect.create_connect_args(engine.url)[1] | CONNECTION_OPTIONS
+        self._subscriptions_by_owner: dict[str, set[Subscription]] = defaultdict(set)
+        self._has_attempted_connection = asyncio.Event()
+
+    @asynccontextmanager
+    async def listen(self) -> AsyncIterator[None]:
+        """Relay notifications for the duration of the block. It is entered even if the database is down."""
+        task = asyncio.create_task(self._relay_with_reconnect())
+        try:
+            await self._has_attempted_connection.wait()
+            yield
+        finally:
+            task.cancel()
+            with suppress(asyncio.CancelledError):
+                await task
+
+    @contextmanager
+    def subscribe(self, owner_id: str) -> Iterator[Subscription]:
+        subscription = Subscription()
+        subscriptions = self._subscriptions_by_owner[owner_id]
+        subscriptions.add(subscription)
+        try:
+            yield subscription
+        finally:
+            subscriptions.remove(subscription)
+            if not subscriptions:
+                del self._subscriptions_by_owner[owner_id]
+
+    async def _relay_with_reconnect(self) -> None:
+        while True:
+            try:
+                await self._relay_until_disconnected()
+            except psycopg.Error as error:
+                logger.warning("notification_listener_disconnected", error_type=type(error).__name__)
+            self._has_attempted_connection.set()
+            await asyncio.sleep(RECONNECT_DELAY_SECONDS)
+
+    async def _relay_until_disconnected(self) -> None:
+        async with await psycopg.AsyncConnection.connect(autocommit=True, **self._connection_options) as connection:
+            await connection.execute(f"LISTEN {RECORDS_CHANGED_CHANNEL}; LISTEN {SESSIONS_REVOKED_CHANNEL}")
+            self._has_attempted_connection.set()
+            for subscriptions in self._subscriptions_by_owner.values():
+                for subscription in subscriptions:
+                    subscription.notify_all_channels()
+            async for notification in connection.notifies():
+                for subscription in self._subscriptions_by_owner.get(notification.payload, ()):
+                    subscription.notify(notification.channel)
