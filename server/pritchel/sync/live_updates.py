@@ -42,7 +42,7 @@ class Subscription:
 
 class NotificationRelay:
     def __init__(self, engine: Engine) -> None:
-        self._connection_options = engine.dialect.create_connect_args(engine.url)[1] | CONNECTION_OPTIONS
+        self._connection_options = {**engine.dialect.create_connect_args(engine.url)[1], **CONNECTION_OPTIONS}
         self._subscriptions_by_owner: dict[str, set[Subscription]] = defaultdict(set)
         self._has_attempted_connection = asyncio.Event()
 
