@@ -24,6 +24,11 @@ export function getNextDueDate(lastVisitDate: CalendarDate, intervalWeeks: numbe
   return addDays(lastVisitDate, intervalWeeks * 7);
 }
 
+/** Returns the latest due date that counts as coming up. */
+export function getLastComingUpDate(today: CalendarDate): CalendarDate {
+  return addDays(today, COMING_UP_DAY_COUNT);
+}
+
 export function getDueState(facts: DueFacts, today: CalendarDate): DueState {
   const { archived, intervalWeeks, lastVisitDate } = facts;
   if (archived) return { status: 'notDue', nextDueDate: null, nextBookingDate: null };

@@ -1,9 +1,9 @@
 import { and, eq, gte, lt, type SQL } from 'drizzle-orm';
 import { indexById } from '@/domain/collections';
-import type { DateRange } from '@/domain/dates';
+import type { DateRange, Instant } from '@/domain/dates';
 import type { Stop, StopHorse } from '@/domain/stops';
 import { toInstantRange } from '@/domain/time-zones';
-import { isLive, isOneOf } from './conditions';
+import { isBookedAppointment, isLive, isOneOf } from './conditions';
 import type { Database } from './database';
 import { listStoredRecords } from './records/find';
 import { appointments, horses, visits } from './schema/records';
@@ -15,7 +15,6 @@ export async function listStopsWhere(db: Database, condition: SQL | undefined): 
     .from(appointments)
     .where(and(isLive(appointments), condition))
     .orderBy(appointments.start);
-  if (appointmentRows.length === 0) return [];
 
   const appointmentIds = appointmentRows.map(({ id }) => id);
   const clientIds = appointmentRows.map(({ clientId }) => clientId);
@@ -56,4 +55,16 @@ export function listStops(db: Database, range: DateRange, timeZone: string): Pro
 export async function findStop(db: Database, appointmentId: string): Promise<Stop | null> {
   const [stop] = await listStopsWhere(db, eq(appointments.id, appointmentId));
   return stop ?? null;
+}
+
+/** Returns the first booked appointment that starts at or after `earliestStart`. */
+export async function findNextBookedStop(db: Database, earliestStart: Instant): Promise<Stop | null> {
+  const row = await db
+    .select({ id: appointments.id })
+    .from(appointments)
+    .where(and(isBookedAppointment, gte(appointments.start, earliestStart)))
+    .orderBy(appointments.start)
+    .limit(1)
+    .get();
+  return row ? findStop(db, row.id) : null;
 }
