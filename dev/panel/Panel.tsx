@@ -6,6 +6,7 @@ import { DeviceSection } from './DeviceSection';
 import { EmailsSection } from './EmailsSection';
 import { LinksSection } from './LinksSection';
 import { LoginsSection } from './LoginsSection';
+import { ShareSection } from './ShareSection';
 
 // The panel stays online while the simulated phone is in airplane mode.
 const queryClient = new QueryClient({ defaultOptions: { queries: { networkMode: 'always' } } });
@@ -18,6 +19,7 @@ export function Panel(props: SectionProps): ReactElement {
       <LoginsSection {...props} />
       <CameraSection {...props} />
       <LinksSection {...props} />
+      <ShareSection {...props} />
       <EmailsSection {...props} />
     </QueryClientProvider>
   );

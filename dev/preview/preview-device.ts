@@ -16,6 +16,7 @@ import { createPreviewPhotoLibrary } from '../stand-ins/photo-library';
 import { DatePicker } from '../stand-ins/pickers/DatePicker';
 import { TimePicker } from '../stand-ins/pickers/TimePicker';
 import { createFakePushGateway } from '../stand-ins/push-gateway';
+import { createPreviewShare } from '../stand-ins/share';
 import { createPreviewSqlDriver } from '../stand-ins/sql';
 
 /** The return type is inferred, so that each stand-in's own controls are visible to the panel and to Playwright. */
@@ -38,6 +39,7 @@ export function createPreviewDevice(storage: DeviceStorage, apiUrl: string) {
     photoLibrary: createPreviewPhotoLibrary(files),
     pickers: { DatePicker, TimePicker },
     pushGateway: createFakePushGateway(`preview-${storage.deviceName}`),
+    share: createPreviewShare(),
     sql: createPreviewSqlDriver(storage),
   } satisfies Device;
 }
