@@ -1,0 +1,18 @@
+import type { Entity, RecordByEntity, Settings } from '@/domain/records';
+import { findDeviceValue } from '@/storage/device-values';
+import { findRecord } from '@/storage/records/find';
+import { getSettings } from '@/storage/settings';
+import type { StoreQuery } from './store-query';
+
+export const recordQueries = {
+  /** The value is null when the record does not exist or is deleted. */
+  byId: <E extends Entity>(entity: E, id: string): StoreQuery<RecordByEntity[E] | null> => ({
+    key: ['record', entity, id],
+    read: (db) => findRecord(db, entity, id),
+  }),
+  settings: (): StoreQuery<Settings> => ({ key: ['settings'], read: getSettings }),
+  deviceValue: <Value>(key: string): StoreQuery<Value | null> => ({
+    key: ['deviceValue', key],
+    read: (db) => findDeviceValue<Value>(db, key),
+  }),
+};

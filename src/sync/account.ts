@@ -1,0 +1,62 @@
+import { createApi, type Api } from '@/api/client';
+import type { Settings } from '@/domain/records';
+import type { Credentials } from '@/platform/credentials';
+import type { Device } from '@/platform/device';
+import { applyServerRecords } from '@/storage/replica/apply-records';
+import { findSettings } from '@/storage/settings';
+import { openStore, type Store } from '@/storage/store';
+import { createSyncEngine, type SyncEngine } from './engine';
+
+/** Everything that belongs to the signed-in farrier on this device. */
+export interface Account {
+  farrierId: string;
+  store: Store;
+  api: Api;
+  sync: SyncEngine;
+  /** Starts the background work. */
+  start(): void;
+  /** Catches up after the app returns to the foreground. */
+  resume(): void;
+  /** Stops the background work and closes the database, keeping its contents. */
+  close(): Promise<void>;
+}
+
+export function getDatabaseName(farrierId: string): string {
+  return `account-${farrierId}.sqlite`;
+}
+
+export async function openAccount(
+  device: Device,
+  { farrierId, token }: Credentials,
+  onSessionExpired: () => void,
+): Promise<Account> {
+  const store = await openStore(await device.sql.open(getDatabaseName(farrierId)), device.clock);
+  const api = createApi(device.network, { token, onExpired: onSessionExpired });
+  const sync = createSyncEngine({ device, store, api, token });
+  return {
+    farrierId,
+    store,
+    api,
+    sync,
+    start() {
+      sync.start();
+    },
+    resume() {
+      sync.resume();
+    },
+    async close() {
+      sync.stop();
+      await store.close();
+    },
+  };
+}
+
+/** Stores the `farrier` of a sign-in response, so that screens have their settings before the first pull. */
+export function saveSignedInFarrier({ store }: Account, farrier: Settings): Promise<void> {
+  return store.write((transaction) => applyServerRecords(transaction, 'settings', [farrier]));
+}
+
+/** False after a reinstall on iOS, which keeps the keychain but not the database. */
+export async function hasLocalData({ store }: Account): Promise<boolean> {
+  return (await store.read(findSettings)) !== null;
+}

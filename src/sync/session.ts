@@ -1,0 +1,80 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Settings } from '@/domain/records';
+import type { Credentials } from '@/platform/credentials';
+import type { Device } from '@/platform/device';
+import { getSettings } from '@/storage/settings';
+import { hasLocalData, openAccount, saveSignedInFarrier, type Account } from './account';
+
+export type SessionState =
+  | { status: 'restoring' }
+  /** `expiredEmail` names the account when the server, not the farrier, ended the session. */
+  | { status: 'signedOut'; expiredEmail: string | null }
+  | { status: 'signedIn'; account: Account };
+
+/** Who is signed in on this device. Ending a session keeps the account's database, queue and photos. */
+export interface Session {
+  state: StoreApi<SessionState>;
+  /** Reopens the account whose token is in the keychain, without a request. */
+  restore(): Promise<void>;
+  signIn(response: { token: string; farrier: Settings }): Promise<void>;
+  signOut(): Promise<void>;
+  /** Closes the open account and keeps its token, for when the app unmounts. */
+  close(): Promise<void>;
+}
+
+export function createSession(device: Device): Session {
+  const state = createStore<SessionState>(() => ({ status: 'restoring' }));
+
+  function findOpenAccount(): Account | null {
+    const current = state.getState();
+    return current.status === 'signedIn' ? current.account : null;
+  }
+
+  async function endSession(account: Account, expiredEmail: string | null): Promise<void> {
+    if (findOpenAccount() !== account) return;
+    state.setState({ status: 'signedOut', expiredEmail }, true);
+    await Promise.all([device.credentials.clear(), account.close()]);
+  }
+
+  async function expireSession(account: Account): Promise<void> {
+    if (findOpenAccount() !== account) return;
+    const { email } = await account.store.read(getSettings);
+    await endSession(account, email);
+  }
+
+  async function open(credentials: Credentials): Promise<Account> {
+    const account = await openAccount(device, credentials, () => void expireSession(account));
+    return account;
+  }
+
+  function activate(account: Account): void {
+    state.setState({ status: 'signedIn', account }, true);
+    account.start();
+  }
+
+  return {
+    state,
+    async restore() {
+      const credentials = await device.credentials.read();
+      const account = credentials && (await open(credentials));
+      if (account && (await hasLocalData(account))) return activate(account);
+      await account?.close();
+      state.setState({ status: 'signedOut', expiredEmail: null }, true);
+    },
+    async signIn({ token, farrier }) {
+      const credentials = { farrierId: farrier.id, token };
+      const account = await open(credentials);
+      await saveSignedInFarrier(account, farrier);
+      await device.credentials.write(credentials);
+      activate(account);
+    },
+    async signOut() {
+      const account = findOpenAccount();
+      if (!account) return;
+      await endSession(account, null);
+      // Signing out works offline: the token is gone from the device, and its session expires unused.
+      account.api.request((client) => client.POST('/auth/logout')).catch(() => undefined);
+    },
+    close: async () => findOpenAccount()?.close(),
+  };
+}

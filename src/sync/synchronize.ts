@@ -1,0 +1,13 @@
+import type { Api } from '@/api/client';
+import type { Store } from '@/storage/store';
+import { pullChanges } from './pull';
+import { pushQueue } from './push';
+
+/** Pushes, then pulls. The pull runs even when the push fails; either failure is thrown afterwards. */
+export async function synchronize(store: Store, api: Api, onPullProgress: (progress: number) => void): Promise<void> {
+  try {
+    await pushQueue(store, api);
+  } finally {
+    await pullChanges(store, api, onPullProgress);
+  }
+}
