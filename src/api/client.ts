@@ -6,7 +6,6 @@ import type { components, paths } from './schema';
 export type Schemas = components['schemas'];
 
 const DEFAULT_TIMEOUT_MS = 30_000;
-const PAYLOAD_TOO_LARGE_STATUS = 413;
 
 interface ClientResult<Data> {
   data?: Data;
@@ -31,8 +30,6 @@ export interface ApiSession {
 export function toRequestError(status: number, body: unknown): ApiError | ConnectionError {
   const { code, message } = (body ?? {}) as { code?: unknown; message?: unknown };
   if (typeof code === 'string') return new ApiError(status, code, String(message));
-  // A reverse proxy may refuse a large body itself, and sending it again cannot succeed.
-  if (status === PAYLOAD_TOO_LARGE_STATUS) return new ApiError(status, 'body_too_large', 'request body is too large');
   return new ConnectionError(`response with status ${status} has no error code`);
 }
 

@@ -1,9 +1,8 @@
 import type { Api } from '@/api/client';
-import { ApiError } from '@/api/errors';
 import type { QueuedOp } from '@/storage/queue/queue-ops';
 import { listNextBatch } from '@/storage/queue/read-queue';
 import { dropOvertakenOps, listOvertakenOps } from '@/storage/queue/rejected-ops';
-import { recordFailedAttempt, rejectOversizedOp, settleOps } from '@/storage/queue/settle-ops';
+import { recordFailedAttempt, settleOps } from '@/storage/queue/settle-ops';
 import type { Store } from '@/storage/store';
 
 async function pushBatch(store: Store, api: Api, batch: QueuedOp[]): Promise<void> {
@@ -15,9 +14,6 @@ async function pushBatch(store: Store, api: Api, batch: QueuedOp[]): Promise<voi
     store.clock.setServerTime(serverTime);
     await store.write((transaction) => settleOps(transaction, batch, results));
   } catch (error) {
-    if (error instanceof ApiError && error.status === 413 && batch.length === 1) {
-      return store.write((transaction) => rejectOversizedOp(transaction, batch[0]!));
-    }
     await store.write((transaction) => recordFailedAttempt(transaction, batch));
     throw error;
   }

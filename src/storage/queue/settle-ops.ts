@@ -26,11 +26,6 @@ export async function recordFailedAttempt({ db }: Transaction, ops: QueuedOp[]):
     .where(isOneOf(syncOps.id, opIds));
 }
 
-/** The server never read this op, so it named no version to return to; a later pull may supply one. */
-export async function rejectOversizedOp({ db }: Transaction, op: QueuedOp): Promise<void> {
-  await db.update(syncOps).set({ rejectionCode: 'too_large' }).where(eq(syncOps.id, op.id));
-}
-
 /** An accepted op carries the record's whole state, so earlier rejected ops for that record are obsolete too. */
 async function removeAcceptedOps({ db }: Transaction, ops: SettledOp[]): Promise<void> {
   const opIds = ops.map(({ id }) => id);

@@ -1,0 +1,42 @@
+import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { getPlan } from '@/domain/entitlement';
+import type { Settings } from '@/domain/records';
+import { toLocalDate } from '@/domain/time-zones';
+import { LocalDayContext, PlanContext, SettingsContext, useAccount } from '@/queries/account-context';
+import { appearanceQuery } from '@/queries/appearance';
+import { recordQueries } from '@/queries/records';
+import { useStoreQuery } from '@/queries/store-query';
+import { useNow } from '@/queries/use-now';
+import { createFormatter, FormatterContext } from '@/shared/format';
+import { ThemeProvider } from '@/shared/theme';
+import { LaunchScreen } from './LaunchScreen';
+
+/** Loads the settings, and provides them with everything that follows from them: today, the plan and formats. */
+export function PracticeProvider({ children }: { children: ReactNode }): ReactElement {
+  const settings = useStoreQuery(recordQueries.settings());
+  const appearance = useStoreQuery(appearanceQuery);
+  if (settings.isLoadingError) throw settings.error;
+  if (!settings.data || appearance.isPending) return <LaunchScreen />;
+  return (
+    <ThemeProvider appearance={appearance.data ?? 'system'}>
+      <SettingsProvider settings={settings.data}>{children}</SettingsProvider>
+    </ThemeProvider>
+  );
+}
+
+function SettingsProvider({ settings, children }: { settings: Settings; children: ReactNode }): ReactElement {
+  const { store } = useAccount();
+  const { timeZone, regionCode } = settings;
+  const today = toLocalDate(useNow(), timeZone);
+  const localDay = useMemo(() => ({ today, timeZone }), [today, timeZone]);
+  const formatter = useMemo(() => createFormatter({ ...localDay, regionCode }), [localDay, regionCode]);
+  return (
+    <SettingsContext value={settings}>
+      <LocalDayContext value={localDay}>
+        <PlanContext value={getPlan(settings, store.clock.now())}>
+          <FormatterContext value={formatter}>{children}</FormatterContext>
+        </PlanContext>
+      </LocalDayContext>
+    </SettingsContext>
+  );
+}

@@ -1,0 +1,24 @@
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import type { ReactElement } from 'react';
+import { SubscriptionGate } from '@/features/subscription';
+import type { StackParams } from '@/shared/navigation/routes';
+import { TabNavigator } from './TabNavigator';
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+/** `getComponent` defers loading a screen's modules until it is first opened. */
+export function StackNavigator(): ReactElement {
+  return (
+    <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Screen name="Tabs" component={TabNavigator} />
+
+      {/* Screens that edit. A lapsed farrier gets the subscribe prompt in their place. */}
+      <Stack.Group
+        screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}
+        screenLayout={({ children }) => <SubscriptionGate>{children}</SubscriptionGate>}
+      >
+        <></>
+      </Stack.Group>
+    </Stack.Navigator>
+  );
+}

@@ -1,0 +1,35 @@
+import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import House from 'lucide-react-native/icons/house';
+import type { ReactElement } from 'react';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { HubScreen } from '@/features/hub';
+import type { TabParams } from '@/shared/navigation/routes';
+import { fonts, sizes, useTheme } from '@/shared/theme';
+import type { Icon } from '@/shared/ui';
+
+const Tab = createBottomTabNavigator<TabParams>();
+
+const TAB_BAR_HEIGHT = 56;
+
+function createTabOptions(TabIcon: Icon): BottomTabNavigationOptions {
+  return { tabBarIcon: ({ color }) => <TabIcon size={sizes.icon} color={color} /> };
+}
+
+export function TabNavigator(): ReactElement {
+  const { colours } = useTheme();
+  const tabBarHeight = TAB_BAR_HEIGHT + useSafeAreaInsets().bottom;
+  return (
+    <Tab.Navigator
+      screenOptions={{
+        headerShown: false,
+        tabBarInactiveTintColor: colours.textSecondary,
+        tabBarLabelPosition: 'below-icon',
+        tabBarLabelStyle: { fontFamily: fonts.medium, fontSize: 12, lineHeight: 16 },
+        tabBarAllowFontScaling: false,
+        tabBarStyle: { height: tabBarHeight, elevation: 0 },
+      }}
+    >
+      <Tab.Screen name="Hub" component={HubScreen} options={createTabOptions(House)} />
+    </Tab.Navigator>
+  );
+}

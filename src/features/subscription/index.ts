@@ -1,0 +1,1 @@
+export { SubscriptionGate } from './SubscriptionGate';

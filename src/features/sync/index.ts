@@ -1,0 +1,2 @@
+export { FirstSyncProgress } from './FirstSyncProgress';
+export { SyncChip } from './SyncChip';
