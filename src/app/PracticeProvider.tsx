@@ -2,6 +2,7 @@ import { useMemo, type ReactElement, type ReactNode } from 'react';
 import { getPlan } from '@/domain/entitlement';
 import type { Settings } from '@/domain/records';
 import { toLocalDate } from '@/domain/time-zones';
+import { FirstSyncProgress } from '@/features/sync';
 import { LocalDayContext, PlanContext, SettingsContext, useAccount } from '@/queries/account-context';
 import { appearanceQuery } from '@/queries/appearance';
 import { recordQueries } from '@/queries/records';
@@ -9,6 +10,7 @@ import { useStoreQuery } from '@/queries/store-query';
 import { useNow } from '@/queries/use-now';
 import { createFormatter, FormatterContext } from '@/shared/format';
 import { ThemeProvider } from '@/shared/theme';
+import { Screen } from '@/shared/ui';
 import { LaunchScreen } from './LaunchScreen';
 
 /** Loads the settings, and provides them with everything that follows from them: today, the plan and formats. */
@@ -16,7 +18,13 @@ export function PracticeProvider({ children }: { children: ReactNode }): ReactEl
   const settings = useStoreQuery(recordQueries.settings());
   const appearance = useStoreQuery(appearanceQuery);
   if (settings.isLoadingError) throw settings.error;
-  if (!settings.data || appearance.isPending) return <LaunchScreen />;
+  if (settings.data === undefined || appearance.isPending) return <LaunchScreen />;
+  if (settings.data === null)
+    return (
+      <Screen>
+        <FirstSyncProgress />
+      </Screen>
+    );
   return (
     <ThemeProvider appearance={appearance.data ?? 'system'}>
       <SettingsProvider settings={settings.data}>{children}</SettingsProvider>

@@ -1,7 +1,7 @@
 import type { Entity, RecordByEntity, Settings } from '@/domain/records';
 import { findDeviceValue } from '@/storage/device-values';
 import { findRecord } from '@/storage/records/find';
-import { getSettings } from '@/storage/settings';
+import { findSettings } from '@/storage/settings';
 import type { StoreQuery } from './store-query';
 
 export const recordQueries = {
@@ -10,7 +10,7 @@ export const recordQueries = {
     key: ['record', entity, id],
     read: (db) => findRecord(db, entity, id),
   }),
-  settings: (): StoreQuery<Settings> => ({ key: ['settings'], read: getSettings }),
+  settings: (): StoreQuery<Settings | null> => ({ key: ['settings'], read: findSettings }),
   deviceValue: <Value>(key: string): StoreQuery<Value | null> => ({
     key: ['deviceValue', key],
     read: (db) => findDeviceValue<Value>(db, key),

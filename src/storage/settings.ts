@@ -2,7 +2,7 @@ import type { Settings } from '@/domain/records';
 import type { Database } from './database';
 import { settings } from './schema/records';
 
-/** Returns null only before the account's first sign-in on this device. */
+/** Returns null only after a reinstall on iOS, which keeps the keychain's token, until a pull brings the row. */
 export async function findSettings(db: Database): Promise<Settings | null> {
   return (await db.select().from(settings).get()) ?? null;
 }

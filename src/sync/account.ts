@@ -3,7 +3,6 @@ import type { Settings } from '@/domain/records';
 import type { Credentials } from '@/platform/credentials';
 import type { Device } from '@/platform/device';
 import { applyServerRecords } from '@/storage/replica/apply-records';
-import { findSettings } from '@/storage/settings';
 import { openStore, type Store } from '@/storage/store';
 import { createSyncEngine, type SyncEngine } from './engine';
 
@@ -54,9 +53,4 @@ export async function openAccount(
 /** Stores the `farrier` of a sign-in response, so that screens have their settings before the first pull. */
 export function saveSignedInFarrier({ store }: Account, farrier: Settings): Promise<void> {
   return store.write((transaction) => applyServerRecords(transaction, 'settings', [farrier]));
-}
-
-/** False after a reinstall on iOS, which keeps the keychain but not the database. */
-export async function hasLocalData({ store }: Account): Promise<boolean> {
-  return (await store.read(findSettings)) !== null;
 }

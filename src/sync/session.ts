@@ -2,8 +2,8 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Settings } from '@/domain/records';
 import type { Credentials } from '@/platform/credentials';
 import type { Device } from '@/platform/device';
-import { getSettings } from '@/storage/settings';
-import { hasLocalData, openAccount, saveSignedInFarrier, type Account } from './account';
+import { findSettings } from '@/storage/settings';
+import { openAccount, saveSignedInFarrier, type Account } from './account';
 
 export type SessionState =
   | { status: 'restoring' }
@@ -38,8 +38,8 @@ export function createSession(device: Device): Session {
 
   async function expireSession(account: Account): Promise<void> {
     if (findOpenAccount() !== account) return;
-    const { email } = await account.store.read(getSettings);
-    await endSession(account, email);
+    const settings = await account.store.read(findSettings);
+    await endSession(account, settings?.email ?? null);
   }
 
   async function open(credentials: Credentials): Promise<Account> {
@@ -56,10 +56,8 @@ export function createSession(device: Device): Session {
     state,
     async restore() {
       const credentials = await device.credentials.read();
-      const account = credentials && (await open(credentials));
-      if (account && (await hasLocalData(account))) return activate(account);
-      await account?.close();
-      state.setState({ status: 'signedOut', expiredEmail: null }, true);
+      if (credentials) activate(await open(credentials));
+      else state.setState({ status: 'signedOut', expiredEmail: null }, true);
     },
     async signIn({ token, farrier }) {
       const credentials = { farrierId: farrier.id, token };
