@@ -30,17 +30,19 @@ async function fetchPage(store: Store, api: Api, cursor: string | null): Promise
   return response;
 }
 
+async function storePage(store: Store, response: PullResponse, onProgress: ProgressListener): Promise<void> {
+  await store.write((transaction) => applyPulledPage(transaction, toPulledPage(response)));
+  onProgress(response.progress);
+}
+
 async function pullPages(store: Store, api: Api, onProgress: ProgressListener): Promise<void> {
   const { cursor } = await store.read(getPullState);
-  let response: PullResponse | null = await fetchPage(store, api, cursor);
-  while (response) {
-    const page = toPulledPage(response);
-    const { progress } = response;
+  let response = await fetchPage(store, api, cursor);
+  while (response.hasMore) {
     // The next page downloads while this one is stored.
-    const nextResponse: Promise<PullResponse> | null = page.hasMore ? fetchPage(store, api, page.cursor) : null;
-    const applied = store.write((transaction) => applyPulledPage(transaction, page)).then(() => onProgress(progress));
-    [response] = await Promise.all([nextResponse, applied]);
+    [response] = await Promise.all([fetchPage(store, api, response.cursor), storePage(store, response, onProgress)]);
   }
+  await storePage(store, response, onProgress);
 }
 
 /** Stores every change after the saved cursor, starting again from the first page if the cursor has expired. */
