@@ -14,6 +14,7 @@ from pritchel.context import Adapters, create_context
 from pritchel.dependencies import MAX_REQUEST_TRANSACTIONS
 from pritchel.errors import ErrorResponse, install_error_handlers
 from pritchel.logs import RequestLogMiddleware
+from pritchel.reminders.router import router as reminders_router
 from pritchel.settings import Settings
 from pritchel.sync.live_router import router as live_router
 from pritchel.sync.live_updates import NotificationRelay
@@ -23,6 +24,7 @@ ROUTERS = [
     health.router,
     auth_router,
     sync_router,
+    reminders_router,
     live_router,
 ]
 

@@ -11,6 +11,7 @@ from sqlalchemy.orm import Session, sessionmaker
 from pritchel.clock import Clock
 from pritchel.database import create_database_engine
 from pritchel.mail import MailSender
+from pritchel.reminders.sms import SmsSender
 from pritchel.settings import Settings
 
 ResultT = TypeVar("ResultT")
@@ -22,6 +23,7 @@ class Adapters:
 
     clock: Clock
     mail_sender: MailSender
+    sms_sender: SmsSender
 
 
 @dataclass(frozen=True)

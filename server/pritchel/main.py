@@ -7,6 +7,7 @@ from pritchel.clock import SystemClock
 from pritchel.context import Adapters, AppContext, create_context
 from pritchel.logs import configure_logging
 from pritchel.mail import SmtpMailSender
+from pritchel.reminders.gateway import create_sms_sender
 from pritchel.settings import Settings, SmtpSettings, load_settings
 
 
@@ -14,6 +15,7 @@ def create_production_adapters() -> Adapters:
     return Adapters(
         clock=SystemClock(),
         mail_sender=SmtpMailSender(load_settings(SmtpSettings)),
+        sms_sender=create_sms_sender(),
     )
 
 

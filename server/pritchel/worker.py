@@ -10,11 +10,15 @@ from celery.beat import Scheduler, Service
 from pritchel.auth.cleanup import delete_expired_auth_rows
 from pritchel.context import AppContext
 from pritchel.jobs import Job, run_job
+from pritchel.reminders.jobs import check_deliveries, delete_old_deliveries, send_automatic_reminders
 from pritchel.sync.purge import PhotoPurgeHook, purge_all_tombstones
 
 PHOTO_PURGE_HOOKS: list[PhotoPurgeHook] = []
 
 JOBS = [
+    Job("send_automatic_reminders", timedelta(minutes=1), send_automatic_reminders),
+    Job("check_deliveries", timedelta(seconds=10), check_deliveries),
+    Job("delete_old_deliveries", timedelta(days=1), delete_old_deliveries),
     Job("delete_expired_auth_rows", timedelta(hours=1), delete_expired_auth_rows),
     Job("purge_tombstones", timedelta(days=1), lambda context: purge_all_tombstones(context, PHOTO_PURGE_HOOKS)),
 ]
