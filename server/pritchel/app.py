@@ -14,6 +14,7 @@ from pritchel.context import Adapters, create_context
 from pritchel.dependencies import MAX_REQUEST_TRANSACTIONS
 from pritchel.errors import ErrorResponse, install_error_handlers
 from pritchel.logs import RequestLogMiddleware
+from pritchel.photos.router import router as photos_router
 from pritchel.reminders.router import router as reminders_router
 from pritchel.settings import Settings
 from pritchel.sync.live_router import router as live_router
@@ -24,6 +25,7 @@ ROUTERS = [
     health.router,
     auth_router,
     sync_router,
+    photos_router,
     reminders_router,
     live_router,
 ]

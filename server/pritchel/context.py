@@ -11,6 +11,7 @@ from sqlalchemy.orm import Session, sessionmaker
 from pritchel.clock import Clock
 from pritchel.database import create_database_engine
 from pritchel.mail import MailSender
+from pritchel.photos.store import DirectoryPhotoStore, PhotoStore
 from pritchel.reminders.sms import SmsSender
 from pritchel.settings import Settings
 
@@ -30,6 +31,7 @@ class Adapters:
 class AppContext:
     settings: Settings
     adapters: Adapters
+    photo_store: PhotoStore
     engine: Engine
     database: sessionmaker[Session]
     """`with context.database.begin() as session:` runs one transaction."""
@@ -37,7 +39,8 @@ class AppContext:
 
 def create_context(settings: Settings, adapters: Adapters) -> AppContext:
     engine = create_database_engine(settings.database_url)
-    return AppContext(settings, adapters, engine, sessionmaker(engine, expire_on_commit=False))
+    photo_store = DirectoryPhotoStore(settings.photo_directory)
+    return AppContext(settings, adapters, photo_store, engine, sessionmaker(engine, expire_on_commit=False))
 
 
 async def run_in_transaction(context: AppContext, operation: Callable[[Session], ResultT]) -> ResultT:

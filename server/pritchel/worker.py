@@ -10,10 +10,11 @@ from celery.beat import Scheduler, Service
 from pritchel.auth.cleanup import delete_expired_auth_rows
 from pritchel.context import AppContext
 from pritchel.jobs import Job, run_job
+from pritchel.photos.service import delete_purged_files
 from pritchel.reminders.jobs import check_deliveries, delete_old_deliveries, send_automatic_reminders
 from pritchel.sync.purge import PhotoPurgeHook, purge_all_tombstones
 
-PHOTO_PURGE_HOOKS: list[PhotoPurgeHook] = []
+PHOTO_PURGE_HOOKS: list[PhotoPurgeHook] = [delete_purged_files]
 
 JOBS = [
     Job("send_automatic_reminders", timedelta(minutes=1), send_automatic_reminders),
