@@ -26,6 +26,13 @@ module.exports = {
     },
     {
       ...commonConfig,
+      displayName: 'server',
+      testMatch: ['<rootDir>/test/**/*.server.test.ts'],
+      globalSetup: '<rootDir>/test/support/server-setup.ts',
+      globalTeardown: '<rootDir>/test/support/server-teardown.ts',
+    },
+    {
+      ...commonConfig,
       displayName: 'react-native',
       testMatch: ['<rootDir>/test/**/*.test.tsx'],
       preset: '@react-native/jest-preset',

@@ -1,9 +1,12 @@
 /** HTTP calls to the development API, shared by the seed, the panel and the tests. */
 import { v4 as createUuid } from 'uuid';
+import type { components } from '@/api/schema';
 import { DAY_MS, toInstant, type Instant } from '@/domain/dates';
 import { TEST_PASSWORD } from './seed/logins';
 
 const MAX_PUSH_OP_COUNT = 500;
+
+type PullResponse = components['schemas']['PullResponse'];
 
 export interface Account {
   apiUrl: string;
@@ -16,7 +19,7 @@ export interface Account {
 export interface RecordedEmail {
   to: string;
   subject: string;
-  body: string;
+  text: string;
 }
 
 /** A record to push. `versionId` is the version that it replaces, and is absent or null for a new record. */
@@ -37,17 +40,21 @@ export class HttpError extends Error {
   }
 }
 
-/** Sends `body` as JSON and returns the parsed response. Throws `HttpError` for a status other than 2xx. */
+/** Sends `body` as JSON, unless it is `FormData`. Throws `HttpError` for a status other than 2xx. */
 export async function requestJson<Result>(
   { apiUrl, token }: { apiUrl: string; token?: string },
   method: string,
   path: string,
   body?: unknown,
 ): Promise<Result> {
+  const isMultipart = body instanceof FormData;
   const response = await fetch(apiUrl + path, {
     method,
-    headers: { 'Content-Type': 'application/json', ...(token && { Authorization: `Bearer ${token}` }) },
-    body: JSON.stringify(body),
+    headers: {
+      ...(!isMultipart && { 'Content-Type': 'application/json' }),
+      ...(token && { Authorization: `Bearer ${token}` }),
+    },
+    body: isMultipart ? body : JSON.stringify(body),
   });
   const text = await response.text();
   if (!response.ok) throw new HttpError(response.status, `${method} ${path} returned ${response.status}: ${text}`);
@@ -84,7 +91,10 @@ export function createAccount(
 }
 
 /** Upserts `recordsByEntity` as another device would. Throws unless the server applies every op. */
-export async function pushRecords(account: Account, recordsByEntity: RecordsByEntity): Promise<void> {
+export async function pushRecords<Records extends RecordsByEntity>(
+  account: Account,
+  recordsByEntity: Records,
+): Promise<void> {
   const createdAt = toInstant(Date.now());
   const ops = Object.entries(recordsByEntity).flatMap(([entity, records]) =>
     records.map((record) => ({
@@ -109,6 +119,27 @@ export async function pushRecords(account: Account, recordsByEntity: RecordsByEn
   }
 }
 
+/** Returns every record that the server holds for `account`, tombstones included. */
+export async function pullRecords(account: Account): Promise<PullResponse['changes']> {
+  let page = await requestJson<PullResponse>(account, 'GET', '/sync/pull');
+  const changes: Record<string, unknown[]> = page.changes;
+  while (page.hasMore) {
+    page = await requestJson<PullResponse>(account, 'GET', `/sync/pull?since=${encodeURIComponent(page.cursor)}`);
+    for (const [key, records] of Object.entries(page.changes)) changes[key]?.push(...records);
+  }
+  return changes as PullResponse['changes'];
+}
+
+export async function uploadPhoto(
+  account: Account,
+  photoId: string,
+  jpegBytes: Uint8Array<ArrayBuffer>,
+): Promise<void> {
+  const form = new FormData();
+  form.append('file', new Blob([jpegBytes], { type: 'image/jpeg' }), `${photoId}.jpg`);
+  await requestJson(account, 'PUT', `/photos/${photoId}/original`, form);
+}
+
 export async function setEntitlement(
   { apiUrl, email }: Account,
   dates: { trialEndsAt: Instant; entitlementExpiresAt: Instant | null },
@@ -121,7 +152,6 @@ export function expireEntitlement(account: Account): Promise<void> {
 }
 
 /** Returns the emails that the fake sender recorded for `address`, oldest first. */
-export async function listEmails(apiUrl: string, address: string): Promise<RecordedEmail[]> {
-  const emails = await requestJson<RecordedEmail[]>({ apiUrl }, 'GET', '/dev/emails');
-  return emails.filter((email) => email.to === address);
+export function listEmails(apiUrl: string, address: string): Promise<RecordedEmail[]> {
+  return requestJson({ apiUrl }, 'GET', `/dev/emails?to=${encodeURIComponent(address)}`);
 }

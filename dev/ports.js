@@ -5,12 +5,4 @@ const API_PORT = Number(process.env.PRITCHEL_API_PORT ?? 8000);
 const METRO_PORT = Number(process.env.PRITCHEL_METRO_PORT ?? 8081);
 const PREVIEW_PORT = Number(process.env.PRITCHEL_PREVIEW_PORT ?? 8082);
 
-module.exports = {
-  HOST,
-  API_PORT,
-  METRO_PORT,
-  PREVIEW_PORT,
-  API_URL: `http://${HOST}:${API_PORT}`,
-  METRO_URL: `http://${HOST}:${METRO_PORT}`,
-  PREVIEW_URL: `http://${HOST}:${PREVIEW_PORT}`,
-};
+module.exports = { HOST, API_PORT, METRO_PORT, PREVIEW_PORT };

@@ -8,7 +8,7 @@ export function EmailsSection({ device }: SectionProps): ReactElement {
     <OutboxSection<RecordedEmail>
       title="Emails sent"
       url={`${device.network.apiUrl}/dev/emails`}
-      describeMessage={(email) => ({ label: email.subject, detail: `To ${email.to}\n${email.body.trim()}` })}
+      describeMessage={(email) => ({ label: email.subject, detail: `To ${email.to}\n${email.text.trim()}` })}
     />
   );
 }

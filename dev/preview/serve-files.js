@@ -1,6 +1,6 @@
 const fs = require('node:fs');
 const path = require('node:path');
-const { API_URL, PREVIEW_URL } = require('../ports');
+const { API_PORT, HOST } = require('../ports');
 
 const PUBLIC_DIRECTORY = path.join(__dirname, 'public');
 const SAMPLE_PHOTO_DIRECTORY = path.join(__dirname, '../sample-photos');
@@ -38,11 +38,11 @@ const FILE_PATHS_BY_URL = {
 
 /** Connect middleware for the preview's pages, fonts, WebAssembly modules and settings. */
 function servePreviewFiles(request, response, next) {
-  const { pathname } = new URL(request.url, PREVIEW_URL);
+  const [pathname] = request.url.split('?');
   const filePath = FILE_PATHS_BY_URL[pathname];
   if (pathname === '/settings.js') {
     response.setHeader('Content-Type', CONTENT_TYPES['.js']);
-    response.end(`globalThis.previewSettings = ${JSON.stringify({ apiUrl: API_URL })};`);
+    response.end(`globalThis.previewSettings = ${JSON.stringify({ apiUrl: `http://${HOST}:${API_PORT}` })};`);
   } else if (filePath) {
     response.setHeader('Content-Type', CONTENT_TYPES[path.extname(filePath)]);
     fs.createReadStream(filePath).on('error', next).pipe(response);

@@ -36,7 +36,7 @@ export type FakeDevice = ReturnType<typeof createDefaultFakes> & FakePhotoDevice
 /** Returns a device of fakes. Its `network`, overridden or not, fails while its `connectivity` is offline. */
 export function createFakeDevice<Overrides extends Partial<Device> = object>(
   overrides?: Overrides,
-): Omit<FakeDevice, keyof Overrides> & Overrides {
+): FakeDevice & Overrides {
   const device = Object.assign(createDefaultFakes(), overrides);
   const network = createInterruptibleNetwork(device.network, device.connectivity);
   return { ...createFakePhotoDevices(network), ...device, network };

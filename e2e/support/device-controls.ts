@@ -1,0 +1,31 @@
+import { expect, type Page } from '@playwright/test';
+import type { CalendarDate, TimeOfDay } from '@/domain/dates';
+import type { OpenedLink } from '../../test/fakes/links';
+
+export function setAirplaneMode(page: Page, isOn: boolean): Promise<void> {
+  return page.evaluate((isOnline) => previewDevice.connectivity.setOnline(isOnline), !isOn);
+}
+
+/** Waits until the Hub's chip reads "Synced". The Hub may be covered by another screen. */
+export async function waitUntilSynced(page: Page): Promise<void> {
+  await expect(page.getByLabel('Sync: Synced').first()).toBeAttached({ timeout: 30_000 });
+}
+
+export function listOpenedLinks(page: Page): Promise<OpenedLink[]> {
+  return page.evaluate(() => previewDevice.links.openedLinks);
+}
+
+async function confirmPicker(page: Page, inputLabel: string, value: string): Promise<void> {
+  await page.getByRole('textbox', { name: inputLabel }).fill(value);
+  await page.getByRole('button', { name: 'OK', exact: true }).click();
+}
+
+/** Confirms `date` in the open date picker. */
+export function pickDate(page: Page, date: CalendarDate): Promise<void> {
+  return confirmPicker(page, 'Selected date', date);
+}
+
+/** Confirms `time` in the open time picker. */
+export function pickTime(page: Page, time: TimeOfDay): Promise<void> {
+  return confirmPicker(page, 'Selected time', time);
+}

@@ -1,0 +1,50 @@
+import path from 'node:path';
+import type { Page } from '@playwright/test';
+import { PROJECT_DIRECTORY } from '../../dev/scripts/paths';
+
+export const PHONE_VIEWPORTS = { 320: { width: 320, height: 568 }, 390: { width: 390, height: 844 } };
+
+const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'screenshots');
+/** Covers the re-render, list measurement and animation that follow a change of theme or size. */
+const SETTLE_DURATION_MS = 400;
+
+interface ScreenshotOptions {
+  themes?: ('light' | 'dark')[];
+  widths?: (keyof typeof PHONE_VIEWPORTS)[];
+  /** Overrides the phone's height, to show the whole of a screen that scrolls. */
+  height?: number;
+}
+
+async function saveContactSheet(page: Page, name: string, images: Buffer[]): Promise<void> {
+  const imageTags = images.map((image) => `<img src="data:image/png;base64,${image.toString('base64')}">`);
+  const sheet = await page.context().newPage();
+  await sheet.setContent(
+    `<main style="display: flex; align-items: start; gap: 16px; width: max-content; padding: 16px; background: gray">
+      ${imageTags.join('')}
+    </main>`,
+  );
+  await sheet.getByRole('main').screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`) });
+  await sheet.close();
+}
+
+/** Saves each theme and width as screenshots/THEME-WIDTH/NAME.png, and all side by side as screenshots/NAME.png. */
+export async function takeScreenshots(
+  page: Page,
+  name: string,
+  { themes = ['light', 'dark'], widths = [390, 320], height }: ScreenshotOptions = {},
+): Promise<void> {
+  const originalViewport = page.viewportSize()!;
+  const images: Buffer[] = [];
+  await page.mouse.move(0, 0);
+  for (const width of widths) {
+    await page.setViewportSize({ width, height: height ?? PHONE_VIEWPORTS[width].height });
+    for (const theme of themes) {
+      await page.emulateMedia({ colorScheme: theme });
+      await page.waitForTimeout(SETTLE_DURATION_MS);
+      images.push(await page.screenshot({ path: path.join(OUTPUT_DIRECTORY, `${theme}-${width}`, `${name}.png`) }));
+    }
+  }
+  await page.setViewportSize(originalViewport);
+  await page.emulateMedia({ colorScheme: 'light' });
+  await saveContactSheet(page, name, images);
+}

@@ -1,0 +1,3 @@
+export default async function stopSharedApiServer(): Promise<void> {
+  await globalThis.sharedApiServer?.stop();
+}
