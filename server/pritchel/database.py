@@ -41,6 +41,8 @@ CONNECTION_OPTIONS: dict[str, Any] = {
     "keepalives_interval": 5,
     "keepalives_count": 3,
     "tcp_user_timeout": 30_000,
+    # A prepared statement keeps a plan chosen while a table was small, and then scans it as it grows.
+    "prepare_threshold": None,
     "client_encoding": "utf8",
     "options": "-c timezone=UTC -c statement_timeout=30s -c jit=off",
 }

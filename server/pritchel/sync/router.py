@@ -1,6 +1,7 @@
 from typing import Annotated
 
-from fastapi import APIRouter, Query, Response
+from fastapi import APIRouter, Query, Request, Response
+from isal import igzip
 
 from pritchel.auth.dependencies import CurrentFarrier
 from pritchel.dependencies import DatabaseSession, Now
@@ -20,11 +21,17 @@ def push_changes(body: PushRequest, farrier: CurrentFarrier, session: DatabaseSe
 
 @router.get("/sync/pull", response_model=PullResponse)
 def pull_changes(
+    request: Request,
     farrier: CurrentFarrier,
     session: DatabaseSession,
     now: Now,
     since: Annotated[str | None, Query(pattern=CURSOR_PATTERN)] = None,
 ) -> Response:
     """Return the next page of changes after the cursor `since`, or 410 `cursor_expired`."""
-    body = render_pull_page(session, farrier.id, since, now)
-    return Response(body, media_type="application/json", headers={"Cache-Control": "no-store"})
+    body = render_pull_page(session, farrier.id, since, now).encode()
+    headers = {"Cache-Control": "no-store"}
+    if "gzip" in request.headers.get("Accept-Encoding", ""):
+        # ISA-L is several times faster than the middleware's zlib, which would take a third of a first sync.
+        body = igzip.compress(body, compresslevel=1)
+        headers["Content-Encoding"] = "gzip"
+    return Response(body, media_type="application/json", headers=headers)

@@ -1,7 +1,7 @@
 from typing import Annotated, Any, Literal
 from uuid import UUID
 
-from pydantic import Field, ValidationError, ValidatorFunctionWrapHandler, WrapValidator
+from pydantic import Field, SerializeAsAny, SkipValidation, ValidationError, ValidatorFunctionWrapHandler, WrapValidator
 
 from pritchel.errors import describe_validation_issues
 from pritchel.schemas import Instant, Schema
@@ -52,7 +52,10 @@ class PushResult(Schema):
     status: PushStatus
     code: PushCode | None
     message: str | None
-    record: records.AnyRecord | None = Field(description="The stored record after the whole batch, if there is one.")
+    # Trying each member of the union in turn would double the cost of a push.
+    record: SerializeAsAny[SkipValidation[records.AnyRecord | None]] = Field(
+        description="The stored record after the whole batch, if there is one."
+    )
 
 
 class PushResponse(Schema):
