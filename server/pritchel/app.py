@@ -8,7 +8,9 @@ from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
 from pritchel import health
+from pritchel.account.router import router as account_router
 from pritchel.auth.router import router as auth_router
+from pritchel.billing.router import router as billing_router
 from pritchel.body_limit import BodyLimitMiddleware
 from pritchel.context import Adapters, create_context
 from pritchel.dependencies import MAX_REQUEST_TRANSACTIONS
@@ -24,6 +26,8 @@ from pritchel.sync.router import router as sync_router
 ROUTERS = [
     health.router,
     auth_router,
+    account_router,
+    billing_router,
     sync_router,
     photos_router,
     reminders_router,

@@ -3,6 +3,7 @@
 import typer
 from sqlalchemy.exc import OperationalError
 
+from pritchel.billing.commands import grant_days
 from pritchel.database import migrate_database
 from pritchel.main import create_production_context
 from pritchel.server import run_server
@@ -10,6 +11,7 @@ from pritchel.settings import DatabaseSettings, load_settings
 from pritchel.worker import run_worker
 
 cli = typer.Typer(help="Operate a Pritchel server.", no_args_is_help=True, pretty_exceptions_enable=False)
+cli.command("grant")(grant_days)
 
 
 @cli.command("migrate")

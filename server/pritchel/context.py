@@ -8,6 +8,7 @@ from fastapi.concurrency import run_in_threadpool
 from sqlalchemy import Engine
 from sqlalchemy.orm import Session, sessionmaker
 
+from pritchel.billing.receipts import Stores
 from pritchel.clock import Clock
 from pritchel.database import create_database_engine
 from pritchel.mail import MailSender
@@ -24,6 +25,7 @@ class Adapters:
 
     clock: Clock
     mail_sender: MailSender
+    stores: Stores
     sms_sender: SmsSender
 
 

@@ -3,6 +3,8 @@
 from fastapi import FastAPI
 
 from pritchel.app import create_app
+from pritchel.billing.settings import BillingSettings
+from pritchel.billing.stores import create_stores
 from pritchel.clock import SystemClock
 from pritchel.context import Adapters, AppContext, create_context
 from pritchel.logs import configure_logging
@@ -12,9 +14,11 @@ from pritchel.settings import Settings, SmtpSettings, load_settings
 
 
 def create_production_adapters() -> Adapters:
+    clock = SystemClock()
     return Adapters(
-        clock=SystemClock(),
+        clock=clock,
         mail_sender=SmtpMailSender(load_settings(SmtpSettings)),
+        stores=create_stores(load_settings(BillingSettings), clock),
         sms_sender=create_sms_sender(),
     )
 

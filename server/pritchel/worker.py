@@ -8,6 +8,7 @@ from celery import Celery
 from celery.beat import Scheduler, Service
 
 from pritchel.auth.cleanup import delete_expired_auth_rows
+from pritchel.billing.service import recheck_play_subscriptions
 from pritchel.context import AppContext
 from pritchel.jobs import Job, run_job
 from pritchel.photos.service import delete_purged_files
@@ -17,6 +18,7 @@ from pritchel.sync.purge import PhotoPurgeHook, purge_all_tombstones
 PHOTO_PURGE_HOOKS: list[PhotoPurgeHook] = [delete_purged_files]
 
 JOBS = [
+    Job("recheck_play_subscriptions", timedelta(minutes=15), recheck_play_subscriptions),
     Job("send_automatic_reminders", timedelta(minutes=1), send_automatic_reminders),
     Job("check_deliveries", timedelta(seconds=10), check_deliveries),
     Job("delete_old_deliveries", timedelta(days=1), delete_old_deliveries),

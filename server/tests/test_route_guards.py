@@ -11,6 +11,7 @@ from tests.support.billing import get_error
 
 PUBLIC_ROUTES = {
     "GET /health",
+    "GET /ready",
     "POST /auth/code/request",
     "POST /auth/code/verify",
     "POST /auth/login",
@@ -47,7 +48,7 @@ def test_the_document_lists_every_route_of_the_app(app):
 
 
 def test_every_exempt_route_exists():
-    assert (PUBLIC_ROUTES | ROUTES_ALLOWED_WHEN_LAPSED) - ROUTES == set()
+    assert set() == (PUBLIC_ROUTES | ROUTES_ALLOWED_WHEN_LAPSED) - ROUTES
 
 
 @pytest.mark.parametrize("route", sorted(ROUTES - PUBLIC_ROUTES))
