@@ -1,24 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
-import Clock from 'lucide-react-native/icons/clock';
-import CloudCheck from 'lucide-react-native/icons/cloud-check';
-import CloudOff from 'lucide-react-native/icons/cloud-off';
-import RefreshCw from 'lucide-react-native/icons/refresh-cw';
-import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import type { SyncStatus } from '@/domain/sync-status';
 import { useSyncStatus } from '@/queries/sync';
 import { joinDetails } from '@/shared/format';
-import { spacing, type Tone } from '@/shared/theme';
-import { Badge, Touchable, type Icon } from '@/shared/ui';
-
-export const STATUS_STYLES: Record<SyncStatus, { tone: Tone; icon: Icon }> = {
-  offline: { tone: 'warning', icon: CloudOff },
-  needsAttention: { tone: 'danger', icon: TriangleAlert },
-  pending: { tone: 'neutral', icon: Clock },
-  syncing: { tone: 'neutral', icon: RefreshCw },
-  failed: { tone: 'warning', icon: RefreshCw },
-  synced: { tone: 'accent', icon: CloudCheck },
-};
+import { spacing } from '@/shared/theme';
+import { Badge, Touchable } from '@/shared/ui';
+import { STATUS_STYLES } from './status-styles';
 
 function getChipLabel(status: SyncStatus, pendingCount: number): string {
   const pendingLabel = `Pending ${pendingCount}`;

@@ -1,2 +1,3 @@
 export { FirstSyncProgress } from './FirstSyncProgress';
 export { SyncChip } from './SyncChip';
+export { SyncScreen } from './SyncScreen';

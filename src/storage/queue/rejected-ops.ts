@@ -1,18 +1,13 @@
 import { and, desc, eq, exists, isNotNull, ne, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
-import type { Entity } from '@/domain/records';
 import type { Database } from '@/storage/database';
+import type { RecordKey } from '@/storage/records/entities';
 import { applyServerRecords, removeRecords } from '@/storage/replica/apply-records';
 import { rebaseDeletions } from '@/storage/replica/rebase-deletions';
 import { syncOps } from '@/storage/schema/sync';
 import type { Transaction } from '@/storage/store';
 import type { QueuedOp } from './queue-ops';
 import { SUBSCRIPTION_REQUIRED_CODE } from './read-queue';
-
-export interface RecordKey {
-  entity: Entity;
-  entityId: string;
-}
 
 function isOpFor({ entity, entityId }: RecordKey): SQL | undefined {
   return and(eq(syncOps.entity, entity), eq(syncOps.entityId, entityId));

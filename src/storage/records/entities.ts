@@ -3,6 +3,11 @@ import type { SQLiteColumn, SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Entity, FieldsByEntity, RecordByEntity, RecordMetadata } from '@/domain/records';
 import * as schema from '@/storage/schema/records';
 
+export interface RecordKey {
+  entity: Entity;
+  entityId: string;
+}
+
 export type RecordTable = SQLiteTable & Record<keyof RecordMetadata, SQLiteColumn>;
 
 type ServerFieldName<E extends Entity> = Exclude<

@@ -1,0 +1,30 @@
+import { useState, type ReactElement } from 'react';
+import { compareNames } from '@/domain/search';
+import { useLocalDay } from '@/queries/account-context';
+import { useStoreQuery, useStoreWrite } from '@/queries/store-query';
+import { syncReportQueries } from '@/queries/sync-report';
+import { useWriteGuard } from '@/shared/navigation/subscribe-prompt';
+import { Button, OptionSheet, useToast } from '@/shared/ui';
+import { moveOrphanedVisit } from '@/storage/sync-report';
+
+export function MoveVisitButton({ visitId }: { visitId: string }): ReactElement {
+  const toast = useToast();
+  const guardWrite = useWriteGuard();
+  const [isChoosing, setIsChoosing] = useState(false);
+  const { data: horses = [] } = useStoreQuery(syncReportQueries.horses(useLocalDay()));
+  const move = useStoreWrite(moveOrphanedVisit, { onSuccess: () => toast.show({ message: 'Visit moved' }) });
+  const options = horses.map(({ id, name, clientName }) => ({ value: id, label: name, description: clientName }));
+  return (
+    <>
+      <Button label="Move to another horse" isCompact onPress={guardWrite(() => setIsChoosing(true))} />
+      <OptionSheet
+        isOpen={isChoosing}
+        title="Move visit to"
+        searchPlaceholder="Horse or client"
+        options={options.sort((left, right) => compareNames(left.label, right.label))}
+        onClose={() => setIsChoosing(false)}
+        onSelect={(horseId) => move.mutate({ visitId, horseId })}
+      />
+    </>
+  );
+}

@@ -1,0 +1,61 @@
+import { useMutation } from '@tanstack/react-query';
+import RefreshCw from 'lucide-react-native/icons/refresh-cw';
+import type { ReactElement } from 'react';
+import { ConnectionError } from '@/api/errors';
+import { useAccount } from '@/queries/account-context';
+import { useStoreQuery } from '@/queries/store-query';
+import { syncReportQueries } from '@/queries/sync-report';
+import { Button, Header, QueryView, Screen, useToast } from '@/shared/ui';
+import { CardSection } from './CardSection';
+import { NoticeCard } from './NoticeCard';
+import { RefusedChangeCard } from './RefusedChangeCard';
+import { ReplacedEditCard } from './ReplacedEditCard';
+import { SyncStatusCard } from './SyncStatusCard';
+import { WaitingChanges } from './WaitingChanges';
+
+export function SyncScreen(): ReactElement {
+  const account = useAccount();
+  const toast = useToast();
+  const query = useStoreQuery(syncReportQueries.report());
+  const syncNow = useMutation({
+    mutationFn: () => account.sync.syncNow(),
+    onError: (error) =>
+      toast.show({
+        message:
+          error instanceof ConnectionError ? 'Needs connection' : "That didn't finish. It tries again by itself.",
+      }),
+  });
+
+  return (
+    <Screen
+      header={<Header title="Sync" />}
+      footer={<Button label="Sync now" icon={RefreshCw} isLoading={syncNow.isPending} onPress={syncNow.mutate} />}
+    >
+      <SyncStatusCard />
+      <QueryView query={query}>
+        {(report) => (
+          <>
+            <CardSection
+              title="Not accepted"
+              explanation="These changes are still on this phone only."
+              items={report.refusedChanges}
+            >
+              {(change) => <RefusedChangeCard key={change.entityId} change={change} />}
+            </CardSection>
+            <CardSection
+              title="Replaced edits"
+              explanation="Two devices changed the same thing, and the later change was kept."
+              items={report.replacedEdits}
+            >
+              {(edit) => <ReplacedEditCard key={edit.id} edit={edit} />}
+            </CardSection>
+            <CardSection title="Moved while syncing" explanation="Nothing was lost." items={report.notices}>
+              {(notice) => <NoticeCard key={notice.entityId} notice={notice} />}
+            </CardSection>
+            <WaitingChanges report={report} />
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,17 @@
+import { listDueHorses, type DueHorse, type LocalDay } from '@/storage/due-horses';
+import type { ServerClock } from '@/storage/server-clock';
+import { listRecentDeletions, type Deletion } from '@/storage/recently-deleted';
+import { getSyncReport, type SyncReport } from '@/storage/sync-report';
+import type { StoreQuery } from './store-query';
+
+export const syncReportQueries = {
+  report: (): StoreQuery<SyncReport> => ({ key: ['sync', 'report'], read: getSyncReport }),
+  horses: (day: LocalDay): StoreQuery<DueHorse[]> => ({
+    key: ['sync', 'horses', day],
+    read: (db) => listDueHorses(db, day),
+  }),
+  recentDeletions: (clock: ServerClock): StoreQuery<Deletion[]> => ({
+    key: ['sync', 'recentDeletions'],
+    read: (db) => listRecentDeletions(db, clock.now()),
+  }),
+};

@@ -1,0 +1,63 @@
+import { and, desc, eq, isNull, max } from 'drizzle-orm';
+import type { Database } from './database';
+import { listRejectedOps } from './queue/rejected-ops';
+import { attachSubjects, type RecordSubject } from './record-subjects';
+import type { RecordKey } from './records/entities';
+import { updateRecords } from './records/write';
+import { listReplacedEdits, type ReplacedEdit } from './replaced-edits';
+import { syncNotices, syncOps } from './schema/sync';
+import type { Transaction } from './store';
+
+const MAX_LISTED_WAITING_COUNT = 20;
+
+export interface ListedChange extends RecordKey {
+  subject: RecordSubject;
+}
+
+/** A change that the server refused, or accepted with a different outcome. `code` is the server's reason. */
+export interface FlaggedChange extends ListedChange {
+  code: string;
+}
+
+export interface SyncReport {
+  /** The most recently changed of the `waitingCount` records. */
+  waitingChanges: ListedChange[];
+  waitingCount: number;
+  refusedChanges: FlaggedChange[];
+  notices: FlaggedChange[];
+  replacedEdits: ReplacedEdit[];
+}
+
+export async function getSyncReport(db: Database): Promise<SyncReport> {
+  const waitingKeys = await db
+    .select({ entity: syncOps.entity, entityId: syncOps.entityId })
+    .from(syncOps)
+    .where(isNull(syncOps.rejectionCode))
+    .groupBy(syncOps.entity, syncOps.entityId)
+    .orderBy(desc(max(syncOps.sequence)));
+  const refusalsByRecord = new Map(
+    (await listRejectedOps(db)).map(({ entity, entityId, rejectionCode }) => {
+      return [entityId, { entity, entityId, code: String(rejectionCode) }];
+    }),
+  );
+  return {
+    waitingChanges: await attachSubjects(db, waitingKeys.slice(0, MAX_LISTED_WAITING_COUNT)),
+    waitingCount: waitingKeys.length,
+    refusedChanges: await attachSubjects(db, [...refusalsByRecord.values()]),
+    notices: await listNotices(db),
+    replacedEdits: await listReplacedEdits(db),
+  };
+}
+
+export async function listNotices(db: Database): Promise<FlaggedChange[]> {
+  return attachSubjects(db, await db.select().from(syncNotices).orderBy(desc(syncNotices.createdAt)));
+}
+
+export async function dismissNotice({ db }: Transaction, { entity, entityId }: RecordKey): Promise<void> {
+  await db.delete(syncNotices).where(and(eq(syncNotices.entity, entity), eq(syncNotices.entityId, entityId)));
+}
+
+/** Gives a visit whose horse was purged to another horse, which replaces its refused op. */
+export function moveOrphanedVisit(transaction: Transaction, move: { visitId: string; horseId: string }): Promise<void> {
+  return updateRecords(transaction, 'visit', [{ id: move.visitId, horseId: move.horseId, appointmentId: null }]);
+}
