@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { RecentlyDeletedScreen } from '@/features/recently-deleted';
 import { SubscriptionGate } from '@/features/subscription';
+import { SyncScreen } from '@/features/sync';
 import type { StackParams } from '@/shared/navigation/routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -11,6 +13,8 @@ export function StackNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Sync" getComponent={() => SyncScreen} />
+      <Stack.Screen name="RecentlyDeleted" getComponent={() => RecentlyDeletedScreen} />
 
       {/* Screens that edit. A lapsed farrier gets the subscribe prompt in their place. */}
       <Stack.Group

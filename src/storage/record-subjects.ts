@@ -36,6 +36,7 @@ export async function attachSubjects<Item extends RecordKey>(
   db: Database,
   items: readonly Item[],
 ): Promise<(Item & { subject: RecordSubject })[]> {
+  if (items.length === 0) return [];
   const records: RecordByEntity[Entity][] = [];
   for (const [entity, entityItems] of groupBy(items, (item) => item.entity)) {
     const ids = entityItems.map(({ entityId }) => entityId);

@@ -35,18 +35,20 @@ export async function getSyncReport(db: Database): Promise<SyncReport> {
     .where(isNull(syncOps.rejectionCode))
     .groupBy(syncOps.entity, syncOps.entityId)
     .orderBy(desc(max(syncOps.sequence)));
-  const refusalsByRecord = new Map(
-    (await listRejectedOps(db)).map(({ entity, entityId, rejectionCode }) => {
-      return [entityId, { entity, entityId, code: String(rejectionCode) }];
-    }),
-  );
   return {
     waitingChanges: await attachSubjects(db, waitingKeys.slice(0, MAX_LISTED_WAITING_COUNT)),
     waitingCount: waitingKeys.length,
-    refusedChanges: await attachSubjects(db, [...refusalsByRecord.values()]),
+    refusedChanges: await listRefusedChanges(db),
     notices: await listNotices(db),
     replacedEdits: await listReplacedEdits(db),
   };
+}
+
+/** Lists each record with a rejected op once, with its latest reason. */
+export async function listRefusedChanges(db: Database): Promise<FlaggedChange[]> {
+  const ops = await listRejectedOps(db);
+  const changes = ops.map(({ entity, entityId, rejectionCode }) => ({ entity, entityId, code: String(rejectionCode) }));
+  return attachSubjects(db, [...new Map(changes.map((change) => [change.entityId, change])).values()]);
 }
 
 export async function listNotices(db: Database): Promise<FlaggedChange[]> {

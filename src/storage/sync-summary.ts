@@ -1,11 +1,9 @@
-import { count } from 'drizzle-orm';
 import type { Instant } from '@/domain/dates';
-import { isLive } from './conditions';
 import type { Database } from './database';
-import { countQueue } from './queue/read-queue';
+import { countPendingRecords } from './queue/read-queue';
+import { listReplacedEdits } from './replaced-edits';
 import { getPullState } from './replica/pull-state';
-import { syncConflicts } from './schema/records';
-import { syncNotices } from './schema/sync';
+import { listNotices, listRefusedChanges } from './sync-report';
 
 export interface SyncSummary {
   /** Records with something still to upload. */
@@ -17,13 +15,7 @@ export interface SyncSummary {
 }
 
 export async function getSyncSummary(db: Database): Promise<SyncSummary> {
-  const { pendingRecordCount, rejectedOpCount } = await countQueue(db);
-  const conflicts = await db.select({ count: count() }).from(syncConflicts).where(isLive(syncConflicts)).get();
-  const notices = await db.select({ count: count() }).from(syncNotices).get();
+  const attentionItems = [await listRefusedChanges(db), await listReplacedEdits(db), await listNotices(db)];
   const { lastSyncedAt } = await getPullState(db);
-  return {
-    pendingCount: pendingRecordCount,
-    attentionCount: rejectedOpCount + (conflicts?.count ?? 0) + (notices?.count ?? 0),
-    lastSyncedAt,
-  };
+  return { pendingCount: await countPendingRecords(db), attentionCount: attentionItems.flat().length, lastSyncedAt };
 }

@@ -1,5 +1,4 @@
 import { useState, type ReactElement } from 'react';
-import { compareNames } from '@/domain/search';
 import { useLocalDay } from '@/queries/account-context';
 import { useStoreQuery, useStoreWrite } from '@/queries/store-query';
 import { syncReportQueries } from '@/queries/sync-report';
@@ -21,7 +20,7 @@ export function MoveVisitButton({ visitId }: { visitId: string }): ReactElement 
         isOpen={isChoosing}
         title="Move visit to"
         searchPlaceholder="Horse or client"
-        options={options.sort((left, right) => compareNames(left.label, right.label))}
+        options={options.sort((left, right) => left.label.localeCompare(right.label))}
         onClose={() => setIsChoosing(false)}
         onSelect={(horseId) => move.mutate({ visitId, horseId })}
       />

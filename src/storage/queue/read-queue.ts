@@ -1,4 +1,4 @@
-import { and, count, countDistinct, eq, gt, isNull, max, or, sql } from 'drizzle-orm';
+import { and, countDistinct, eq, gt, isNull, max, or, sql } from 'drizzle-orm';
 import type { Entity } from '@/domain/records';
 import type { Database } from '@/storage/database';
 import { syncOps } from '@/storage/schema/sync';
@@ -45,16 +45,10 @@ export async function listPendingIds(db: Database, entity: Entity): Promise<stri
   return rows.map(({ id }) => id);
 }
 
-export interface QueueCounts {
-  /** Records with at least one queued op. */
-  pendingRecordCount: number;
-  rejectedOpCount: number;
-}
-
-export async function countQueue(db: Database): Promise<QueueCounts> {
+export async function countPendingRecords(db: Database): Promise<number> {
   const row = await db
-    .select({ pendingRecordCount: countDistinct(syncOps.entityId), rejectedOpCount: count(syncOps.rejectionCode) })
+    .select({ recordCount: countDistinct(syncOps.entityId) })
     .from(syncOps)
     .get();
-  return row ?? { pendingRecordCount: 0, rejectedOpCount: 0 };
+  return row?.recordCount ?? 0;
 }
