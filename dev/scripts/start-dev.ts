@@ -11,7 +11,7 @@ import { TEST_LOGINS, TEST_PASSWORD } from '../seed/logins';
 import { seedAccounts } from '../seed/seed-accounts';
 import { DEV_ENVIRONMENT, E2E_ENVIRONMENT, toLocalUrl } from './environment';
 import { PROJECT_DIRECTORY, SERVER_DIRECTORY } from './paths';
-import { checkPortIsFree, checkServerPackages, prepareDatabase } from './prerequisites';
+import { checkNodeVersion, checkPortIsFree, checkServerPackages, prepareDatabase } from './prerequisites';
 import { waitForResponse } from './sockets';
 
 const KILL_TIMEOUT_MS = 3000;
@@ -65,6 +65,7 @@ function reportFailure(error: Error): void {
 }
 
 async function main(): Promise<void> {
+  checkNodeVersion();
   checkServerPackages();
   await checkPortIsFree(environment.apiPort, 'PRITCHEL_API_PORT');
   await checkPortIsFree(environment.previewPort, 'PRITCHEL_PREVIEW_PORT');
