@@ -19,6 +19,7 @@ PUBLIC_ROUTES = {
     "POST /billing/app-store/notifications",
 }
 ROUTES_ALLOWED_WHEN_LAPSED = {
+    "GET /photos/{photo_id}",
     "GET /sync/pull",
     "POST /account/delete",
     "POST /auth/logout",
@@ -26,6 +27,8 @@ ROUTES_ALLOWED_WHEN_LAPSED = {
     # Checks the entitlement for each op, at the time when the op was created.
     "POST /sync/push",
     "PUT /account/password",
+    # Needs the photo's record, which a push accepts only for work done while entitled.
+    "PUT /photos/{photo_id}/original",
 }
 
 DOCUMENT = json.loads((Path(__file__).parent.parent / "openapi.json").read_text())
