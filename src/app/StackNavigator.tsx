@@ -1,6 +1,8 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { OverdueScreen } from '@/features/overdue';
 import { RecentlyDeletedScreen } from '@/features/recently-deleted';
+import { RestOfWeekScreen } from '@/features/rest-of-week';
 import { SubscriptionGate } from '@/features/subscription';
 import { SyncScreen } from '@/features/sync';
 import type { StackParams } from '@/shared/navigation/routes';
@@ -13,6 +15,8 @@ export function StackNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="Overdue" getComponent={() => OverdueScreen} />
+      <Stack.Screen name="RestOfWeek" getComponent={() => RestOfWeekScreen} />
       <Stack.Screen name="Sync" getComponent={() => SyncScreen} />
       <Stack.Screen name="RecentlyDeleted" getComponent={() => RecentlyDeletedScreen} />
 

@@ -1,8 +1,10 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import House from 'lucide-react-native/icons/house';
+import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { HubScreen } from '@/features/hub';
+import { LoadoutScreen } from '@/features/loadout';
 import type { TabParams } from '@/shared/navigation/routes';
 import { fonts, sizes, useTheme } from '@/shared/theme';
 import type { Icon } from '@/shared/ui';
@@ -30,6 +32,7 @@ export function TabNavigator(): ReactElement {
       }}
     >
       <Tab.Screen name="Hub" component={HubScreen} options={createTabOptions(House)} />
+      <Tab.Screen name="Loadout" getComponent={() => LoadoutScreen} options={createTabOptions(Truck)} />
     </Tab.Navigator>
   );
 }

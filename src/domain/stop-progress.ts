@@ -1,4 +1,5 @@
-import { addMinutes, type Instant } from './dates';
+import { getSlotEnd } from './appointments';
+import type { Instant } from './dates';
 import type { Stop, StopHorse } from './stops';
 
 /** Reports whether the appointment is going ahead or went ahead. */
@@ -12,7 +13,7 @@ export function listUnloggedHorses(stop: Stop): StopHorse[] {
 }
 
 export function hasStopEnded({ appointment }: Stop, now: Instant): boolean {
-  return addMinutes(appointment.start, appointment.durationMin) <= now;
+  return getSlotEnd(appointment) <= now;
 }
 
 /** Returns the first of `stops` that has a horse to log and has not ended or, failing that, the last that has one. */

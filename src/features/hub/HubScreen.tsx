@@ -1,16 +1,59 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { FirstSyncProgress, SyncChip } from '@/features/sync';
+import { useLocalDay } from '@/queries/account-context';
+import { planningQueries } from '@/queries/planning';
 import { useStoreQuery } from '@/queries/store-query';
 import { syncQueries } from '@/queries/sync';
 import { useFormatter } from '@/shared/format';
-import { Screen, TabHeader } from '@/shared/ui';
+import { QueryView, Screen, TabHeader } from '@/shared/ui';
+import { CountTiles } from './CountTiles';
+import { EmptyHub } from './EmptyHub';
+import { HubSkeleton } from './HubSkeleton';
+import { LookAheadSection } from './LookAheadSection';
+import { NeedsLoggingSection } from './NeedsLoggingSection';
+import { PullToSyncView } from './PullToSyncView';
+import { TodaySection } from './TodaySection';
+
+const INITIAL_UNLOGGED_STOP_LIMIT = 3;
+const UNLOGGED_STOP_PAGE_SIZE = 10;
 
 export function HubScreen(): ReactElement {
   const { today, formatLongWeekdayDate } = useFormatter();
-  const hasCompletedFirstSync = useStoreQuery(syncQueries.hasCompletedFirstSync());
+  const firstSyncQuery = useStoreQuery(syncQueries.hasCompletedFirstSync());
   return (
-    <Screen header={<TabHeader title="Today" overline={formatLongWeekdayDate(today)} trailing={<SyncChip />} />}>
-      {hasCompletedFirstSync.data === false && <FirstSyncProgress />}
+    <Screen
+      header={<TabHeader title="Today" overline={formatLongWeekdayDate(today)} trailing={<SyncChip />} />}
+      isScrollable={false}
+    >
+      <PullToSyncView>
+        <QueryView query={firstSyncQuery} skeleton={<HubSkeleton />}>
+          {(hasCompletedFirstSync) => (hasCompletedFirstSync ? <HubContent /> : <FirstSyncProgress />)}
+        </QueryView>
+      </PullToSyncView>
     </Screen>
+  );
+}
+
+function HubContent(): ReactElement {
+  const [unloggedStopLimit, setUnloggedStopLimit] = useState(INITIAL_UNLOGGED_STOP_LIMIT);
+  const hubQuery = useStoreQuery(planningQueries.hub(useLocalDay(), unloggedStopLimit), { keepsPreviousValue: true });
+  return (
+    <QueryView query={hubQuery} skeleton={<HubSkeleton />}>
+      {(hub) =>
+        hub.hasClients ? (
+          <>
+            <CountTiles hub={hub} />
+            <TodaySection hub={hub} />
+            <NeedsLoggingSection
+              {...hub.unloggedStops}
+              onShowMore={() => setUnloggedStopLimit(unloggedStopLimit + UNLOGGED_STOP_PAGE_SIZE)}
+            />
+            <LookAheadSection hub={hub} hasHeading={hub.unloggedStops.totalCount > 0} />
+          </>
+        ) : (
+          <EmptyHub unassignedPhotoCount={hub.unassignedPhotoCount} />
+        )
+      }
+    </QueryView>
   );
 }

@@ -2,12 +2,13 @@ import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CalendarDate, TimeOfDay } from '@/domain/dates';
 import type { Hoof, HoofSection } from '@/domain/hooves';
+import type { LoadoutRangeName } from '@/domain/loadout-ranges';
 
 export type TabParams = {
   Hub: undefined;
   Calendar: { date: CalendarDate } | undefined;
   Clients: undefined;
-  Loadout: { range: 'tomorrow' | 'restOfWeek' | 'nextWeek' } | undefined;
+  Loadout: { range: LoadoutRangeName } | undefined;
   Settings: undefined;
 };
 
@@ -39,8 +40,8 @@ export type StackParams = {
   Reminders: undefined;
   ReminderTemplate: undefined;
 
-  Overdue: { section: 'comingUp' } | undefined;
-  RestOfWeek: undefined;
+  Overdue: undefined;
+  RestOfWeek: { firstSection: 'due' } | undefined;
 
   Sync: undefined;
   RecentlyDeleted: undefined;

@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import Images from 'lucide-react-native/icons/images';
+import type { ReactElement } from 'react';
+import { formatCount } from '@/shared/format';
+import { Banner, EmptyState } from '@/shared/ui';
+
+export function EmptyHub({ unassignedPhotoCount }: { unassignedPhotoCount: number }): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <>
+      {unassignedPhotoCount > 0 && (
+        <Banner
+          tone="accent"
+          icon={Images}
+          message={formatCount(unassignedPhotoCount, 'unassigned photo')}
+          action={{ label: 'View', onPress: () => navigation.navigate('Tray') }}
+        />
+      )}
+      <EmptyState
+        title="Start your book"
+        message="Add a client and their horses, and you'll see who is due each morning."
+        action={{ label: 'Add your first client', onPress: () => navigation.navigate('ClientForm') }}
+        secondaryAction={{ label: 'Import from a spreadsheet', onPress: () => navigation.navigate('Import') }}
+      />
+    </>
+  );
+}

@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { listUnloggedHorses } from '@/domain/stop-progress';
+import type { Stop } from '@/domain/stops';
+import { joinDetails, useFormatter } from '@/shared/format';
+import { Avatar, Button, ListRow, SectionHeader, Text } from '@/shared/ui';
+import type { UnloggedStops } from '@/storage/unlogged-stops';
+import { LogVisitButton } from './StopActions';
+
+type NeedsLoggingSectionProps = UnloggedStops & { onShowMore(): void };
+
+export function NeedsLoggingSection({ stops, totalCount, onShowMore }: NeedsLoggingSectionProps): ReactElement | null {
+  if (totalCount === 0) return null;
+  return (
+    <>
+      <SectionHeader title={joinDetails(['Needs logging', String(totalCount)])} />
+      {stops.map((stop) => (
+        <UnloggedStopRow key={stop.appointment.id} stop={stop} />
+      ))}
+      {stops.length < totalCount && <Button label="Show older" variant="text" onPress={onShowMore} />}
+    </>
+  );
+}
+
+function UnloggedStopRow({ stop }: { stop: Stop }): ReactElement {
+  const navigation = useNavigation();
+  const { formatDateTime } = useFormatter();
+  const { appointment, client } = stop;
+  const horseNames = listUnloggedHorses(stop).map(({ name }) => name);
+  return (
+    <ListRow
+      leading={<Avatar name={client.name} clientId={client.id} />}
+      title={client.name}
+      subtitle={horseNames.join(', ')}
+      action={<LogVisitButton stop={stop} label="Log" variant="secondary" isCompact />}
+      onPress={() => navigation.navigate('AppointmentDetail', { appointmentId: appointment.id })}
+    >
+      <Text variant="secondary" tone="warning">
+        {formatDateTime(appointment.start)}
+      </Text>
+    </ListRow>
+  );
+}

@@ -1,0 +1,54 @@
+import { useNavigation } from '@react-navigation/native';
+import Navigation from 'lucide-react-native/icons/navigation';
+import Phone from 'lucide-react-native/icons/phone';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatAddress, type Stop } from '@/domain/stops';
+import { useLinks } from '@/shared/links';
+import { spacing } from '@/shared/theme';
+import { Button, IconButton, type ButtonProps } from '@/shared/ui';
+
+type LogVisitButtonProps = { stop: Stop } & Partial<Pick<ButtonProps, 'label' | 'variant' | 'isCompact' | 'style'>>;
+
+export function LogVisitButton({ stop, label = 'Log visit', ...buttonProps }: LogVisitButtonProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <Button
+      {...buttonProps}
+      label={label}
+      aria-label={`Log visit for ${stop.client.name}`}
+      onPress={() => navigation.navigate('LogVisit', { appointmentId: stop.appointment.id })}
+    />
+  );
+}
+
+/** Directions and call are left out for a client with no address or no phone number. */
+export function NextStopActions({ stop }: { stop: Stop }): ReactElement {
+  const links = useLinks();
+  const { name, phone } = stop.client;
+  const address = formatAddress(stop.client);
+  return (
+    <View style={styles.actions}>
+      <LogVisitButton stop={stop} style={styles.logButton} />
+      <View style={styles.iconButtons}>
+        {address !== '' && (
+          <IconButton
+            label={`Directions to ${name}`}
+            icon={Navigation}
+            variant="filled"
+            onPress={() => links.openDirections(address)}
+          />
+        )}
+        {phone !== null && (
+          <IconButton label={`Call ${name}`} icon={Phone} variant="filled" onPress={() => links.openDialer(phone)} />
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
+  logButton: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  iconButtons: { flexDirection: 'row', gap: spacing.sm },
+});

@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Loadout } from '@/domain/loadout';
+import { formatCount, joinDetails, useFormatter } from '@/shared/format';
+import { spacing } from '@/shared/theme';
+import { ProgressBar, Text } from '@/shared/ui';
+
+export function LoadoutProgress({ loadout }: { loadout: Loadout }): ReactElement {
+  const { formatRange } = useFormatter();
+  const { range, bookedHorses, checklist } = loadout;
+  const tickedCount = checklist.filter(({ isTicked }) => isTicked).length;
+  const isComplete = tickedCount === checklist.length;
+  return (
+    <View style={styles.container}>
+      <View style={styles.labels}>
+        <Text variant="secondary" tone="secondary">
+          {joinDetails([formatRange(range), bookedHorses.length > 0 && formatCount(bookedHorses.length, 'horse')])}
+        </Text>
+        {checklist.length > 0 && (
+          <Text
+            aria-live="polite"
+            variant={isComplete ? 'secondaryStrong' : 'secondary'}
+            tone={isComplete ? 'accent' : 'secondary'}
+            isTabular
+          >
+            {isComplete ? 'All packed' : `${tickedCount} of ${checklist.length} packed`}
+          </Text>
+        )}
+      </View>
+      {checklist.length > 0 && <ProgressBar label="Packed" progress={tickedCount / checklist.length} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { gap: spacing.sm, paddingTop: spacing.xs },
+  labels: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.md },
+});

@@ -1,0 +1,1 @@
+export { LoadoutScreen } from './LoadoutScreen';

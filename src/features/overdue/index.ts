@@ -1,0 +1,1 @@
+export { OverdueScreen } from './OverdueScreen';

@@ -1,0 +1,1 @@
+export { RestOfWeekScreen } from './RestOfWeekScreen';
