@@ -5,6 +5,7 @@ export * from './Button';
 export * from './ButtonRow';
 export * from './Card';
 export * from './Checkbox';
+export * from './CheckMark';
 export * from './Chip';
 export * from './ChipGroup';
 export * from './ConfirmSheet';
