@@ -11,6 +11,11 @@ const BURST_GAP_MS = 5 * MINUTE_MS;
 
 export type UploadState = 'local' | 'uploading' | 'uploaded' | 'failed';
 
+export type PhotoSource =
+  | { status: 'ready'; uri: string }
+  /** `notUploaded` means that the file is still on the device that took the photo. */
+  | { status: 'loading' | 'notUploaded' | 'needsConnection' | 'failed' };
+
 export interface ImageSize {
   width: number;
   height: number;

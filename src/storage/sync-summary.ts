@@ -1,5 +1,6 @@
 import type { Instant } from '@/domain/dates';
 import type { Database } from './database';
+import { countUploadsWithoutOp } from './photo-uploads';
 import { countPendingRecords } from './queue/read-queue';
 import { listReplacedEdits } from './replaced-edits';
 import { getPullState } from './replica/pull-state';
@@ -17,5 +18,6 @@ export interface SyncSummary {
 export async function getSyncSummary(db: Database): Promise<SyncSummary> {
   const attentionItems = [await listRefusedChanges(db), await listReplacedEdits(db), await listNotices(db)];
   const { lastSyncedAt } = await getPullState(db);
-  return { pendingCount: await countPendingRecords(db), attentionCount: attentionItems.flat().length, lastSyncedAt };
+  const pendingCount = (await countPendingRecords(db)) + (await countUploadsWithoutOp(db));
+  return { pendingCount, attentionCount: attentionItems.flat().length, lastSyncedAt };
 }

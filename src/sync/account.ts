@@ -5,6 +5,7 @@ import type { Device } from '@/platform/device';
 import { applyServerRecords } from '@/storage/replica/apply-records';
 import { openStore, type Store } from '@/storage/store';
 import { createSyncEngine, type SyncEngine } from './engine';
+import { createPhotoService, type PhotoService } from './photos/photo-service';
 
 /** Everything that belongs to the signed-in farrier on this device. */
 export interface Account {
@@ -12,6 +13,7 @@ export interface Account {
   store: Store;
   api: Api;
   sync: SyncEngine;
+  photos: PhotoService;
   /** Starts the background work. */
   start(): void;
   /** Catches up after the app returns to the foreground. */
@@ -32,19 +34,24 @@ export async function openAccount(
   const store = await openStore(await device.sql.open(getDatabaseName(farrierId)), device.clock);
   const api = createApi(device.network, { token, onExpired: onSessionExpired });
   const sync = createSyncEngine({ device, store, api, token });
+  const photos = createPhotoService({ device, store, api, farrierId });
   return {
     farrierId,
     store,
     api,
     sync,
+    photos,
     start() {
       sync.start();
+      photos.start();
     },
     resume() {
       sync.resume();
+      photos.resume();
     },
     async close() {
       sync.stop();
+      photos.stop();
       await store.close();
     },
   };

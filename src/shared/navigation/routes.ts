@@ -26,7 +26,9 @@ export type StackParams = {
   VisitDetail: { visitId: string };
   HoofGallery: { horseId: string; hoof: Hoof };
 
-  Capture: { horseId?: string; visitId?: string; section?: HoofSection; guidePhotoId?: string } | undefined;
+  /** Without `visitId`, photos go to the tray; `draftKey` also lists them in that draft of Log visit. */
+  Capture:
+    { horseId?: string; visitId?: string; draftKey?: string; section?: HoofSection; guidePhotoId?: string } | undefined;
   Tray: undefined;
 
   PhotoViewer: { photoIds: string[]; initialPhotoId: string };

@@ -1,0 +1,6 @@
+export { usePhotoSource } from '@/queries/photos';
+export * from './PhotoBadge';
+export * from './PhotoImage';
+export * from './PhotoPlaceholder';
+export * from './PhotoThumbnail';
+export * from './use-library-import';
