@@ -3,10 +3,12 @@ import type { Hoof } from '@/domain/hooves';
 import type { HoofWork, Shoe } from '@/domain/records';
 import { isShod } from '@/domain/shoes';
 import type { GeneratorContext, SeedVisit } from './practice';
+import { getCyclicItem } from './random';
 import { PAYMENT_NOTES, SHOEING_NOTES, TRIM_NOTES } from './visit-notes';
 
 /** Pads, studs and special shoes were first fitted this many visits ago; earlier visits used plain steel. */
 const SHOE_CHANGE_CYCLE_INDEX = 2;
+const NOTE_INDEX_STEP = 5;
 const TRIM_PRICE = 35;
 const PRICE_PER_SHOE = 15;
 
@@ -33,6 +35,8 @@ export function generateVisit(
   const shoeCount = shoesUsed.filter((shoe) => isShod(shoe.type)).length;
   const changeNote = cycleIndex === SHOE_CHANGE_CYCLE_INDEX ? describeShoeChange(horse.shoes) : null;
   const shoeWork = changeNote ? 'newShoe' : random.pickItem<HoofWork>(['newShoe', 'newShoe', 'reset']);
+  // Each horse starts at its own note and steps through the list, so that consecutive visits differ.
+  const noteIndex = Number.parseInt(horse.record.id.slice(-4), 16) + cycleIndex * NOTE_INDEX_STEP;
   const workEntries = shoesUsed.map((shoe) => [shoe.hoof, isShod(shoe.type) ? shoeWork : 'trim']);
   return {
     ...source,
@@ -43,7 +47,7 @@ export function generateVisit(
       date,
       workPerHoof: Object.fromEntries(workEntries) as Record<Hoof, HoofWork>,
       shoesUsed,
-      notes: changeNote ?? random.pickItem(shoeCount > 0 ? SHOEING_NOTES : TRIM_NOTES),
+      notes: changeNote ?? getCyclicItem(shoeCount > 0 ? SHOEING_NOTES : TRIM_NOTES, noteIndex),
       chargeNote: `£${TRIM_PRICE + shoeCount * PRICE_PER_SHOE}, ${random.pickItem(PAYMENT_NOTES)}`,
       keepsDueDate: false,
       origin: 'logged',

@@ -2,8 +2,14 @@ import { expect, type Page } from '@playwright/test';
 import type { CalendarDate, TimeOfDay } from '@/domain/dates';
 import type { OpenedLink } from '../../test/fakes/links';
 
-export function setAirplaneMode(page: Page, isOn: boolean): Promise<void> {
-  return page.evaluate((isOnline) => previewDevice.connectivity.setOnline(isOnline), !isOn);
+/** The bundle runs after the page's load event, so `previewDevice` may not exist when a navigation resolves. */
+export async function waitUntilStarted(page: Page): Promise<void> {
+  await page.waitForFunction(() => 'previewDevice' in globalThis);
+}
+
+export async function setAirplaneMode(page: Page, isOn: boolean): Promise<void> {
+  await waitUntilStarted(page);
+  await page.evaluate((isOnline) => previewDevice.connectivity.setOnline(isOnline), !isOn);
 }
 
 /** Waits until the Hub's chip reads "Synced". The Hub may be covered by another screen. */

@@ -3,7 +3,7 @@ import type { Instant } from '@/domain/dates';
 import { createAccount, logIn, type Account } from '../../dev/api-client';
 import { E2E_ENVIRONMENT } from '../../dev/scripts/environment';
 import { createConsoleGuard, type ConsoleGuard } from './console-guard';
-import { waitUntilSynced } from './device-controls';
+import { waitUntilStarted, waitUntilSynced } from './device-controls';
 
 interface DeviceOptions {
   /** Defaults to the test's own account. Null opens the Sign-in screen. */
@@ -57,7 +57,7 @@ export const test = base.extend<Fixtures>({
       if (now) await context.clock.setSystemTime(now);
       const page = await context.newPage();
       await page.goto('/preview');
-      if (account) await waitUntilSynced(page);
+      await (account ? waitUntilSynced(page) : waitUntilStarted(page));
       return page;
     });
     await Promise.all(contexts.map((context) => context.close()));
