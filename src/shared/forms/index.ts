@@ -1,5 +1,7 @@
 export * from './discard-guard';
 export * from './edited-record';
+export * from './EditedRecordView';
 export * from './fields';
+export * from './focus';
 export * from './joi-form';
 export * from './schemas';
