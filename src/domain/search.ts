@@ -28,3 +28,11 @@ export function createSearchMatcher(query: string): (normalisedText: string) => 
   const words = normaliseForSearch(query).split(' ');
   return (normalisedText) => words.every((word) => normalisedText.includes(word));
 }
+
+/** Sorts alphabetically, ignoring case and accents. It avoids `localeCompare`, which is slow on Hermes. */
+export function sortByName<Item extends { name: string }>(items: readonly Item[]): Item[] {
+  return items
+    .map((item) => ({ item, sortKey: normaliseForSearch(item.name) }))
+    .sort((first, second) => Number(first.sortKey > second.sortKey) - Number(first.sortKey < second.sortKey))
+    .map(({ item }) => item);
+}

@@ -1,0 +1,61 @@
+import { groupBy } from './collections';
+import type { DueState } from './due-dates';
+import type { Client, Horse } from './records';
+import { createSearchMatcher, normaliseForSearch, sortByName } from './search';
+
+type ListedClient = Pick<Client, 'id' | 'name' | 'town'>;
+type ListedHorse = Pick<Horse, 'clientId' | 'name' | 'archived'> & Pick<DueState, 'status'>;
+
+export interface ClientSummary extends ListedClient {
+  /** The section of the list: an upper-case letter, or "#". */
+  letter: string;
+  horseNames: string[];
+  archivedHorseNames: string[];
+  overdueCount: number;
+}
+
+export interface ClientMatch {
+  client: ClientSummary;
+  /** The horses that the client's name and town alone would not have matched. */
+  matchedHorseNames: string[];
+}
+
+function getSectionLetter(name: string): string {
+  const [character = ''] = normaliseForSearch(name);
+  return character.toUpperCase() === character ? '#' : character.toUpperCase();
+}
+
+/** Returns one summary per client, in alphabetical order. */
+export function summariseClients(clients: readonly ListedClient[], horses: readonly ListedHorse[]): ClientSummary[] {
+  const horsesByClient = groupBy(horses, (horse) => horse.clientId);
+  return sortByName(clients).map((client) => {
+    const clientHorses = horsesByClient.get(client.id) ?? [];
+    return {
+      ...client,
+      letter: getSectionLetter(client.name),
+      horseNames: clientHorses.filter((horse) => !horse.archived).map((horse) => horse.name),
+      archivedHorseNames: clientHorses.filter((horse) => horse.archived).map((horse) => horse.name),
+      overdueCount: clientHorses.filter((horse) => horse.status === 'overdue').length,
+    };
+  });
+}
+
+/** Normalises every name once, and returns a function that searches by client, town or horse. */
+export function createClientSearch(clients: readonly ClientSummary[]): (query: string) => ClientMatch[] {
+  const entries = clients.map((client) => ({
+    client,
+    text: normaliseForSearch(`${client.name} ${client.town}`),
+    horses: [...client.horseNames, ...client.archivedHorseNames].map((name) => ({
+      name,
+      text: normaliseForSearch(name),
+    })),
+  }));
+  return (query) => {
+    const isMatch = createSearchMatcher(query);
+    return entries.flatMap(({ client, text, horses }) => {
+      if (isMatch(text)) return [{ client, matchedHorseNames: [] }];
+      const matchedHorseNames = horses.filter((horse) => isMatch(`${text} ${horse.text}`)).map(({ name }) => name);
+      return matchedHorseNames.length > 0 ? [{ client, matchedHorseNames }] : [];
+    });
+  };
+}

@@ -1,0 +1,30 @@
+import { useNavigation } from '@react-navigation/native';
+import Calendar from 'lucide-react-native/icons/calendar';
+import type { ReactElement } from 'react';
+import type { Stop } from '@/domain/stops';
+import { formatDuration, joinDetails, useFormatter } from '@/shared/format';
+import { ListRow, SectionHeader } from '@/shared/ui';
+
+export function UpcomingAppointments({ stops }: { stops: Stop[] }): ReactElement | null {
+  const navigation = useNavigation();
+  const formatter = useFormatter();
+  if (stops.length === 0) return null;
+  return (
+    <>
+      <SectionHeader title="Booked" />
+      {stops.map(({ appointment, horses }) => (
+        <ListRow
+          key={appointment.id}
+          icon={Calendar}
+          title={formatter.formatDateTime(appointment.start)}
+          subtitle={joinDetails([
+            horses.map(({ name }) => name).join(', ') || 'No horses',
+            formatDuration(appointment.durationMin),
+          ])}
+          hasChevron
+          onPress={() => navigation.navigate('AppointmentDetail', { appointmentId: appointment.id })}
+        />
+      ))}
+    </>
+  );
+}

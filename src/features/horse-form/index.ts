@@ -1,0 +1,1 @@
+export { HorseFormScreen } from './HorseFormScreen';

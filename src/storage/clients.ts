@@ -1,0 +1,67 @@
+import { and, eq, gte } from 'drizzle-orm';
+import { summariseClients, type ClientSummary } from '@/domain/client-list';
+import { getDayRange } from '@/domain/dates';
+import type { Client } from '@/domain/records';
+import { sortByName } from '@/domain/search';
+import type { Stop } from '@/domain/stops';
+import { toInstantRange } from '@/domain/time-zones';
+import { isLive } from './conditions';
+import type { Database } from './database';
+import { listDueHorses, type DueHorse, type LocalDay } from './due-horses';
+import { findRecord } from './records/find';
+import { deleteRecords, restoreRecords, updateRecords, type RecordChange } from './records/write';
+import { appointments, clients } from './schema/records';
+import { listStopsWhere } from './stops';
+import type { Transaction } from './store';
+
+export type ClientName = Pick<Client, 'id' | 'name' | 'town'>;
+
+export interface ClientDetail {
+  client: Client;
+  /** In alphabetical order, archived horses included. */
+  horses: DueHorse[];
+  /** Booked appointments from the start of today. */
+  upcomingStops: Stop[];
+}
+
+function selectClientNames(db: Database): PromiseLike<ClientName[]> {
+  return db.select({ id: clients.id, name: clients.name, town: clients.town }).from(clients).where(isLive(clients));
+}
+
+/** Lists live clients in alphabetical order. */
+export async function listClientNames(db: Database): Promise<ClientName[]> {
+  return sortByName(await selectClientNames(db));
+}
+
+export async function listClientSummaries(db: Database, day: LocalDay): Promise<ClientSummary[]> {
+  return summariseClients(await selectClientNames(db), await listDueHorses(db, day));
+}
+
+export async function findClientDetail(db: Database, clientId: string, day: LocalDay): Promise<ClientDetail | null> {
+  const client = await findRecord(db, 'client', clientId);
+  if (!client) return null;
+  const { start } = toInstantRange(getDayRange(day.today), day.timeZone);
+  const isUpcoming = and(
+    eq(appointments.clientId, clientId),
+    gte(appointments.start, start),
+    eq(appointments.status, 'booked'),
+  );
+  return {
+    client,
+    horses: sortByName(await listDueHorses(db, day, { clientId })),
+    upcomingStops: await listStopsWhere(db, isUpcoming),
+  };
+}
+
+/** `change` must hold every field of a new client. */
+export function saveClient(transaction: Transaction, change: RecordChange<'client'>): Promise<void> {
+  return updateRecords(transaction, 'client', [change]);
+}
+
+export function deleteClient(transaction: Transaction, clientId: string): Promise<void> {
+  return deleteRecords(transaction, 'client', [clientId]);
+}
+
+export function restoreClient(transaction: Transaction, clientId: string): Promise<void> {
+  return restoreRecords(transaction, 'client', [clientId]);
+}
