@@ -1,5 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { ClientDetailScreen, ClientFormScreen } from '@/features/clients';
+import { HorseFormScreen } from '@/features/horse-form';
 import { OverdueScreen } from '@/features/overdue';
 import { RecentlyDeletedScreen } from '@/features/recently-deleted';
 import { RestOfWeekScreen } from '@/features/rest-of-week';
@@ -15,6 +17,7 @@ export function StackNavigator(): ReactElement {
   return (
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
+      <Stack.Screen name="ClientDetail" getComponent={() => ClientDetailScreen} />
       <Stack.Screen name="Overdue" getComponent={() => OverdueScreen} />
       <Stack.Screen name="RestOfWeek" getComponent={() => RestOfWeekScreen} />
       <Stack.Screen name="Sync" getComponent={() => SyncScreen} />
@@ -25,7 +28,8 @@ export function StackNavigator(): ReactElement {
         screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}
         screenLayout={({ children }) => <SubscriptionGate>{children}</SubscriptionGate>}
       >
-        <></>
+        <Stack.Screen name="ClientForm" getComponent={() => ClientFormScreen} />
+        <Stack.Screen name="HorseForm" getComponent={() => HorseFormScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -1,8 +1,10 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import House from 'lucide-react-native/icons/house';
 import Truck from 'lucide-react-native/icons/truck';
+import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { ClientsScreen } from '@/features/clients';
 import { HubScreen } from '@/features/hub';
 import { LoadoutScreen } from '@/features/loadout';
 import type { TabParams } from '@/shared/navigation/routes';
@@ -32,6 +34,7 @@ export function TabNavigator(): ReactElement {
       }}
     >
       <Tab.Screen name="Hub" component={HubScreen} options={createTabOptions(House)} />
+      <Tab.Screen name="Clients" getComponent={() => ClientsScreen} options={createTabOptions(Users)} />
       <Tab.Screen name="Loadout" getComponent={() => LoadoutScreen} options={createTabOptions(Truck)} />
     </Tab.Navigator>
   );
