@@ -47,11 +47,11 @@ def run_api_process(database_url):
         run_python_module(["dev.api"], environment) as process,
         httpx.Client(base_url=f"http://127.0.0.1:{port}", timeout=TIMEOUT_SECONDS, trust_env=False) as client,
     ):
-        wait_until(lambda: _is_serving(client))
+        wait_until(lambda: is_serving(client))
         yield process, client
 
 
-def _is_serving(client):
-    with suppress(httpx.ConnectError):
+def is_serving(client):
+    with suppress(httpx.TransportError):
         return client.get("/health").is_success
     return False
