@@ -10,6 +10,7 @@ import { nativeFileSystem } from './src/platform/native/file-system';
 import { nativeHaptics } from './src/platform/native/haptics';
 import { createImageCodec } from './src/platform/native/image-codec';
 import { nativeLinks } from './src/platform/native/links';
+import { createLocalAlerts } from './src/platform/native/local-alerts';
 import { nativeLocale } from './src/platform/native/locale';
 import { createNetwork } from './src/platform/native/network';
 import { nativePermissions } from './src/platform/native/permissions';
@@ -28,6 +29,7 @@ const device = {
   haptics: nativeHaptics,
   imageCodec: createImageCodec(nativeFileSystem),
   links: nativeLinks,
+  localAlerts: createLocalAlerts(),
   locale: nativeLocale,
   // scripts/inline-api-url.js replaces this expression at bundle time.
   network: createNetwork(process.env.PRITCHEL_API_URL),

@@ -1,5 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Row, Section } from './controls';
 
 const POLL_INTERVAL_MS = 2000;
@@ -10,10 +10,17 @@ interface OutboxSectionProps<Message> {
   /** A development route that returns every recorded message, oldest first. */
   url: string;
   describeMessage(message: Message): { label: string; detail: string };
+  /** Controls above the messages. */
+  children?: ReactNode;
 }
 
 /** Lists the latest messages that one of the server's fake senders recorded. */
-export function OutboxSection<Message>({ title, url, describeMessage }: OutboxSectionProps<Message>): ReactElement {
+export function OutboxSection<Message>({
+  title,
+  url,
+  describeMessage,
+  children,
+}: OutboxSectionProps<Message>): ReactElement {
   const { data: messages = [], isError } = useQuery({
     queryKey: [url],
     queryFn: async (): Promise<Message[]> => {
@@ -27,6 +34,7 @@ export function OutboxSection<Message>({ title, url, describeMessage }: OutboxSe
 
   return (
     <Section title={title}>
+      {children}
       {messages.length === 0 && <Row detail={isError ? 'The API is not answering.' : 'None yet.'} />}
       {messages
         .slice(-MAX_MESSAGE_COUNT)

@@ -1,5 +1,6 @@
 import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { AlertsSection } from './AlertsSection';
 import { CameraSection } from './CameraSection';
 import type { SectionProps } from './controls';
 import { DeviceSection } from './DeviceSection';
@@ -7,6 +8,7 @@ import { EmailsSection } from './EmailsSection';
 import { LinksSection } from './LinksSection';
 import { LoginsSection } from './LoginsSection';
 import { ShareSection } from './ShareSection';
+import { TextsSection } from './TextsSection';
 
 // The panel stays online while the simulated phone is in airplane mode.
 const queryClient = new QueryClient({ defaultOptions: { queries: { networkMode: 'always' } } });
@@ -20,6 +22,8 @@ export function Panel(props: SectionProps): ReactElement {
       <CameraSection {...props} />
       <LinksSection {...props} />
       <ShareSection {...props} />
+      <TextsSection {...props} />
+      <AlertsSection {...props} />
       <EmailsSection {...props} />
     </QueryClientProvider>
   );

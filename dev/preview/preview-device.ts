@@ -10,6 +10,7 @@ import type { DeviceStorage } from '../stand-ins/device-storage';
 import { createSimulatedFileSystem } from '../stand-ins/file-system';
 import { createIndexedDbFileBackend } from '../stand-ins/indexed-db-files';
 import { createPreviewLinks } from '../stand-ins/links';
+import { createFakeLocalAlerts } from '../stand-ins/local-alerts';
 import { createPreviewNetwork } from '../stand-ins/network';
 import { createSimulatedPermissions, INITIAL_PERMISSION_STATE } from '../stand-ins/permissions';
 import { createPreviewPhotoLibrary } from '../stand-ins/photo-library';
@@ -33,6 +34,7 @@ export function createPreviewDevice(storage: DeviceStorage, apiUrl: string) {
     haptics: createFakeHaptics(),
     imageCodec: createSkiaImageCodec(files),
     links: createPreviewLinks(),
+    localAlerts: createFakeLocalAlerts(),
     locale: createFakeLocale(),
     network,
     permissions: createSimulatedPermissions(storage.createStateStore('permissions', INITIAL_PERMISSION_STATE)),

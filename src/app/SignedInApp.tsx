@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { AppState } from 'react-native';
+import { EveningAlerts } from '@/features/reminders';
 import { AccountContext } from '@/queries/account-context';
 import { refreshQueriesOnCommit } from '@/queries/store-query';
 import { useNavigationTheme } from '@/shared/theme';
@@ -41,6 +42,7 @@ function SignedInNavigation(): ReactElement {
   return (
     <NavigationContainer theme={useNavigationTheme()}>
       <StackNavigator />
+      <EveningAlerts />
       <ToastHost />
     </NavigationContainer>
   );

@@ -1,9 +1,11 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
+import { AppointmentDetailScreen, AppointmentFormScreen, NextAppointmentScreen } from '@/features/appointments';
 import { ClientDetailScreen, ClientFormScreen } from '@/features/clients';
 import { HorseFormScreen } from '@/features/horse-form';
 import { OverdueScreen } from '@/features/overdue';
 import { RecentlyDeletedScreen } from '@/features/recently-deleted';
+import { RemindersScreen, ReminderTemplateScreen } from '@/features/reminders';
 import { RestOfWeekScreen } from '@/features/rest-of-week';
 import { SubscriptionGate } from '@/features/subscription';
 import { SyncScreen } from '@/features/sync';
@@ -18,6 +20,13 @@ export function StackNavigator(): ReactElement {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="ClientDetail" getComponent={() => ClientDetailScreen} />
+      <Stack.Screen name="AppointmentDetail" getComponent={() => AppointmentDetailScreen} />
+      <Stack.Screen
+        name="NextAppointment"
+        getComponent={() => NextAppointmentScreen}
+        options={{ presentation: 'containedTransparentModal', animation: 'none' }}
+      />
+      <Stack.Screen name="Reminders" getComponent={() => RemindersScreen} />
       <Stack.Screen name="Overdue" getComponent={() => OverdueScreen} />
       <Stack.Screen name="RestOfWeek" getComponent={() => RestOfWeekScreen} />
       <Stack.Screen name="Sync" getComponent={() => SyncScreen} />
@@ -30,6 +39,8 @@ export function StackNavigator(): ReactElement {
       >
         <Stack.Screen name="ClientForm" getComponent={() => ClientFormScreen} />
         <Stack.Screen name="HorseForm" getComponent={() => HorseFormScreen} />
+        <Stack.Screen name="AppointmentForm" getComponent={() => AppointmentFormScreen} />
+        <Stack.Screen name="ReminderTemplate" getComponent={() => ReminderTemplateScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -37,6 +37,18 @@ export function isDueForBooking(horse: DueState, date: CalendarDate): boolean {
   return horse.nextDueDate <= addDays(date, DUE_MARGIN_DAY_COUNT);
 }
 
+/** Returns `requestedIds` and the client's other due horses. An only horse is selected even when it is not due. */
+export function selectHorsesToBook(
+  horses: readonly (DueState & { id: string; archived: boolean })[],
+  date: CalendarDate,
+  requestedIds: readonly string[] = [],
+): string[] {
+  const activeHorses = horses.filter(({ archived }) => !archived);
+  return activeHorses
+    .filter((horse) => activeHorses.length === 1 || requestedIds.includes(horse.id) || isDueForBooking(horse, date))
+    .map(({ id }) => id);
+}
+
 function roundUpToStep(instant: Instant): Instant {
   const stepMs = SLOT_STEP_MIN * MINUTE_MS;
   return toInstant(Math.ceil(Date.parse(instant) / stepMs) * stepMs);

@@ -1,5 +1,5 @@
-import { isPossiblePhoneNumber } from 'libphonenumber-js';
 import type { Instant } from './dates';
+import { isPossiblePhone } from './phone';
 import type { Stop } from './stops';
 import { toLocalDate } from './time-zones';
 
@@ -35,11 +35,6 @@ const COUNT_NAME_BY_KIND: Record<ReminderState['kind'], keyof ReminderCounts> = 
   optedOut: 'optedOutCount',
 };
 
-/** `phone` is E.164. */
-export function isTextableNumber(phone: string | null): phone is string {
-  return phone !== null && isPossiblePhoneNumber(phone);
-}
-
 /** A text about another day does not count, so an appointment that moved to a new day is eligible again. */
 export function getReminderState({ appointment, client, horses }: Stop, timeZone: string): ReminderState {
   const { start, remindedByHandFor, reminderFor, reminderSentAt } = appointment;
@@ -60,7 +55,7 @@ export function getReminderState({ appointment, client, horses }: Stop, timeZone
   if (serverStatus === 'queued') return { kind: 'sending' };
   if (!client.remindersOptIn) return { kind: 'optedOut' };
   if (horses.length === 0) return { kind: 'noHorses' };
-  if (!isTextableNumber(client.phone)) return { kind: 'noValidNumber' };
+  if (!isPossiblePhone(client.phone)) return { kind: 'noValidNumber' };
   if (serverStatus === 'failed') return { kind: 'failed', failureCode: appointment.reminderFailureCode };
   return { kind: 'ready' };
 }

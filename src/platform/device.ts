@@ -7,6 +7,7 @@ import type { FileSystem } from './file-system';
 import type { Haptics } from './haptics';
 import type { ImageCodec } from './image-codec';
 import type { Links } from './links';
+import type { LocalAlerts } from './local-alerts';
 import type { DeviceLocale } from './locale';
 import type { Network } from './network';
 import type { Permissions } from './permissions';
@@ -25,6 +26,7 @@ export interface Device {
   haptics: Haptics;
   imageCodec: ImageCodec;
   links: Links;
+  localAlerts: LocalAlerts;
   locale: DeviceLocale;
   network: Network;
   permissions: Permissions;

@@ -3,21 +3,18 @@ import { getSlotEnd, isOverlapping, MAX_DURATION_MIN, type TimeSlot } from '@/do
 import type { Booking } from '@/domain/booking-suggestions';
 import { indexById } from '@/domain/collections';
 import { addMinutes, type DateRange, type Instant } from '@/domain/dates';
-import { createId } from '@/domain/ids';
 import { proposeNextAppointment, type NextAppointment } from '@/domain/next-appointment';
-import type { AppointmentFields } from '@/domain/records';
 import type { Stop } from '@/domain/stops';
 import { toInstantRange } from '@/domain/time-zones';
 import { isLive } from './conditions';
 import type { Database } from './database';
 import { listDueHorses, type LocalDay } from './due-horses';
-import { findRecord } from './records/find';
-import { saveRecords, updateRecords } from './records/write';
+import { saveRecords, updateRecords, type RecordChange, type RecordInput } from './records/write';
 import { appointments, clients } from './schema/records';
 import { findStop, listStopsWhere } from './stops';
 import type { Transaction } from './store';
 
-export type AppointmentInput = Omit<AppointmentFields, 'remindedByHandFor'>;
+export type AppointmentInput = Omit<RecordInput<'appointment'>, 'remindedByHandFor'>;
 
 const isNotCancelled = ne(appointments.status, 'cancelled');
 
@@ -56,17 +53,11 @@ export async function findNextAppointment(
   return proposeNextAppointment(stop, indexById(dueHorses), day);
 }
 
-/** Returns the new appointment's id. */
-export async function createAppointment(transaction: Transaction, input: AppointmentInput): Promise<string> {
-  const id = createId();
-  await saveRecords(transaction, 'appointment', [{ ...input, id, remindedByHandFor: null }]);
-  return id;
+export function createAppointment(transaction: Transaction, input: AppointmentInput): Promise<void> {
+  return saveRecords(transaction, 'appointment', [{ ...input, remindedByHandFor: null }]);
 }
 
-export function updateAppointment(
-  transaction: Transaction,
-  change: { id: string } & Partial<AppointmentFields>,
-): Promise<void> {
+export function updateAppointment(transaction: Transaction, change: RecordChange<'appointment'>): Promise<void> {
   return updateRecords(transaction, 'appointment', [change]);
 }
 
@@ -76,13 +67,4 @@ export function rescheduleAppointment(
   { id, start }: { id: string; start: Instant },
 ): Promise<void> {
   return updateAppointment(transaction, { id, start });
-}
-
-export async function removeAppointmentHorse(
-  transaction: Transaction,
-  { id, horseId }: { id: string; horseId: string },
-): Promise<void> {
-  const appointment = await findRecord(transaction.db, 'appointment', id);
-  if (!appointment) return;
-  await updateAppointment(transaction, { id, horseIds: appointment.horseIds.filter((other) => other !== horseId) });
 }

@@ -33,7 +33,7 @@ export function createSession(device: Device): Session {
   async function endSession(account: Account, expiredEmail: string | null): Promise<void> {
     if (findOpenAccount() !== account) return;
     state.setState({ status: 'signedOut', expiredEmail }, true);
-    await Promise.all([device.credentials.clear(), account.close()]);
+    await Promise.all([device.credentials.clear(), device.localAlerts.replaceScheduled([]), account.close()]);
   }
 
   async function expireSession(account: Account): Promise<void> {

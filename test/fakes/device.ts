@@ -1,5 +1,6 @@
 import type { Device } from '@/platform/device';
 import { createInterruptibleNetwork } from '../../dev/stand-ins/interruptible-network';
+import { createFakeLocalAlerts } from '../../dev/stand-ins/local-alerts';
 import { createFakePushGateway } from '../../dev/stand-ins/push-gateway';
 import { createFakeClock } from './clock';
 import { createFakeConnectivity } from './connectivity';
@@ -22,6 +23,7 @@ function createDefaultFakes() {
     credentials: createFakeCredentialStore(),
     haptics: createFakeHaptics(),
     links: createFakeLinks(),
+    localAlerts: createFakeLocalAlerts(),
     locale: createFakeLocale(),
     network: createFakeNetwork(),
     pickers: createFakePickers(),

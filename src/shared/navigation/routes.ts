@@ -39,6 +39,7 @@ export type StackParams = {
   AppointmentForm:
     | { appointmentId?: string; clientId?: string; horseIds?: string[]; date?: CalendarDate; time?: TimeOfDay }
     | undefined;
+  NextAppointment: { appointmentId: string };
   Reminders: undefined;
   ReminderTemplate: undefined;
 

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { formatHoofGroupLine, summarizeShoes } from '@/domain/shoes';
+import { isActiveStop } from '@/domain/stop-progress';
+import type { Stop } from '@/domain/stops';
+import { useFormatter } from '@/shared/format';
+import { spacing } from '@/shared/theme';
+import { Badge, Button, ButtonRow, Card, ListRow, Text } from '@/shared/ui';
+import type { AppointmentHorse } from '@/storage/appointment-detail';
+import { useUndoableChange } from './undoable-change';
+
+export function AppointmentHorseCard({ stop, horse }: { stop: Stop; horse: AppointmentHorse }): ReactElement {
+  const { id: horseId, name, handlingWarning, shoes, lastNotes, visitId } = horse;
+  const { id: appointmentId, horseIds } = stop.appointment;
+  const navigation = useNavigation();
+  const formatter = useFormatter();
+  const changeAppointment = useUndoableChange(appointmentId);
+
+  function removeHorse(): void {
+    changeAppointment({
+      message: `${name} taken off`,
+      fields: { horseIds: horseIds.filter((id) => id !== horseId) },
+      previousFields: { horseIds },
+    });
+  }
+
+  return (
+    <Card aria-label={name} style={styles.card}>
+      <ListRow
+        title={name}
+        subtitle={shoes.length === 0 ? 'No shoes set' : summarizeShoes(shoes).map(formatHoofGroupLine).join('\n')}
+        trailing={visitId !== null && <Badge label="Logged" tone="accent" icon={Check} />}
+        hasChevron
+        hasDivider={false}
+        onPress={() =>
+          visitId === null
+            ? navigation.navigate('HorseDetail', { horseId })
+            : navigation.navigate('VisitDetail', { visitId })
+        }
+      />
+      <View style={styles.details}>
+        {handlingWarning !== '' && <Badge label={handlingWarning} tone="warning" icon={TriangleAlert} />}
+        {lastNotes && (
+          <Text variant="secondary" numberOfLines={4}>
+            <Text weight="semibold">{formatter.formatShortDate(lastNotes.date)}</Text> {lastNotes.notes}
+          </Text>
+        )}
+        {visitId === null && isActiveStop(stop) && (
+          <ButtonRow>
+            {stop.horses.length > 1 && (
+              <Button
+                label="Take off"
+                aria-label={`Take off ${name}`}
+                variant="neutral"
+                isCompact
+                onPress={removeHorse}
+              />
+            )}
+            <Button
+              label="Log visit"
+              aria-label={`Log visit for ${name}`}
+              variant="secondary"
+              isCompact
+              onPress={() => navigation.navigate('LogVisit', { appointmentId, horseId })}
+            />
+          </ButtonRow>
+        )}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: 0 },
+  details: { gap: spacing.sm },
+});

@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import { View } from 'react-native';
+import { getDefaultDurationMin } from '@/domain/appointments';
+import { selectHorsesToBook } from '@/domain/booking-suggestions';
+import { countDaysBetween } from '@/domain/dates';
+import { useAccount, useLocalDay } from '@/queries/account-context';
+import { appointmentQueries } from '@/queries/appointments';
+import { useStoreQuery } from '@/queries/store-query';
+import { formatCount, useFormatter } from '@/shared/format';
+import { Checkbox, FieldMessage, SectionHeader, SelectField, Text } from '@/shared/ui';
+import { listClientDueHorses, type AppointmentDraft, type ClientChoice } from '@/storage/appointment-draft';
+import type { DueHorse } from '@/storage/due-horses';
+import type { AppointmentForm } from './appointment-form';
+
+interface ClientFieldsProps {
+  form: AppointmentForm;
+  draft: AppointmentDraft;
+  clients: ClientChoice[];
+}
+
+/** The duration follows the number of horses until the farrier sets another. */
+function setHorseIds(form: AppointmentForm, horseIds: string[]): void {
+  const previous = form.getValues();
+  if (previous.durationMin === getDefaultDurationMin(previous.horseIds.length)) {
+    form.setValue('durationMin', getDefaultDurationMin(horseIds.length), { shouldDirty: true });
+  }
+  form.setValue('horseIds', horseIds, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
+}
+
+export function ClientFields({ form, draft, clients }: ClientFieldsProps): ReactElement {
+  const { store } = useAccount();
+  const day = useLocalDay();
+  const { field, fieldState } = useController({ control: form.control, name: 'clientId' });
+
+  async function selectClient(clientId: string): Promise<void> {
+    if (clientId === field.value) return;
+    const horses = await store.read((db) => listClientDueHorses(db, day, clientId));
+    field.onChange(clientId);
+    setHorseIds(form, selectHorsesToBook(horses, form.getValues('date')));
+  }
+
+  return (
+    <View>
+      <SelectField
+        label="Client"
+        placeholder="Choose a client"
+        searchPlaceholder="Search by name or town"
+        options={clients.map(({ id, name, town }) => ({ value: id, label: name, description: town }))}
+        value={field.value}
+        error={fieldState.error?.message}
+        hint={draft.isClientFixed ? 'For another client, book a new appointment.' : undefined}
+        isDisabled={draft.isClientFixed}
+        onChange={(clientId) => void selectClient(clientId)}
+      />
+      {field.value !== null && (
+        <HorseChecklist form={form} clientId={field.value} loggedHorseIds={draft.loggedHorseIds} />
+      )}
+    </View>
+  );
+}
+
+interface HorseChecklistProps {
+  form: AppointmentForm;
+  clientId: string;
+  loggedHorseIds: string[];
+}
+
+function HorseChecklist({ form, clientId, loggedHorseIds }: HorseChecklistProps): ReactElement {
+  const navigation = useNavigation();
+  const { field, fieldState } = useController({ control: form.control, name: 'horseIds' });
+  const { data } = useStoreQuery(appointmentQueries.horseChoices(useLocalDay(), clientId));
+  const horses = data?.filter(({ id, archived }) => !archived || loggedHorseIds.includes(id));
+  return (
+    <>
+      <SectionHeader
+        title="Horses"
+        action={{ label: 'Add horse', onPress: () => navigation.navigate('HorseForm', { clientId }) }}
+      />
+      {horses?.length === 0 && <Text tone="secondary">This client has no horses yet.</Text>}
+      {horses?.map((horse) => (
+        <Checkbox
+          key={horse.id}
+          label={horse.name}
+          subtitle={loggedHorseIds.includes(horse.id) ? 'Visit logged' : <DueSummary horse={horse} />}
+          isChecked={field.value.includes(horse.id)}
+          isDisabled={loggedHorseIds.includes(horse.id)}
+          onChange={(isChecked) =>
+            setHorseIds(form, isChecked ? [...field.value, horse.id] : field.value.filter((id) => id !== horse.id))
+          }
+        />
+      ))}
+      <FieldMessage error={fieldState.error?.message} />
+    </>
+  );
+}
+
+function DueSummary({ horse: { status, nextDueDate, nextBookingDate } }: { horse: DueHorse }): ReactElement {
+  const { today, formatShortWeekdayDate } = useFormatter();
+  const booking = nextBookingDate === null ? '' : ` · booked ${formatShortWeekdayDate(nextBookingDate)}`;
+  if (nextDueDate === null) return <Text>Never visited{booking}</Text>;
+  if (status !== 'overdue') return <Text>{`Due ${formatShortWeekdayDate(nextDueDate)}${booking}`}</Text>;
+  return (
+    <Text>
+      <Text tone="danger" weight="semibold">
+        {formatCount(countDaysBetween(nextDueDate, today), 'day')} overdue
+      </Text>
+      {booking}
+    </Text>
+  );
+}

@@ -1,0 +1,3 @@
+export { AppointmentDetailScreen } from './AppointmentDetailScreen';
+export { AppointmentFormScreen } from './AppointmentFormScreen';
+export { NextAppointmentScreen } from './NextAppointmentScreen';

@@ -1,0 +1,53 @@
+import type { TimeSlot } from '@/domain/appointments';
+import type { Schedule } from '@/domain/booking-suggestions';
+import type { CalendarDate, Instant } from '@/domain/dates';
+import type { NextAppointment } from '@/domain/next-appointment';
+import type { Stop } from '@/domain/stops';
+import { findAppointmentDetail, type AppointmentDetail } from '@/storage/appointment-detail';
+import {
+  findAppointmentDraft,
+  getSchedule,
+  listClientChoices,
+  listClientDueHorses,
+  type AppointmentDraft,
+  type ClientChoice,
+  type DraftRequest,
+} from '@/storage/appointment-draft';
+import { findNextAppointment, listOverlappingStops } from '@/storage/appointments';
+import type { DueHorse, LocalDay } from '@/storage/due-horses';
+import type { StoreQuery } from './store-query';
+
+export interface NextAppointmentOffer extends NextAppointment {
+  overlappingStops: Stop[];
+}
+
+export const appointmentQueries = {
+  detail: (appointmentId: string): StoreQuery<AppointmentDetail | null> => ({
+    key: ['appointments', 'detail', appointmentId],
+    read: (db) => findAppointmentDetail(db, appointmentId),
+  }),
+  draft: (day: LocalDay, now: Instant, request: DraftRequest): StoreQuery<AppointmentDraft | null> => ({
+    key: ['appointments', 'draft', day, now, request],
+    read: (db) => findAppointmentDraft(db, day, now, request),
+  }),
+  clientChoices: (): StoreQuery<ClientChoice[]> => ({ key: ['appointments', 'clients'], read: listClientChoices }),
+  horseChoices: (day: LocalDay, clientId: string): StoreQuery<DueHorse[]> => ({
+    key: ['appointments', 'horses', day, clientId],
+    read: (db) => listClientDueHorses(db, day, clientId),
+  }),
+  schedule: (firstDate: CalendarDate): StoreQuery<Omit<Schedule, 'now'>> => ({
+    key: ['appointments', 'schedule', firstDate],
+    read: (db) => getSchedule(db, firstDate),
+  }),
+  overlaps: (slot: TimeSlot & { id: string }): StoreQuery<Stop[]> => ({
+    key: ['appointments', 'overlaps', slot],
+    read: (db) => listOverlappingStops(db, slot),
+  }),
+  nextOffer: (day: LocalDay, appointmentId: string): StoreQuery<NextAppointmentOffer | null> => ({
+    key: ['appointments', 'nextOffer', day, appointmentId],
+    async read(db) {
+      const proposal = await findNextAppointment(db, day, appointmentId);
+      return proposal && { ...proposal, overlappingStops: await listOverlappingStops(db, proposal) };
+    },
+  }),
+};
