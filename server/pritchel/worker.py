@@ -33,7 +33,14 @@ def run_worker(context: AppContext) -> None:
     """Run every job at start and then at its interval, until SIGTERM or SIGINT lets the running jobs finish."""
     # Each worker schedules for itself and `run_job` excludes the others, so no shared broker is needed.
     celery = Celery("pritchel", broker="memory://localhost")
-    celery.conf.update(worker_hijack_root_logger=False, worker_enable_remote_control=False, task_ignore_result=True)
+    celery.conf.update(
+        task_ignore_result=True,
+        worker_enable_remote_control=False,
+        worker_hijack_root_logger=False,
+        # Shutdown waits for both of these polling loops.
+        broker_transport_options={"polling_interval": 0.1},
+        worker_timer_precision=0.1,
+    )
     jobs_by_name = {job.name: job for job in JOBS}
 
     @celery.task(name="run_named_job")
