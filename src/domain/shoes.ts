@@ -40,6 +40,18 @@ export function normalizeShoes(shoes: readonly Shoe[]): Shoe[] {
   return HOOVES.flatMap((hoof) => findShoe(shoes, hoof) ?? []).map(normalizeShoe);
 }
 
+/** Returns a shoe for every hoof, barefoot where `shoes` has none. */
+export function completeShoes(shoes: readonly Shoe[]): Shoe[] {
+  return HOOVES.map((hoof) => findShoe(shoes, hoof) ?? createBareHoof(hoof));
+}
+
+export const PAIRED_HOOVES: Record<Hoof, Hoof> = { LF: 'RF', RF: 'LF', LH: 'RH', RH: 'LH' };
+
+/** Returns `shoes` with a copy of `source` on each of `targetHooves`. */
+export function copyShoe(shoes: readonly Shoe[], source: Shoe, targetHooves: readonly Hoof[]): Shoe[] {
+  return shoes.map((shoe) => (targetHooves.includes(shoe.hoof) ? { ...source, hoof: shoe.hoof } : shoe));
+}
+
 export function areShoesEqual(shoes: readonly Shoe[], otherShoes: readonly Shoe[]): boolean {
   return JSON.stringify(normalizeShoes(shoes)) === JSON.stringify(normalizeShoes(otherShoes));
 }

@@ -1,10 +1,12 @@
 import type { CalendarDate } from './dates';
 import { getNextDueDate } from './due-dates';
 import type { Shoe, Visit, VisitFields } from './records';
-import { isSameWork, NO_WORK, suggestWork, type WorkPerHoof } from './visit-work';
+import { getShoesAfterWork, isSameWork, NO_WORK, suggestWork, type WorkPerHoof } from './visit-work';
+
+export type VisitContent = Omit<VisitFields, 'horseId' | 'appointmentId' | 'origin'>;
 
 /** What the farrier edits in Log visit. */
-export interface VisitFormValues extends Omit<VisitFields, 'horseId' | 'appointmentId' | 'origin'> {
+export interface VisitFormValues extends VisitContent {
   /** Whether `shoesUsed` becomes the horse's configuration. Null until the farrier chooses. */
   updatesUsualShoes: boolean | null;
 }
@@ -13,6 +15,39 @@ export interface VisitHistoryFacts {
   usualShoes: Shoe[];
   /** The newest logged visit that moved the due date. */
   lastRoutineVisit: Pick<Visit, 'workPerHoof' | 'shoesUsed'> | null;
+}
+
+/** Returns the fields as they are stored, with keys in a fixed order so that results compare as JSON. */
+export function toVisitContent({
+  date,
+  workPerHoof,
+  shoesUsed,
+  notes,
+  chargeNote,
+  keepsDueDate,
+}: VisitContent): VisitContent {
+  const { LF, RF, LH, RH } = workPerHoof;
+  return {
+    date,
+    workPerHoof: { LF, RF, LH, RH },
+    shoesUsed: getShoesAfterWork(workPerHoof, shoesUsed),
+    notes: notes.trim(),
+    chargeNote: chargeNote.trim(),
+    keepsDueDate,
+  };
+}
+
+export function isSameVisitContent(content: VisitContent, otherContent: VisitContent): boolean {
+  return JSON.stringify(toVisitContent(content)) === JSON.stringify(toVisitContent(otherContent));
+}
+
+/** Applies to `stored` the fields in which `edited` differs from `initial`, so that a concurrent edit survives. */
+export function mergeVisitEdit(stored: VisitContent, initial: VisitContent, edited: VisitContent): VisitContent {
+  const initialContent = toVisitContent(initial);
+  const changedEntries = Object.entries(toVisitContent(edited)).filter(
+    ([name, value]) => JSON.stringify(value) !== JSON.stringify(initialContent[name as keyof VisitContent]),
+  );
+  return toVisitContent({ ...stored, ...Object.fromEntries(changedEntries) });
 }
 
 export function suggestVisit(date: CalendarDate, { usualShoes, lastRoutineVisit }: VisitHistoryFacts): VisitFormValues {
@@ -25,7 +60,7 @@ export function suggestVisit(date: CalendarDate, { usualShoes, lastRoutineVisit 
 export function toVisitFormValues(visit: Visit, facts: VisitHistoryFacts): VisitFormValues {
   const { date, workPerHoof, shoesUsed, notes, chargeNote, keepsDueDate } = visit;
   if (visit.origin === 'photos') return { ...suggestVisit(date, facts), notes, chargeNote, keepsDueDate };
-  return { date, workPerHoof, shoesUsed, notes, chargeNote, keepsDueDate, updatesUsualShoes: null };
+  return { date, workPerHoof, shoesUsed, notes, chargeNote, keepsDueDate, updatesUsualShoes: false };
 }
 
 /** `otherLastVisitDate` is the horse's last visit date without this visit. */

@@ -21,6 +21,10 @@ function mapHooves(getWork: (hoof: Hoof) => HoofWork): WorkPerHoof {
   return { LF: getWork('LF'), RF: getWork('RF'), LH: getWork('LH'), RH: getWork('RH') };
 }
 
+export function setWork(workPerHoof: WorkPerHoof, hooves: readonly Hoof[], work: HoofWork): WorkPerHoof {
+  return mapHooves((hoof) => (hooves.includes(hoof) ? work : workPerHoof[hoof]));
+}
+
 export function isSameWork(workPerHoof: WorkPerHoof, otherWork: WorkPerHoof): boolean {
   return HOOVES.every((hoof) => workPerHoof[hoof] === otherWork[hoof]);
 }

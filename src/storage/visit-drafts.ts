@@ -1,9 +1,12 @@
 import { and, isNull } from 'drizzle-orm';
+import { isHoof, type HoofSection } from '@/domain/hooves';
+import { toHoofAndView, toPhotoSection } from '@/domain/photos';
 import type { Photo } from '@/domain/records';
 import type { VisitFormValues } from '@/domain/visit-form';
 import { isLive, isOneOf } from './conditions';
 import type { Database } from './database';
 import { deleteDeviceValue, findDeviceValue, saveDeviceValue } from './device-values';
+import { updateRecords } from './records/write';
 import { photos } from './schema/records';
 import type { Transaction } from './store';
 
@@ -27,8 +30,13 @@ export function findDraftValues(db: Database, draftKey: string): Promise<VisitFo
   return findDeviceValue(db, draftKey);
 }
 
-export function saveDraftValues(transaction: Transaction, draftKey: string, values: VisitFormValues): Promise<void> {
-  return saveDeviceValue(transaction, draftKey, values);
+/** Null `values` deletes the stored ones. */
+export function saveDraftValues(
+  transaction: Transaction,
+  draftKey: string,
+  values: VisitFormValues | null,
+): Promise<void> {
+  return values ? saveDeviceValue(transaction, draftKey, values) : deleteDeviceValue(transaction, draftKey);
 }
 
 /** Omits photos that were deleted, or assigned from the tray, after they were added. */
@@ -49,6 +57,25 @@ export async function addDraftPhotos(
 ): Promise<void> {
   const storedIds = await listDraftPhotoIds(transaction.db, draftKey);
   await saveDeviceValue(transaction, getPhotoIdsKey(draftKey), [...new Set([...storedIds, ...photoIds])]);
+}
+
+export interface TrayAttachment {
+  draftKey: string;
+  photoIds: readonly string[];
+  /** Null leaves each photo's section as it is. */
+  section: HoofSection | null;
+}
+
+/** Choosing a hoof keeps a photo's view, and choosing a view keeps its hoof. */
+export async function attachTrayPhotos(transaction: Transaction, attachment: TrayAttachment): Promise<void> {
+  const { draftKey, photoIds, section } = attachment;
+  await addDraftPhotos(transaction, draftKey, photoIds);
+  if (section === null) return;
+  const choice = isHoof(section) ? { hoof: section } : { view: section };
+  const changes = (await listDraftPhotos(transaction.db, draftKey))
+    .filter(({ id }) => photoIds.includes(id))
+    .map((photo) => ({ id: photo.id, ...toPhotoSection({ ...toHoofAndView(photo), ...choice }) }));
+  await updateRecords(transaction, 'photo', changes);
 }
 
 export async function removeDraftPhoto(transaction: Transaction, draftKey: string, photoId: string): Promise<void> {

@@ -1,0 +1,11 @@
+import type { PhotoTag } from './records';
+
+export const PHOTO_TAG_NAMES: Record<PhotoTag, string> = {
+  crack: 'Crack',
+  flare: 'Flare',
+  damage: 'Damage',
+  balance: 'Balance',
+  watch: 'Watch',
+};
+
+export const PHOTO_TAGS = Object.keys(PHOTO_TAG_NAMES) as PhotoTag[];

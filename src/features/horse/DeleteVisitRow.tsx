@@ -1,0 +1,53 @@
+import { useNavigation } from '@react-navigation/native';
+import Trash2 from 'lucide-react-native/icons/trash-2';
+import { useState, type ReactElement } from 'react';
+import { useStoreWrite } from '@/queries/store-query';
+import { formatCount } from '@/shared/format';
+import { useWriteGuard } from '@/shared/navigation/subscribe-prompt';
+import { ConfirmSheet, ListRow, useToast } from '@/shared/ui';
+import { deleteVisit, restoreVisit } from '@/storage/visit-deletion';
+import type { VisitDetails } from '@/storage/visit-details';
+
+export function DeleteVisitRow({ details: { visit, horse, photos } }: { details: VisitDetails }): ReactElement {
+  const navigation = useNavigation();
+  const toast = useToast();
+  const guardWrite = useWriteGuard();
+  const [isConfirming, setIsConfirming] = useState(false);
+  const restore = useStoreWrite(restoreVisit, { onSuccess: () => toast.show({ message: 'Visit restored' }) });
+  const remove = useStoreWrite(deleteVisit, {
+    onSuccess: (_result, visitId) => {
+      navigation.goBack();
+      toast.show({ message: 'Visit deleted', action: { label: 'Undo', onPress: () => restore.mutate(visitId) } });
+    },
+  });
+
+  const consequences = [
+    photos.length > 0 && `Its ${formatCount(photos.length, 'photo')} will be deleted too.`,
+    !visit.keepsDueDate && `${horse.name}'s due date will follow the visits that are left.`,
+    'You can bring it back from Recently deleted for 30 days.',
+  ];
+  return (
+    <>
+      <ListRow
+        title="Delete visit"
+        icon={Trash2}
+        tone="danger"
+        hasDivider={false}
+        onPress={guardWrite(() => setIsConfirming(true))}
+      />
+      <ConfirmSheet
+        isOpen={isConfirming}
+        title="Delete this visit?"
+        message={consequences.filter(Boolean).join(' ')}
+        confirmLabel="Delete"
+        isDestructive
+        isLoading={remove.isPending}
+        onConfirm={() => {
+          setIsConfirming(false);
+          remove.mutate(visit.id);
+        }}
+        onClose={() => setIsConfirming(false)}
+      />
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { countDaysBetween } from '@/domain/dates';
+import type { DueStatus } from '@/domain/due-dates';
+import { formatCount, joinDetails, useFormatter } from '@/shared/format';
+import { spacing } from '@/shared/theme';
+import { Card, Text, type TextTone } from '@/shared/ui';
+import type { DueHorse } from '@/storage/due-horses';
+
+const DUE_TONES: Record<DueStatus, TextTone> = {
+  overdue: 'danger',
+  comingUp: 'warning',
+  notDue: 'primary',
+  neverVisited: 'secondary',
+};
+
+export function DueCard({ due }: { due: DueHorse }): ReactElement {
+  const formatter = useFormatter();
+  const { status, lastVisitDate, nextDueDate, nextBookingDate } = due;
+  const formatDay = (date: string) => (date === formatter.today ? 'Today' : formatter.formatShortDate(date));
+  const overdueDayCount = status === 'overdue' && nextDueDate ? countDaysBetween(nextDueDate, formatter.today) : 0;
+  const overdueText = overdueDayCount > 0 && `${formatCount(overdueDayCount, 'day')} overdue`;
+  const bookingText = nextBookingDate && `Booked: ${formatter.formatRelativeDate(nextBookingDate)}`;
+  return (
+    <Card style={styles.card}>
+      <View style={styles.facts}>
+        <Fact label="Last visit" value={lastVisitDate ? formatDay(lastVisitDate) : 'Never'} />
+        <Fact label="Every" value={formatCount(due.intervalWeeks, 'week')} />
+        <Fact label="Next due" value={nextDueDate ? formatDay(nextDueDate) : 'No date'} tone={DUE_TONES[status]} />
+      </View>
+      {(overdueText || bookingText) && (
+        <Text variant="caption" weight="medium" tone={overdueText ? 'danger' : 'secondary'}>
+          {joinDetails([overdueText, bookingText])}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+function Fact({ label, value, tone }: { label: string; value: string; tone?: TextTone }): ReactElement {
+  return (
+    <View accessible role="group" aria-label={`${label}, ${value}`}>
+      <Text variant="caption" tone="secondary">
+        {label}
+      </Text>
+      <Text variant="bodyStrong" tone={tone}>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: spacing.xs },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.sm },
+});

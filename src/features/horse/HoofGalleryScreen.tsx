@@ -1,0 +1,128 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import Camera from 'lucide-react-native/icons/camera';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { HOOF_NAMES, HOOF_VIEW_NAMES, HOOF_VIEWS, HOOVES, type Hoof, type HoofView } from '@/domain/hooves';
+import type { Horse, Photo } from '@/domain/records';
+import { recordQueries } from '@/queries/records';
+import { useStoreQuery } from '@/queries/store-query';
+import { visitQueries } from '@/queries/visits';
+import { useFormatter } from '@/shared/format';
+import type { ScreenProps } from '@/shared/navigation/routes';
+import { sizes, spacing } from '@/shared/theme';
+import { ChipGroup, EmptyState, Header, ListRow, QueryView, Screen, SegmentedControl, Text } from '@/shared/ui';
+import type { HoofHistoryEntry } from '@/storage/hoof-history';
+import { PhotoGrid } from './PhotoGrid';
+import { describeHoofWork } from './visit-text';
+
+const HOOF_OPTIONS = HOOVES.map((hoof) => ({ value: hoof, label: hoof }));
+const VIEW_OPTIONS: { value: HoofView | 'all'; label: string }[] = [
+  { value: 'all', label: 'All' },
+  ...HOOF_VIEWS.map((view) => ({ value: view, label: HOOF_VIEW_NAMES[view] })),
+];
+
+export function HoofGalleryScreen({ route, navigation }: ScreenProps<'HoofGallery'>): ReactElement {
+  const query = useStoreQuery(recordQueries.byId('horse', route.params.horseId));
+  return (
+    <QueryView
+      query={query}
+      recordName="horse"
+      renderFallback={(state) => <Screen header={<Header />}>{state}</Screen>}
+    >
+      {(horse) => (
+        <HoofGallery horse={horse} hoof={route.params.hoof} onSelectHoof={(hoof) => navigation.setParams({ hoof })} />
+      )}
+    </QueryView>
+  );
+}
+
+interface HoofGalleryProps {
+  horse: Horse;
+  hoof: Hoof;
+  onSelectHoof(hoof: Hoof): void;
+}
+
+function HoofGallery({ horse, hoof, onSelectHoof }: HoofGalleryProps): ReactElement {
+  const navigation = useNavigation();
+  const [view, setView] = useState<HoofView | 'all'>('all');
+  const query = useStoreQuery(visitQueries.hoofHistory(horse.id, hoof, view === 'all' ? null : view), {
+    keepsPreviousValue: true,
+  });
+  const entries = query.data ?? [];
+  const allPhotos = entries.flatMap(({ photos }) => photos);
+  const hoofName = HOOF_NAMES[hoof].toLowerCase();
+  const openCompare = () => navigation.navigate('Compare', { horseId: horse.id, section: hoof });
+  return (
+    <Screen
+      isScrollable={false}
+      header={<Header title={`${horse.name}'s ${hoofName}`} action={{ label: 'Compare', onPress: openCompare }} />}
+    >
+      <View style={styles.controls}>
+        <ChipGroup
+          label="Hoof"
+          isLabelHidden
+          options={HOOF_OPTIONS}
+          columnCount={4}
+          value={hoof}
+          onSelect={onSelectHoof}
+        />
+        <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
+      </View>
+      <FlashList
+        key={hoof + view}
+        data={entries}
+        keyExtractor={({ visit }) => visit.id}
+        renderItem={({ item }) => <HoofHistoryRow entry={item} hoof={hoof} viewerPhotos={allPhotos} />}
+        ListEmptyComponent={
+          <QueryView query={query}>
+            {() => (
+              <EmptyState
+                icon={Camera}
+                title={view === 'all' ? `No photos of the ${hoofName}` : 'No photos from this angle'}
+                message="Take one when you log a visit, and you can watch this hoof change over time."
+              />
+            )}
+          </QueryView>
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={styles.list}
+      />
+    </Screen>
+  );
+}
+
+interface HoofHistoryRowProps {
+  entry: HoofHistoryEntry;
+  hoof: Hoof;
+  viewerPhotos: readonly Photo[];
+}
+
+function HoofHistoryRow({ entry: { visit, photos }, hoof, viewerPhotos }: HoofHistoryRowProps): ReactElement {
+  const navigation = useNavigation();
+  const { formatLongDateWithYear } = useFormatter();
+  return (
+    <View style={styles.row}>
+      <ListRow
+        title={formatLongDateWithYear(visit.date)}
+        subtitle={describeHoofWork(visit, hoof)}
+        hasChevron
+        hasDivider={false}
+        onPress={() => navigation.navigate('VisitDetail', { visitId: visit.id })}
+      >
+        {!!visit.notes && (
+          <Text variant="secondary" numberOfLines={2}>
+            {visit.notes}
+          </Text>
+        )}
+      </ListRow>
+      <PhotoGrid photos={photos} viewerPhotos={viewerPhotos} columnCount={2} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: spacing.sm, paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.sm },
+  list: { paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.xl },
+  row: { paddingBottom: spacing.sm },
+});

@@ -1,0 +1,132 @@
+import { useNavigation } from '@react-navigation/native';
+import { FlashList } from '@shopify/flash-list';
+import SearchX from 'lucide-react-native/icons/search-x';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Horse } from '@/domain/records';
+import { isTimelineFiltered, NO_TIMELINE_FILTER, type TimelineFilter } from '@/domain/visit-timeline';
+import { useLocalDay } from '@/queries/account-context';
+import { recordQueries } from '@/queries/records';
+import { useStoreQuery } from '@/queries/store-query';
+import { usePendingIds } from '@/queries/sync';
+import { visitQueries } from '@/queries/visits';
+import type { ScreenProps } from '@/shared/navigation/routes';
+import { useWriteGuard } from '@/shared/navigation/subscribe-prompt';
+import { sizes, spacing } from '@/shared/theme';
+import { Button, ButtonRow, EmptyState, Header, QueryView, Screen, Skeleton } from '@/shared/ui';
+import { getVisitDraftKey } from '@/storage/visit-drafts';
+import { HorseSummary } from './HorseSummary';
+import { TimelineHeader } from './TimelineHeader';
+import { TimelineRow } from './TimelineRow';
+
+/** The first read fills the screen and no more, so that opening costs the same for any length of history. */
+const INITIAL_ENTRY_COUNT = 8;
+const PAGE_ENTRY_COUNT = 24;
+
+export function HorseDetailScreen({ route }: ScreenProps<'HorseDetail'>): ReactElement {
+  return <HorseDetail key={route.params.horseId} horseId={route.params.horseId} />;
+}
+
+function HorseDetail({ horseId }: { horseId: string }): ReactElement {
+  const navigation = useNavigation();
+  const guardWrite = useWriteGuard();
+  const [filter, setFilter] = useState(NO_TIMELINE_FILTER);
+  const [entryCount, setEntryCount] = useState(INITIAL_ENTRY_COUNT);
+  const profileQuery = useStoreQuery(visitQueries.horseProfile(horseId, useLocalDay()), { keepsPreviousValue: true });
+  const timelineQuery = useStoreQuery(visitQueries.timeline(horseId, filter, entryCount), { keepsPreviousValue: true });
+  const pendingVisitIds = usePendingIds('visit');
+  const { entries = [], hasMore = false } = timelineQuery.data ?? {};
+  // While the unfiltered list reloads, the previous value may be a filter's empty result.
+  const isFiltered = isTimelineFiltered(filter) || timelineQuery.isPlaceholderData;
+
+  function changeFilter(nextFilter: TimelineFilter): void {
+    setFilter(nextFilter);
+    setEntryCount(INITIAL_ENTRY_COUNT);
+  }
+
+  const renderEmptyTimeline = (horse: Horse) =>
+    isFiltered ? (
+      <EmptyState
+        isCompact
+        icon={SearchX}
+        tone="neutral"
+        title="No visits match"
+        message="Try another hoof, tag or word."
+        action={{ label: 'Show all visits', onPress: () => changeFilter(NO_TIMELINE_FILTER) }}
+      />
+    ) : (
+      <EmptyState isCompact title="No visits yet" message={`Log a visit to start ${horse.name}'s history.`} />
+    );
+
+  return (
+    <QueryView
+      query={profileQuery}
+      recordName="horse"
+      renderFallback={(state) => <Screen header={<Header />}>{state}</Screen>}
+    >
+      {(profile) => {
+        const { horse } = profile;
+        const editHorse = guardWrite(() => navigation.navigate('HorseForm', { clientId: horse.clientId, horseId }));
+        return (
+          <Screen
+            isScrollable={false}
+            header={<Header action={{ label: 'Edit', onPress: editHorse }} />}
+            footer={!horse.archived && <HorseActions horse={horse} />}
+          >
+            <FlashList
+              data={entries}
+              keyExtractor={({ visit }) => visit.id}
+              renderItem={({ item }) => (
+                <TimelineRow entry={item} hoof={filter.hoof} isPending={pendingVisitIds.has(item.visit.id)} />
+              )}
+              ListHeaderComponent={
+                <>
+                  <HorseSummary profile={profile} />
+                  <TimelineHeader
+                    horseId={horseId}
+                    hasVisits={isFiltered || entries.length > 0}
+                    filter={filter}
+                    onChangeFilter={changeFilter}
+                  />
+                </>
+              }
+              ListEmptyComponent={
+                <QueryView query={timelineQuery} skeleton={<Skeleton rowCount={3} />}>
+                  {() => renderEmptyTimeline(horse)}
+                </QueryView>
+              }
+              onEndReached={() => hasMore && setEntryCount(entries.length + PAGE_ENTRY_COUNT)}
+              onEndReachedThreshold={0.5}
+              maintainVisibleContentPosition={{ disabled: true }}
+              automaticallyAdjustKeyboardInsets
+              keyboardDismissMode="on-drag"
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.list}
+            />
+          </Screen>
+        );
+      }}
+    </QueryView>
+  );
+}
+
+function HorseActions({ horse: { id: horseId, clientId } }: { horse: Horse }): ReactElement {
+  const navigation = useNavigation();
+  const guardWrite = useWriteGuard();
+  const { data: draft } = useStoreQuery(recordQueries.deviceValue(getVisitDraftKey(horseId, null)));
+  return (
+    <ButtonRow>
+      <Button
+        label="Book"
+        variant="secondary"
+        onPress={guardWrite(() => navigation.navigate('AppointmentForm', { clientId, horseIds: [horseId] }))}
+      />
+      <Button
+        label={draft ? 'Finish visit' : 'Log visit'}
+        onPress={guardWrite(() => navigation.navigate('LogVisit', { horseId }))}
+      />
+    </ButtonRow>
+  );
+}
+
+const styles = StyleSheet.create({ list: { paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.lg } });

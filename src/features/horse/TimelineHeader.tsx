@@ -1,0 +1,91 @@
+import { useNavigation } from '@react-navigation/native';
+import Images from 'lucide-react-native/icons/images';
+import Search from 'lucide-react-native/icons/search';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { HOOVES } from '@/domain/hooves';
+import { PHOTO_TAG_NAMES, PHOTO_TAGS } from '@/domain/photo-tags';
+import { NO_TIMELINE_FILTER, type TimelineFilter } from '@/domain/visit-timeline';
+import { spacing } from '@/shared/theme';
+import { Button, ChipGroup, IconButton, SearchField, Text } from '@/shared/ui';
+
+const HOOF_OPTIONS = HOOVES.map((hoof) => ({ value: hoof, label: hoof }));
+const TAG_OPTIONS = PHOTO_TAGS.map((tag) => ({ value: tag, label: PHOTO_TAG_NAMES[tag] }));
+
+interface TimelineHeaderProps {
+  horseId: string;
+  hasVisits: boolean;
+  filter: TimelineFilter;
+  onChangeFilter(filter: TimelineFilter): void;
+}
+
+export function TimelineHeader({ horseId, hasVisits, filter, onChangeFilter }: TimelineHeaderProps): ReactElement {
+  const navigation = useNavigation();
+  const [isFilterOpen, setIsFilterOpen] = useState(false);
+
+  function toggleFilter(): void {
+    setIsFilterOpen(!isFilterOpen);
+    onChangeFilter(NO_TIMELINE_FILTER);
+  }
+
+  return (
+    <View>
+      <View style={styles.titleRow}>
+        <Text role="heading" variant="section" style={styles.title}>
+          Visit history
+        </Text>
+        {hasVisits && (
+          <View style={styles.actions}>
+            <IconButton label="Search and filter" icon={Search} isSelected={isFilterOpen} onPress={toggleFilter} />
+            <IconButton
+              label="Hoof gallery"
+              icon={Images}
+              onPress={() => navigation.navigate('HoofGallery', { horseId, hoof: filter.hoof ?? 'LF' })}
+            />
+            <Button
+              label="Compare"
+              variant="text"
+              isCompact
+              onPress={() => navigation.navigate('Compare', { horseId, section: filter.hoof ?? undefined })}
+              style={styles.compare}
+            />
+          </View>
+        )}
+      </View>
+      {isFilterOpen && (
+        <View style={styles.filters}>
+          <SearchField
+            label="Search notes"
+            placeholder="Search the notes"
+            value={filter.searchText}
+            onChangeText={(searchText) => onChangeFilter({ ...filter, searchText })}
+          />
+          <ChipGroup
+            label="Hoof"
+            isLabelHidden
+            options={HOOF_OPTIONS}
+            columnCount={4}
+            value={filter.hoof}
+            onSelect={(hoof) => onChangeFilter({ ...filter, hoof: hoof === filter.hoof ? null : hoof })}
+          />
+          <ChipGroup
+            label="Tag"
+            isLabelHidden
+            options={TAG_OPTIONS}
+            columnCount={3}
+            value={filter.tag}
+            onSelect={(tag) => onChangeFilter({ ...filter, tag: tag === filter.tag ? null : tag })}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleRow: { minHeight: 48, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginVertical: spacing.xs },
+  title: { flexGrow: 1 },
+  actions: { flexDirection: 'row', alignItems: 'center' },
+  compare: { marginLeft: spacing.sm },
+  filters: { gap: spacing.sm, paddingBottom: spacing.lg },
+});

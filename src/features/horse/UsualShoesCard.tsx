@@ -1,0 +1,52 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Shoe } from '@/domain/records';
+import { findShoe, formatHoofGroupLine, groupHoofLines, isShod, summarizeShoes } from '@/domain/shoes';
+import { useWriteGuard } from '@/shared/navigation/subscribe-prompt';
+import { spacing, useTheme } from '@/shared/theme';
+import { Card, Horseshoe, Text } from '@/shared/ui';
+
+const EMPTY_TEXT = 'Set the usual shoes';
+
+export function UsualShoesCard({ horseId, shoes }: { horseId: string; shoes: Shoe[] }): ReactElement {
+  const navigation = useNavigation();
+  const guardWrite = useWriteGuard();
+  const { colours } = useTheme();
+  const shoeLines = summarizeShoes(shoes);
+  const noteLines = groupHoofLines((hoof) => findShoe(shoes, hoof)?.notes ?? null).map(formatHoofGroupLine);
+  const spokenText = [...shoeLines.map(formatHoofGroupLine), ...noteLines].join('. ');
+  return (
+    <Card
+      aria-label={`Shoes, ${spokenText || EMPTY_TEXT}`}
+      onPress={guardWrite(() => navigation.navigate('ShoePicker', { horseId }))}
+      style={styles.card}
+    >
+      <Horseshoe size={34} variant={shoes.some(({ type }) => isShod(type)) ? 'solid' : 'dotted'} />
+      <View style={styles.lines}>
+        {shoeLines.map(({ label, text }) => (
+          <Text key={label}>
+            <Text weight="semibold">{label}</Text> {text}
+          </Text>
+        ))}
+        {noteLines.map((line) => (
+          <Text key={line} variant="caption" tone="secondary" numberOfLines={3}>
+            {line}
+          </Text>
+        ))}
+        {shoeLines.length === 0 && (
+          <Text variant="bodyStrong" tone="accent">
+            {EMPTY_TEXT}
+          </Text>
+        )}
+      </View>
+      <ChevronRight size={20} color={colours.textSecondary} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  lines: { flex: 1 },
+});

@@ -1,0 +1,38 @@
+import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Hoof } from '@/domain/hooves';
+import { PHOTO_TAG_NAMES } from '@/domain/photo-tags';
+import { describeShoeChanges } from '@/domain/shoe-changes';
+import { listPhotoTags, type TimelineEntry } from '@/domain/visit-timeline';
+import { Badge, PendingBadge } from '@/shared/ui';
+
+interface VisitBadgesProps {
+  entry: TimelineEntry;
+  /** Limits the shoeing changes to one hoof. */
+  hoof?: Hoof | null;
+  isPending: boolean;
+}
+
+/** What changed in the shoeing, and the tags of the visit's photos. */
+export function VisitBadges({ entry, hoof = null, isPending }: VisitBadgesProps): ReactElement | null {
+  const { visit, photos, previousShoes } = entry;
+  const shoes = visit.shoesUsed.filter((shoe) => hoof === null || shoe.hoof === hoof);
+  const changes = describeShoeChanges(previousShoes, shoes);
+  const tags = listPhotoTags(photos);
+  if (changes.length + tags.length === 0 && !visit.keepsDueDate && !isPending) return null;
+  return (
+    <View style={styles.badges}>
+      {changes.map((change) => (
+        <Badge key={change} label={change} tone="accent" icon={ArrowLeftRight} />
+      ))}
+      {tags.map((tag) => (
+        <Badge key={tag} label={PHOTO_TAG_NAMES[tag]} tone={tag === 'watch' ? 'warning' : 'danger'} />
+      ))}
+      {visit.keepsDueDate && <Badge label="Due date kept" />}
+      {isPending && <PendingBadge />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ badges: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 } });

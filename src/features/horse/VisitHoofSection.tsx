@@ -1,0 +1,60 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { HOOF_NAMES, type Hoof } from '@/domain/hooves';
+import type { Photo, Visit } from '@/domain/records';
+import { findShoe } from '@/domain/shoes';
+import { createThemedStyles, spacing } from '@/shared/theme';
+import { Button, Text } from '@/shared/ui';
+import { PhotoGrid } from './PhotoGrid';
+import { describeHoofWork } from './visit-text';
+
+interface VisitHoofSectionProps {
+  visit: Visit;
+  hoof: Hoof;
+  /** Every photo of the visit. */
+  photos: readonly Photo[];
+}
+
+/** Renders nothing when the visit has no work, shoe or photo for `hoof`. */
+export function VisitHoofSection({ visit, hoof, photos }: VisitHoofSectionProps): ReactElement | null {
+  const styles = useStyles();
+  const navigation = useNavigation();
+  const hoofPhotos = photos.filter(({ section }) => section === hoof);
+  const workText = describeHoofWork(visit, hoof);
+  const shoeNotes = findShoe(visit.shoesUsed, hoof)?.notes;
+  if (!workText && hoofPhotos.length === 0) return null;
+  return (
+    <View role="group" aria-label={HOOF_NAMES[hoof]} style={styles.section}>
+      <View style={styles.titleRow}>
+        <View style={styles.lines}>
+          <Text role="heading" variant="bodyStrong">
+            {HOOF_NAMES[hoof]}
+          </Text>
+          {!!workText && (
+            <Text variant="secondary" tone="secondary">
+              {workText}
+            </Text>
+          )}
+        </View>
+        {hoofPhotos.length > 0 && (
+          <Button
+            label="Over time"
+            aria-label={`${HOOF_NAMES[hoof]} over time`}
+            variant="text"
+            isCompact
+            onPress={() => navigation.navigate('HoofGallery', { horseId: visit.horseId, hoof })}
+          />
+        )}
+      </View>
+      {!!shoeNotes && <Text variant="secondary">{shoeNotes}</Text>}
+      <PhotoGrid photos={hoofPhotos} viewerPhotos={photos} columnCount={3} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colours }) => ({
+  section: { gap: spacing.sm, paddingVertical: spacing.md, borderBottomWidth: 1, borderBottomColor: colours.divider },
+  titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  lines: { flex: 1 },
+}));

@@ -1,0 +1,3 @@
+export { HoofGalleryScreen } from './HoofGalleryScreen';
+export { HorseDetailScreen } from './HorseDetailScreen';
+export { VisitDetailScreen } from './VisitDetailScreen';

@@ -1,0 +1,102 @@
+import Camera from 'lucide-react-native/icons/camera';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import type { ReactElement, ReactNode } from 'react';
+import { View } from 'react-native';
+import { HOOF_NAMES, type Hoof } from '@/domain/hooves';
+import type { HoofWork, Shoe } from '@/domain/records';
+import { formatShoe } from '@/domain/shoes';
+import { HOOF_WORK_NAMES } from '@/domain/visit-work';
+import { createThemedStyles, radius, sizes, spacing, useTheme } from '@/shared/theme';
+import { Card, Text, Touchable } from '@/shared/ui';
+
+export const HOOF_THUMBNAIL_SIZE = 46;
+
+interface HoofCardProps {
+  hoof: Hoof;
+  work: HoofWork;
+  shoe: Shoe | null;
+  onChooseWork(): void;
+  onChangeShoe(): void;
+  onTakePhoto(): void;
+  /** The hoof's thumbnails. */
+  children: ReactNode;
+}
+
+export function HoofCard({
+  hoof,
+  work,
+  shoe,
+  onChooseWork,
+  onChangeShoe,
+  onTakePhoto,
+  children,
+}: HoofCardProps): ReactElement {
+  const styles = useStyles();
+  const { colours } = useTheme();
+  const hoofName = HOOF_NAMES[hoof];
+  const shoeText = shoe ? formatShoe(shoe) : 'No shoe set';
+  return (
+    <Card aria-label={hoofName} style={styles.card}>
+      <View style={styles.titleRow}>
+        <Text variant="bodyStrong">{hoof}</Text>
+        <Touchable
+          aria-label={`${hoofName} work, ${HOOF_WORK_NAMES[work]}`}
+          hitSlop={spacing.xs}
+          onPress={onChooseWork}
+          style={styles.workTarget}
+        >
+          <View style={styles.work}>
+            <Text variant="captionStrong" tone={work === 'none' ? 'secondary' : 'primary'}>
+              {HOOF_WORK_NAMES[work]}
+            </Text>
+            <ChevronDown size={sizes.smallIcon} color={colours.textPrimary} />
+          </View>
+        </Touchable>
+      </View>
+      <Touchable aria-label={`${hoofName} shoe, ${shoeText}`} onPress={onChangeShoe} style={styles.shoe}>
+        <Text variant="secondary" tone="secondary">
+          {shoeText}
+        </Text>
+      </Touchable>
+      <View style={styles.photos}>
+        {children}
+        <Touchable
+          aria-label={`Take a photo of the ${hoofName.toLowerCase()}`}
+          hitSlop={spacing.xxs}
+          onPress={onTakePhoto}
+          style={styles.camera}
+        >
+          <Camera size={20} color={colours.accent} />
+        </Touchable>
+      </View>
+    </Card>
+  );
+}
+
+const useStyles = createThemedStyles(({ colours }) => ({
+  card: { flexGrow: 1, paddingHorizontal: 10, paddingTop: spacing.xs, paddingBottom: 10 },
+  titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
+  workTarget: { minHeight: sizes.compactControl, justifyContent: 'center' },
+  work: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xxs,
+    paddingLeft: 10,
+    paddingRight: 6,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.round,
+    backgroundColor: colours.background,
+  },
+  shoe: { flexGrow: 1, minHeight: 30, paddingBottom: spacing.sm },
+  photos: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  camera: {
+    width: HOOF_THUMBNAIL_SIZE,
+    height: HOOF_THUMBNAIL_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.photo,
+    borderWidth: 1,
+    borderStyle: 'dashed',
+    borderColor: colours.border,
+  },
+}));

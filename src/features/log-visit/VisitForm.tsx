@@ -1,0 +1,176 @@
+import { useNavigation } from '@react-navigation/native';
+import Paperclip from 'lucide-react-native/icons/paperclip';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { MAX_NOTES_LENGTH, MAX_SHORT_TEXT_LENGTH } from '@/domain/records';
+import { areShoesEqual } from '@/domain/shoes';
+import { getWorkAfterLostShoeSwitch, previewNextDueDate, shouldUpdateUsualShoes } from '@/domain/visit-form';
+import { findNextUnloggedHorse, toStopTarget, type VisitTarget } from '@/domain/visit-target';
+import { getShoesAfterWork } from '@/domain/visit-work';
+import { useStoreQuery, useStoreWrite } from '@/queries/store-query';
+import { visitQueries } from '@/queries/visits';
+import { useFormatter } from '@/shared/format';
+import { FormDateField, FormTextField } from '@/shared/forms';
+import { spacing } from '@/shared/theme';
+import { Button, Header, Screen, SwitchRow, useToast } from '@/shared/ui';
+import { deleteDraft } from '@/storage/visit-drafts';
+import type { VisitFormContext } from '@/storage/visit-form-context';
+import type { SavedVisit } from '@/storage/visit-log';
+import { AttachPhotosSheet } from './AttachPhotosSheet';
+import { DiscardDraftAction } from './DiscardDraftAction';
+import { HorseTabs } from './HorseTabs';
+import { useVisitForm } from './use-visit-form';
+import { useVisitThumbnails } from './use-visit-thumbnails';
+import { VisitNotices } from './VisitNotices';
+import { WorkSection, type WorkValues } from './WorkSection';
+
+export interface VisitFormProps {
+  target: VisitTarget;
+  context: VisitFormContext;
+  onSelectTarget(target: VisitTarget): void;
+  /** Runs after a save that leads to no other horse. */
+  onFinish(savedVisit: SavedVisit): void;
+}
+
+export function VisitForm({ target, context, onSelectTarget, onFinish }: VisitFormProps): ReactElement {
+  const { horse, usualShoes, otherLastVisitDate, initialValues } = context;
+  const navigation = useNavigation();
+  const toast = useToast();
+  const { today, formatShortDate } = useFormatter();
+  const { form, values, draftKey, draftPhotos, hasDraft, isSaving, submit } = useVisitForm(target, context);
+  const { data: existing } = useStoreQuery(visitQueries.existingVisit(target, values.date), { enabled: !isSaving });
+  const { renderThumbnails, menu } = useVisitThumbnails(draftKey, existing?.photos ?? [], draftPhotos);
+  const [restoredDraftDate, setRestoredDraftDate] = useState(context.draftValues?.date ?? null);
+  const [isAttaching, setIsAttaching] = useState(false);
+  const discardDraft = useStoreWrite(deleteDraft, {
+    onSuccess: () => {
+      form.reset(initialValues);
+      setRestoredDraftDate(null);
+    },
+  });
+
+  // A visit opened from the horse belongs to today's appointment only while it is dated today.
+  const stop = target.appointmentId || values.date === today ? context.stop : null;
+  const tabbedStop = stop && stop.horses.length > 1 ? stop : null;
+  const nextHorse = stop && findNextUnloggedHorse(stop, horse.id);
+  const nextDueDate = horse.archived ? null : previewNextDueDate(values, otherLastVisitDate, horse.intervalWeeks);
+  const hasUnusualShoes = !areShoesEqual(getShoesAfterWork(values.workPerHoof, values.shoesUsed), usualShoes);
+  const title = target.editedVisitId ? 'Edit visit' : 'Log visit';
+
+  function changeWork({ workPerHoof, shoesUsed }: WorkValues): void {
+    form.setValue('workPerHoof', workPerHoof);
+    form.setValue('shoesUsed', shoesUsed);
+  }
+
+  function switchLostShoe(isLostShoe: boolean): void {
+    form.setValue('keepsDueDate', isLostShoe);
+    if (target.editedVisitId) return;
+    form.setValue('workPerHoof', getWorkAfterLostShoeSwitch(isLostShoe, values.workPerHoof, initialValues.workPerHoof));
+  }
+
+  function continueAfterSave(savedVisit: SavedVisit): void {
+    const savedStop = nextHorse && savedVisit.stop;
+    const unloggedHorse = savedStop && findNextUnloggedHorse(savedStop, horse.id);
+    if (savedStop && unloggedHorse) onSelectTarget(toStopTarget(savedStop, unloggedHorse));
+    else onFinish(savedVisit);
+  }
+
+  function close(): void {
+    if (hasDraft) toast.show({ message: `Draft kept for ${horse.name}` });
+    navigation.goBack();
+  }
+
+  return (
+    <Screen
+      header={
+        <Header
+          leading="close"
+          title={tabbedStop ? title : `${title}: ${horse.name}`}
+          onLeave={close}
+          trailing={
+            <DiscardDraftAction
+              isVisible={hasDraft}
+              photoCount={draftPhotos.length}
+              onDiscard={() => discardDraft.mutate(draftKey)}
+            />
+          }
+        />
+      }
+      footer={
+        <Button
+          label={nextHorse ? `Save and go to ${nextHorse.name}` : 'Save visit'}
+          isLoading={isSaving}
+          onPress={() => submit(continueAfterSave)}
+        />
+      }
+    >
+      <View style={styles.notices}>
+        {tabbedStop && (
+          <HorseTabs
+            horses={tabbedStop.horses}
+            selectedHorseId={horse.id}
+            onSelect={(stopHorse) => onSelectTarget(toStopTarget(tabbedStop, stopHorse))}
+          />
+        )}
+        <VisitNotices
+          horse={horse}
+          editedVisitId={target.editedVisitId}
+          restoredDraftDate={restoredDraftDate}
+          isAlreadyLogged={!!existing?.otherLoggedVisit}
+        />
+      </View>
+      <FormDateField
+        control={form.control}
+        name="date"
+        label="Date"
+        maximumDate={today}
+        detail={nextDueDate ? `Next due ${formatShortDate(nextDueDate)}` : 'No due date'}
+      />
+      <SwitchRow label="Lost shoe: keep the due date" value={values.keepsDueDate} onChange={switchLostShoe} />
+      <WorkSection
+        horseId={horse.id}
+        draftKey={draftKey}
+        values={values}
+        onChange={changeWork}
+        renderThumbnails={renderThumbnails}
+      />
+      <View style={styles.otherPhotos}>
+        {renderThumbnails(null)}
+        <Button label="Attach photos" variant="text" icon={Paperclip} isCompact onPress={() => setIsAttaching(true)} />
+      </View>
+      {hasUnusualShoes && values.shoesUsed.length > 0 && (
+        <SwitchRow
+          label={`Save as ${horse.name}'s usual shoes`}
+          value={shouldUpdateUsualShoes(values, otherLastVisitDate)}
+          onChange={(isUpdated) => form.setValue('updatesUsualShoes', isUpdated)}
+        />
+      )}
+      <FormTextField control={form.control} name="notes" label="Notes" multiline maxLength={MAX_NOTES_LENGTH} />
+      <FormTextField
+        control={form.control}
+        name="chargeNote"
+        label="Charge note"
+        maxLength={MAX_SHORT_TEXT_LENGTH}
+        enterKeyHint="done"
+      />
+      <AttachPhotosSheet
+        isOpen={isAttaching}
+        draftKey={draftKey}
+        draftPhotos={draftPhotos}
+        onClose={() => setIsAttaching(false)}
+      />
+      {menu}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  notices: { gap: spacing.sm, paddingBottom: spacing.xs },
+  otherPhotos: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingTop: spacing.sm,
+  },
+});

@@ -1,0 +1,1 @@
+export { LogVisitScreen } from './LogVisitScreen';

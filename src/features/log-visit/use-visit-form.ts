@@ -1,0 +1,60 @@
+import { useMemo } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+import type { Photo } from '@/domain/records';
+import { isSameVisitContent, type VisitFormValues } from '@/domain/visit-form';
+import type { VisitTarget } from '@/domain/visit-target';
+import { useStoreQuery, useStoreWrite } from '@/queries/store-query';
+import { visitQueries } from '@/queries/visits';
+import { useFormatter } from '@/shared/format';
+import { useJoiForm } from '@/shared/forms';
+import { useToast } from '@/shared/ui';
+import { getVisitDraftKey } from '@/storage/visit-drafts';
+import type { VisitFormContext } from '@/storage/visit-form-context';
+import { saveVisit, type SavedVisit } from '@/storage/visit-log';
+import { useDraftAutosave } from './use-draft-autosave';
+import { createVisitSchema } from './visit-schema';
+
+interface VisitFormState {
+  form: UseFormReturn<VisitFormValues>;
+  values: VisitFormValues;
+  draftKey: string;
+  draftPhotos: Photo[];
+  /** True when there is something that closing keeps as a draft. */
+  hasDraft: boolean;
+  isSaving: boolean;
+  submit(onSaved: (savedVisit: SavedVisit) => void): void;
+}
+
+export function useVisitForm(
+  target: VisitTarget,
+  { horse, initialValues, draftValues }: VisitFormContext,
+): VisitFormState {
+  const toast = useToast();
+  const { today, formatLongDate } = useFormatter();
+  const schema = useMemo(() => createVisitSchema(today), [today]);
+  const form = useJoiForm(schema, draftValues ?? initialValues);
+  // Every field has a default value, so none is missing.
+  const values = useWatch({ control: form.control }) as VisitFormValues;
+
+  const draftKey = getVisitDraftKey(target.horseId, target.editedVisitId);
+  const { data: draftPhotos = [] } = useStoreQuery(visitQueries.draftPhotos(draftKey));
+  const hasDraft = draftPhotos.length > 0 || !isSameVisitContent(values, initialValues);
+  const autosave = useDraftAutosave(draftKey, hasDraft ? values : null);
+
+  const save = useStoreWrite(saveVisit, {
+    onSuccess: ({ nextDueDate }) => {
+      const outcome = target.editedVisitId ? 'Visit saved' : `${horse.name} logged`;
+      toast.show({ message: nextDueDate ? `${outcome}. Next due ${formatLongDate(nextDueDate)}` : outcome });
+    },
+  });
+
+  function submit(onSaved: (savedVisit: SavedVisit) => void): void {
+    void form.handleSubmit((validValues) => {
+      autosave.flush();
+      save.mutate({ ...target, initialValues, values: validValues }, { onSuccess: onSaved });
+    })();
+  }
+
+  const isSaving = save.isPending || save.isSuccess;
+  return { form, values, draftKey, draftPhotos, hasDraft, isSaving, submit };
+}

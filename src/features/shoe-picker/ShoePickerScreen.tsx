@@ -1,0 +1,59 @@
+import Joi from 'joi';
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import type { Shoe } from '@/domain/records';
+import { areShoesEqual, completeShoes } from '@/domain/shoes';
+import { recordQueries } from '@/queries/records';
+import { shoeQueries, type HorseShoes } from '@/queries/shoes';
+import { useStoreQuery, useStoreWrite } from '@/queries/store-query';
+import { useStoreSnapshot } from '@/queries/store-snapshot';
+import { DeletedRecordBanner, useDiscardGuard, useJoiForm } from '@/shared/forms';
+import type { ScreenProps } from '@/shared/navigation/routes';
+import { Button, Header, QueryView, Screen, useToast } from '@/shared/ui';
+import { saveHorseShoes } from '@/storage/shoe-configs';
+import { ShoeEditor } from './ShoeEditor';
+import { shoesSchema } from './shoes-schema';
+
+const formSchema = Joi.object<{ shoes: Shoe[] }>({ shoes: shoesSchema });
+
+export function ShoePickerScreen({ route }: ScreenProps<'ShoePicker'>): ReactElement {
+  const query = useStoreSnapshot(shoeQueries.byHorse(route.params.horseId));
+  return (
+    <QueryView
+      query={query}
+      recordName="horse"
+      renderFallback={(state) => <Screen header={<Header leading="close" />}>{state}</Screen>}
+    >
+      {(horseShoes) => <ShoePickerForm {...horseShoes} />}
+    </QueryView>
+  );
+}
+
+function ShoePickerForm({ horse, shoes: storedShoes }: HorseShoes): ReactElement {
+  const toast = useToast();
+  const isDeleted = useStoreQuery(recordQueries.byId('horse', horse.id)).data === null;
+  const initialShoes = completeShoes(storedShoes);
+  const { control, handleSubmit } = useJoiForm(formSchema, { shoes: initialShoes });
+  const { field } = useController({ control, name: 'shoes' });
+  const guard = useDiscardGuard(!areShoesEqual(field.value, initialShoes));
+  const save = useStoreWrite((transaction, shoes: Shoe[]) => saveHorseShoes(transaction, horse.id, shoes), {
+    onSuccess: () => toast.show({ message: `${horse.name}'s shoes saved` }),
+  });
+
+  // Only changed hooves are written, so that another device's edit to a different hoof survives.
+  const submit = handleSubmit(({ shoes }) => {
+    const changedShoes = shoes.filter((shoe) => !storedShoes.some((stored) => areShoesEqual([stored], [shoe])));
+    save.mutate(changedShoes, { onSuccess: () => guard.leave() });
+  });
+
+  return (
+    <Screen
+      header={<Header leading="close" title={`${horse.name}'s shoes`} />}
+      footer={<Button label="Save shoes" isLoading={save.isPending} onPress={() => void submit()} />}
+    >
+      {isDeleted && <DeletedRecordBanner recordName="horse" />}
+      <ShoeEditor shoes={field.value} onChange={field.onChange} />
+      {guard.sheet}
+    </Screen>
+  );
+}

@@ -1,0 +1,3 @@
+export { ShoeEditor } from './ShoeEditor';
+export { shoesSchema } from './shoes-schema';
+export { ShoePickerScreen } from './ShoePickerScreen';

@@ -1,0 +1,13 @@
+import { HOOVES, isFrontHoof } from '@/domain/hooves';
+import type { HoofWork, Shoe } from '@/domain/records';
+import type { WorkPerHoof } from '@/domain/visit-work';
+import { buildShoe } from './factories';
+
+/** Returns four steel size 2 shoes with the overrides applied. */
+export function buildShoeSet(frontOverrides: Partial<Shoe> = {}, hindOverrides = frontOverrides): Shoe[] {
+  return HOOVES.map((hoof) => buildShoe({ ...(isFrontHoof(hoof) ? frontOverrides : hindOverrides), hoof }));
+}
+
+export function buildWork(frontWork: HoofWork, hindWork = frontWork): WorkPerHoof {
+  return { LF: frontWork, RF: frontWork, LH: hindWork, RH: hindWork };
+}
