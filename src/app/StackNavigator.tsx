@@ -2,11 +2,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { AppointmentDetailScreen, AppointmentFormScreen, NextAppointmentScreen } from '@/features/appointments';
 import { ClientDetailScreen, ClientFormScreen } from '@/features/clients';
+import { HoofGalleryScreen, HorseDetailScreen, VisitDetailScreen } from '@/features/horse';
 import { HorseFormScreen } from '@/features/horse-form';
+import { LogVisitScreen } from '@/features/log-visit';
 import { OverdueScreen } from '@/features/overdue';
 import { RecentlyDeletedScreen } from '@/features/recently-deleted';
 import { RemindersScreen, ReminderTemplateScreen } from '@/features/reminders';
 import { RestOfWeekScreen } from '@/features/rest-of-week';
+import { ShoePickerScreen } from '@/features/shoe-picker';
 import { SubscriptionGate } from '@/features/subscription';
 import { SyncScreen } from '@/features/sync';
 import type { StackParams } from '@/shared/navigation/routes';
@@ -20,6 +23,9 @@ export function StackNavigator(): ReactElement {
     <Stack.Navigator screenOptions={{ headerShown: false }}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       <Stack.Screen name="ClientDetail" getComponent={() => ClientDetailScreen} />
+      <Stack.Screen name="HorseDetail" getComponent={() => HorseDetailScreen} />
+      <Stack.Screen name="VisitDetail" getComponent={() => VisitDetailScreen} />
+      <Stack.Screen name="HoofGallery" getComponent={() => HoofGalleryScreen} />
       <Stack.Screen name="AppointmentDetail" getComponent={() => AppointmentDetailScreen} />
       <Stack.Screen
         name="NextAppointment"
@@ -39,6 +45,8 @@ export function StackNavigator(): ReactElement {
       >
         <Stack.Screen name="ClientForm" getComponent={() => ClientFormScreen} />
         <Stack.Screen name="HorseForm" getComponent={() => HorseFormScreen} />
+        <Stack.Screen name="ShoePicker" getComponent={() => ShoePickerScreen} />
+        <Stack.Screen name="LogVisit" getComponent={() => LogVisitScreen} />
         <Stack.Screen name="AppointmentForm" getComponent={() => AppointmentFormScreen} />
         <Stack.Screen name="ReminderTemplate" getComponent={() => ReminderTemplateScreen} />
       </Stack.Group>
