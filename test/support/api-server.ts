@@ -8,16 +8,13 @@ import { probePort, waitForResponse } from '../../dev/scripts/sockets';
 export interface ApiServer {
   apiUrl: string;
   databaseUrl: string;
-  stop(): Promise<void>;
+  port: number;
+  stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
-/** Starts the development API on a free port, with an empty database whose name ends in `databaseSuffix`. */
-export async function startApiServer(databaseSuffix: string): Promise<ApiServer> {
-  const databaseUrl = getSiblingDatabaseUrl(databaseSuffix);
-  checkServerPackages();
-  prepareDatabase(databaseUrl, { shouldReset: true });
-
-  const port = await probePort(0);
+/** Starts the development API on a migrated database. `requestedPort` 0 picks a free port. */
+export async function spawnApiProcess(databaseUrl: string, requestedPort = 0): Promise<ApiServer> {
+  const port = await probePort(requestedPort);
   const apiUrl = toLocalUrl(port);
   const apiProcess = spawn(PYTHON_PATH, ['-m', 'dev.api'], {
     cwd: SERVER_DIRECTORY,
@@ -31,15 +28,24 @@ export async function startApiServer(databaseSuffix: string): Promise<ApiServer>
   return {
     apiUrl,
     databaseUrl,
-    async stop() {
-      apiProcess.kill();
+    port,
+    async stop(signal) {
+      apiProcess.kill(signal);
       await exitPromise;
     },
   };
 }
 
+/** Starts the development API on a free port, with an empty database whose name ends in `databaseSuffix`. */
+export function startApiServer(databaseSuffix: string): Promise<ApiServer> {
+  const databaseUrl = getSiblingDatabaseUrl(databaseSuffix);
+  checkServerPackages();
+  prepareDatabase(databaseUrl, { shouldReset: true });
+  return spawnApiProcess(databaseUrl);
+}
+
 /** Returns the server that Jest's global setup started for `*.server.test.ts` files. */
-export function getSharedApiServer(): Omit<ApiServer, 'stop'> {
+export function getSharedApiServer(): Pick<ApiServer, 'apiUrl' | 'databaseUrl'> {
   const { TEST_API_URL: apiUrl, TEST_DATABASE_URL: databaseUrl } = process.env;
   if (!apiUrl || !databaseUrl) throw new Error('TEST_API_URL is not set: name the test file *.server.test.ts');
   return { apiUrl, databaseUrl };
