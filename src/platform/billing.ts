@@ -26,6 +26,8 @@ export type RestoreResult = { status: 'restored'; receipt: Receipt } | { status:
 export interface Billing {
   /** The store's page for changing or cancelling a subscription. */
   managementUrl: string;
+  /** The licence agreement, which the store requires beside the price. */
+  termsUrl: string;
   getStatus(): Promise<BillingStatus>;
   purchase(farrierId: string): Promise<PurchaseResult>;
   restore(): Promise<RestoreResult>;

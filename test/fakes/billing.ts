@@ -37,6 +37,7 @@ export function createFakeBilling(clock: Clock): FakeBilling {
 
   return {
     managementUrl: 'https://store.example/subscriptions',
+    termsUrl: 'https://store.example/terms',
     async getStatus() {
       assertReachable();
       return { offer: { price: '£9.99', periodUnit: 'month', periodCount: 1 }, receipt: deviceReceipt };

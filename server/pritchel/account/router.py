@@ -23,5 +23,5 @@ async def delete_account(body: DeleteAccountRequest, auth_session: CurrentAuthSe
     """
     await confirm_identity(context, auth_session, body.password)
     await run_in_transaction(
-        context, lambda session: deletion.delete_account(session, context.settings, auth_session.farrier_id)
+        context, lambda session: deletion.delete_account(session, context.photo_store, auth_session.farrier_id)
     )

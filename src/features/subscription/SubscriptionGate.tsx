@@ -3,6 +3,7 @@ import Lock from 'lucide-react-native/icons/lock';
 import { useState, type ReactNode } from 'react';
 import { usePlan } from '@/queries/account-context';
 import { EmptyState, Screen } from '@/shared/ui';
+import { SUBSCRIBE_PROMPT_MESSAGE, SUBSCRIBE_PROMPT_TITLE } from './plan-text';
 
 /** Shows the subscribe prompt in place of an editing screen. A form that is already open stays, with what was typed. */
 export function SubscriptionGate({ children }: { children: ReactNode }): ReactNode {
@@ -15,8 +16,8 @@ export function SubscriptionGate({ children }: { children: ReactNode }): ReactNo
     <Screen isBannerHidden>
       <EmptyState
         icon={Lock}
-        title="Subscribe to make changes"
-        message="Your clients, horses and photos are all still here to view."
+        title={SUBSCRIBE_PROMPT_TITLE}
+        message={SUBSCRIBE_PROMPT_MESSAGE}
         action={{ label: 'Subscribe', onPress: () => navigation.navigate('Subscription') }}
         secondaryAction={{ label: 'Not now', onPress: navigation.goBack }}
       />

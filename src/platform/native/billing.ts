@@ -16,6 +16,7 @@ export function createStoreKitBilling(storeKit: StoreKit): Billing {
 
   return {
     managementUrl: 'https://apps.apple.com/account/subscriptions',
+    termsUrl: 'https://www.apple.com/legal/internet-services/itunes/dev/stdeula/',
     getStatus: async () => ({ offer: await storeKit.fetchOffer(PRODUCT_ID), receipt: await findReceipt() }),
     async purchase(farrierId) {
       const { status, transaction } = await storeKit.purchaseProduct(PRODUCT_ID, farrierId);

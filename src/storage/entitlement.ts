@@ -1,0 +1,27 @@
+import { and, eq, sql } from 'drizzle-orm';
+import type { CachedEntitlement } from '@/domain/entitlement';
+import type { Database } from './database';
+import { settings } from './schema/records';
+import { syncState } from './schema/sync';
+import type { Transaction } from './store';
+
+// The server sends no change when a subscription runs out. A pull that finishes after the cached expiry and brings no
+// later one is its confirmation, so the offline allowance never applies to a device that is online.
+const isExpiryConfirmed = and(
+  eq(settings.entitlement, 'active'),
+  sql`${settings.entitlementExpiresAt} <= (select lastSyncedAt from ${syncState})`,
+);
+
+export async function hasConfirmedExpiry(db: Database): Promise<boolean> {
+  return (await db.select({ id: settings.id }).from(settings).where(isExpiryConfirmed).get()) !== undefined;
+}
+
+export async function saveConfirmedExpiry({ db }: Transaction): Promise<void> {
+  await db.update(settings).set({ entitlement: 'expired' }).where(isExpiryConfirmed);
+}
+
+/** Unlike a pull, this applies even while an edit to the settings is queued. */
+export async function saveEntitlement({ db }: Transaction, cached: CachedEntitlement): Promise<void> {
+  const { entitlement, entitlementExpiresAt, trialEndsAt } = cached;
+  await db.update(settings).set({ entitlement, entitlementExpiresAt, trialEndsAt });
+}
