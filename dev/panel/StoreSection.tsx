@@ -20,6 +20,11 @@ export function StoreSection({ device: { billing } }: SectionProps): ReactElemen
       <Row label="A subscription to restore">
         <button onClick={billing.subscribeOnAnotherDevice}>Create</button>
       </Row>
+      <Row label="A phone that cannot buy">
+        <a href="?device=android" target="_blank" rel="noreferrer">
+          Open
+        </a>
+      </Row>
     </Section>
   );
 }

@@ -19,13 +19,5 @@ export function useChangePassword(): UseMutationResult<void, Error, PasswordChan
 
 /** The mutation takes the password, or null if the account has none. `onSuccess` runs after signing out. */
 export function useDeleteAccount(onSuccess: () => void): UseMutationResult<void, Error, string | null> {
-  const account = useAccount();
-  const session = useSession();
-  return useMutation({
-    async mutationFn(password) {
-      await account.api.request((client) => client.POST('/account/delete', { body: { password } }));
-      await session.eraseAccount(account);
-    },
-    onSuccess,
-  });
+  return useMutation({ mutationFn: useSession().deleteAccount, onSuccess });
 }

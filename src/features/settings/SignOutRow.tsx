@@ -6,7 +6,7 @@ import { formatCount } from '@/shared/format';
 import { ConfirmSheet, ListRow } from '@/shared/ui';
 
 function describeSignOut(pendingCount: number, email: string): string {
-  if (pendingCount === 0) return "All your work is synced. You'll need a signal to sign in again.";
+  if (pendingCount === 0) return "All your work is synced. You'll need signal to sign in again.";
   const pendingChanges = formatCount(pendingCount, "change hasn't", "changes haven't");
   return `${pendingChanges} synced yet. Your work stays on this phone, and uploads when you next sign in here as ${email}.`;
 }

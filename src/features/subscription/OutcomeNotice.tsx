@@ -37,7 +37,7 @@ const NOTICES: Record<StoreOutcome, { tone: Tone; icon: Icon; message: string }>
     icon: CloudOff,
     message: "The store has your subscription, but we couldn't confirm it yet. Try Restore purchases in a moment.",
   },
-  needsConnection: { tone: 'warning', icon: CloudOff, message: 'Needs connection. Try again when you have a signal.' },
+  needsConnection: { tone: 'warning', icon: CloudOff, message: 'Needs connection. Find some signal, then try again.' },
   storeFailed: { tone: 'danger', icon: CircleAlert, message: "The store couldn't finish that. Try again in a moment." },
 };
 

@@ -22,13 +22,13 @@ export function describePlan(status: PlanStatus, formatter: Formatter): PlanText
     case 'active':
       return { title: 'Subscribed', detail: `Active until ${endDate}` };
     case 'unconfirmed':
-      return { title: 'Subscribed', detail: `Find a signal by ${endDate} so we can check that it renewed` };
+      return { title: 'Subscribed', detail: `Find some signal by ${endDate} so we can check that it renewed` };
     case 'trialEnded':
       return { title: 'Trial ended', detail: `View only since ${endDate}` };
     case 'subscriptionEnded':
       return { title: 'Subscription ended', detail: `View only since ${endDate}` };
     case 'allowanceEnded':
-      return { title: 'Renewal not checked', detail: 'View only until we can check it. Find a signal to carry on' };
+      return { title: 'Renewal not checked', detail: 'View only until we can check it. Find some signal to carry on' };
   }
 }
 
