@@ -1,8 +1,10 @@
 import './src/platform/native/polyfills';
 import { AppRegistry } from 'react-native';
 import { name as appName } from './app.json';
+import storeKit from './modules/storekit/src/NativeStoreKit';
 import { App } from './src/app/App';
 import { systemClock } from './src/platform/clock';
+import { createStoreKitBilling } from './src/platform/native/billing';
 import { nativeCamera } from './src/platform/native/camera';
 import { createConnectivity } from './src/platform/native/connectivity';
 import { keychainCredentialStore } from './src/platform/native/credentials';
@@ -21,6 +23,7 @@ import { opSqliteDriver } from './src/platform/native/sql';
 
 /** @type {import('./src/platform/device').Device} */
 const device = {
+  billing: storeKit && createStoreKitBilling(storeKit),
   camera: nativeCamera,
   clock: systemClock,
   connectivity: createConnectivity(),

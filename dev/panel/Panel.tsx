@@ -8,6 +8,7 @@ import { EmailsSection } from './EmailsSection';
 import { LinksSection } from './LinksSection';
 import { LoginsSection } from './LoginsSection';
 import { ShareSection } from './ShareSection';
+import { StoreSection } from './StoreSection';
 import { TextsSection } from './TextsSection';
 
 // The panel stays online while the simulated phone is in airplane mode.
@@ -20,6 +21,7 @@ export function Panel(props: SectionProps): ReactElement {
       <DeviceSection {...props} />
       <LoginsSection {...props} />
       <CameraSection {...props} />
+      <StoreSection {...props} />
       <LinksSection {...props} />
       <ShareSection {...props} />
       <TextsSection {...props} />

@@ -1,6 +1,7 @@
 import { systemClock } from '@/platform/clock';
 import type { Device } from '@/platform/device';
 import { createSkiaImageCodec } from '@/platform/skia-image-codec';
+import { createFakeBilling } from '../../test/fakes/billing';
 import { createFakeHaptics } from '../../test/fakes/haptics';
 import { createFakeLocale } from '../../test/fakes/locale';
 import { createPreviewCamera } from '../stand-ins/camera';
@@ -26,6 +27,7 @@ export function createPreviewDevice(storage: DeviceStorage, apiUrl: string) {
   const network = createPreviewNetwork(apiUrl, connectivity);
   const files = createSimulatedFileSystem(createIndexedDbFileBackend(storage), network);
   return {
+    billing: storage.deviceName === 'android' ? null : createFakeBilling(systemClock),
     camera: createPreviewCamera(storage, files),
     clock: systemClock,
     connectivity,

@@ -3,6 +3,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useEffect, useState, type ReactElement } from 'react';
 import { AppState } from 'react-native';
 import { EveningAlerts } from '@/features/reminders';
+import { LapsedBannerProvider, SubscribePrompt } from '@/features/subscription';
 import { AccountContext } from '@/queries/account-context';
 import { refreshQueriesOnCommit } from '@/queries/store-query';
 import { useNavigationTheme } from '@/shared/theme';
@@ -41,7 +42,10 @@ export function SignedInApp({ account }: { account: Account }): ReactElement {
 function SignedInNavigation(): ReactElement {
   return (
     <NavigationContainer theme={useNavigationTheme()}>
-      <StackNavigator />
+      <LapsedBannerProvider>
+        <StackNavigator />
+      </LapsedBannerProvider>
+      <SubscribePrompt />
       <EveningAlerts />
       <ToastHost />
     </NavigationContainer>

@@ -10,7 +10,8 @@ import { RecentlyDeletedScreen } from '@/features/recently-deleted';
 import { RemindersScreen, ReminderTemplateScreen } from '@/features/reminders';
 import { RestOfWeekScreen } from '@/features/rest-of-week';
 import { ShoePickerScreen } from '@/features/shoe-picker';
-import { SubscriptionGate } from '@/features/subscription';
+import { ChangePasswordScreen, DeleteAccountScreen, EquipmentScreen, PrivacyScreen } from '@/features/settings';
+import { SubscriptionGate, SubscriptionScreen } from '@/features/subscription';
 import { SyncScreen } from '@/features/sync';
 import type { StackParams } from '@/shared/navigation/routes';
 import { TabNavigator } from './TabNavigator';
@@ -37,6 +38,11 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="RestOfWeek" getComponent={() => RestOfWeekScreen} />
       <Stack.Screen name="Sync" getComponent={() => SyncScreen} />
       <Stack.Screen name="RecentlyDeleted" getComponent={() => RecentlyDeletedScreen} />
+      <Stack.Screen name="Subscription" getComponent={() => SubscriptionScreen} />
+      <Stack.Screen name="Equipment" getComponent={() => EquipmentScreen} />
+      <Stack.Screen name="ChangePassword" getComponent={() => ChangePasswordScreen} />
+      <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+      <Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
 
       {/* Screens that edit. A lapsed farrier gets the subscribe prompt in their place. */}
       <Stack.Group

@@ -1,5 +1,6 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import House from 'lucide-react-native/icons/house';
+import Settings from 'lucide-react-native/icons/settings';
 import Truck from 'lucide-react-native/icons/truck';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
@@ -7,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ClientsScreen } from '@/features/clients';
 import { HubScreen } from '@/features/hub';
 import { LoadoutScreen } from '@/features/loadout';
+import { SettingsScreen } from '@/features/settings';
 import type { TabParams } from '@/shared/navigation/routes';
 import { fonts, sizes, useTheme } from '@/shared/theme';
 import type { Icon } from '@/shared/ui';
@@ -36,6 +38,7 @@ export function TabNavigator(): ReactElement {
       <Tab.Screen name="Hub" component={HubScreen} options={createTabOptions(House)} />
       <Tab.Screen name="Clients" getComponent={() => ClientsScreen} options={createTabOptions(Users)} />
       <Tab.Screen name="Loadout" getComponent={() => LoadoutScreen} options={createTabOptions(Truck)} />
+      <Tab.Screen name="Settings" getComponent={() => SettingsScreen} options={createTabOptions(Settings)} />
     </Tab.Navigator>
   );
 }

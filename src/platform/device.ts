@@ -1,3 +1,4 @@
+import type { Billing } from './billing';
 import type { Camera } from './camera';
 import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
@@ -18,6 +19,8 @@ import type { SqlDriver } from './sql';
 
 /** Everything that the app needs from the phone. The entry point creates it and passes it to `App`. */
 export interface Device {
+  /** Null on Android, where buying needs a billing library. */
+  billing: Billing | null;
   camera: Camera;
   clock: Clock;
   connectivity: Connectivity;

@@ -5,6 +5,8 @@ import type { Device } from '@/platform/device';
 import { applyServerRecords } from '@/storage/replica/apply-records';
 import { openStore, type Store } from '@/storage/store';
 import { createSyncEngine, type SyncEngine } from './engine';
+import { createEntitlementSync, type EntitlementSync } from './entitlement';
+import { getPhotoDirectory } from './photos/photo-paths';
 import { createPhotoService, type PhotoService } from './photos/photo-service';
 
 /** Everything that belongs to the signed-in farrier on this device. */
@@ -14,6 +16,7 @@ export interface Account {
   api: Api;
   sync: SyncEngine;
   photos: PhotoService;
+  entitlement: EntitlementSync;
   /** Starts the background work. */
   start(): void;
   /** Catches up after the app returns to the foreground. */
@@ -35,26 +38,36 @@ export async function openAccount(
   const api = createApi(device.network, { token, onExpired: onSessionExpired });
   const sync = createSyncEngine({ device, store, api, token });
   const photos = createPhotoService({ device, store, api, farrierId });
+  const entitlement = createEntitlementSync({ device, store, api, sync, farrierId });
   return {
     farrierId,
     store,
     api,
     sync,
     photos,
+    entitlement,
     start() {
       sync.start();
       photos.start();
+      entitlement.start();
     },
     resume() {
       sync.resume();
       photos.resume();
+      entitlement.resume();
     },
     async close() {
       sync.stop();
       photos.stop();
+      entitlement.stop();
       await store.close();
     },
   };
+}
+
+/** Deletes the database and photo files of an account that is closed. */
+export async function eraseAccountFiles({ files, sql }: Device, farrierId: string): Promise<void> {
+  await Promise.all([sql.delete(getDatabaseName(farrierId)), files.remove(getPhotoDirectory(files, farrierId))]);
 }
 
 /** Stores the `farrier` of a sign-in response, so that screens have their settings before the first pull. */

@@ -3,7 +3,7 @@ import type { Settings } from '@/domain/records';
 import type { Credentials } from '@/platform/credentials';
 import type { Device } from '@/platform/device';
 import { findSettings } from '@/storage/settings';
-import { openAccount, saveSignedInFarrier, type Account } from './account';
+import { eraseAccountFiles, openAccount, saveSignedInFarrier, type Account } from './account';
 
 export type SessionState =
   | { status: 'restoring' }
@@ -18,12 +18,15 @@ export interface Session {
   restore(): Promise<void>;
   signIn(response: { token: string; farrier: Settings }): Promise<void>;
   signOut(): Promise<void>;
+  /** Deletes the account on the server, and then everything that this device holds for it. */
+  deleteAccount(password: string | null): Promise<void>;
   /** Closes the open account and keeps its token, for when the app unmounts. */
   close(): Promise<void>;
 }
 
 export function createSession(device: Device): Session {
   const state = createStore<SessionState>(() => ({ status: 'restoring' }));
+  let deletionRequest: Promise<unknown> | null = null;
 
   function findOpenAccount(): Account | null {
     const current = state.getState();
@@ -37,6 +40,8 @@ export function createSession(device: Device): Session {
   }
 
   async function expireSession(account: Account): Promise<void> {
+    // A deletion revokes the session before its response arrives, and must not be reported as an expiry.
+    await deletionRequest?.catch(() => undefined);
     if (findOpenAccount() !== account) return;
     const settings = await account.store.read(findSettings);
     await endSession(account, settings?.email ?? null);
@@ -72,6 +77,14 @@ export function createSession(device: Device): Session {
       await endSession(account, null);
       // Signing out works offline: the token is gone from the device, and its session expires unused.
       account.api.request((client) => client.POST('/auth/logout')).catch(() => undefined);
+    },
+    async deleteAccount(password) {
+      const account = findOpenAccount();
+      if (!account) return;
+      deletionRequest = account.api.request((client) => client.POST('/account/delete', { body: { password } }));
+      await deletionRequest;
+      await endSession(account, null);
+      await eraseAccountFiles(device, account.farrierId);
     },
     close: async () => findOpenAccount()?.close(),
   };

@@ -2,6 +2,7 @@ import type { Device } from '@/platform/device';
 import { createInterruptibleNetwork } from '../../dev/stand-ins/interruptible-network';
 import { createFakeLocalAlerts } from '../../dev/stand-ins/local-alerts';
 import { createFakePushGateway } from '../../dev/stand-ins/push-gateway';
+import { createFakeBilling } from './billing';
 import { createFakeClock } from './clock';
 import { createFakeConnectivity } from './connectivity';
 import { createFakeCredentialStore } from './credentials';
@@ -17,8 +18,10 @@ import { createFakeSqlDriver } from './sql';
 type FakePhotoDevices = ReturnType<typeof createFakePhotoDevices>;
 
 function createDefaultFakes() {
+  const clock = createFakeClock();
   return {
-    clock: createFakeClock(),
+    billing: createFakeBilling(clock),
+    clock,
     connectivity: createFakeConnectivity(),
     credentials: createFakeCredentialStore(),
     haptics: createFakeHaptics(),

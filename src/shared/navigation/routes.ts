@@ -53,6 +53,10 @@ export type StackParams = {
   Export: undefined;
 
   Subscription: undefined;
+  Equipment: undefined;
+  ChangePassword: undefined;
+  Privacy: undefined;
+  DeleteAccount: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackParams> = NativeStackScreenProps<StackParams, Name>;
