@@ -1,6 +1,7 @@
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactElement } from 'react';
 import { AppointmentDetailScreen, AppointmentFormScreen, NextAppointmentScreen } from '@/features/appointments';
+import { CaptureScreen } from '@/features/capture';
 import { ClientDetailScreen, ClientFormScreen } from '@/features/clients';
 import { HoofGalleryScreen, HorseDetailScreen, VisitDetailScreen } from '@/features/horse';
 import { HorseFormScreen } from '@/features/horse-form';
@@ -13,6 +14,7 @@ import { ShoePickerScreen } from '@/features/shoe-picker';
 import { ChangePasswordScreen, DeleteAccountScreen, EquipmentScreen, PrivacyScreen } from '@/features/settings';
 import { SubscriptionGate, SubscriptionScreen } from '@/features/subscription';
 import { SyncScreen } from '@/features/sync';
+import { TrayScreen } from '@/features/tray';
 import type { StackParams } from '@/shared/navigation/routes';
 import { TabNavigator } from './TabNavigator';
 
@@ -36,6 +38,7 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="Reminders" getComponent={() => RemindersScreen} />
       <Stack.Screen name="Overdue" getComponent={() => OverdueScreen} />
       <Stack.Screen name="RestOfWeek" getComponent={() => RestOfWeekScreen} />
+      <Stack.Screen name="Tray" getComponent={() => TrayScreen} />
       <Stack.Screen name="Sync" getComponent={() => SyncScreen} />
       <Stack.Screen name="RecentlyDeleted" getComponent={() => RecentlyDeletedScreen} />
       <Stack.Screen name="Subscription" getComponent={() => SubscriptionScreen} />
@@ -53,6 +56,7 @@ export function StackNavigator(): ReactElement {
         <Stack.Screen name="HorseForm" getComponent={() => HorseFormScreen} />
         <Stack.Screen name="ShoePicker" getComponent={() => ShoePickerScreen} />
         <Stack.Screen name="LogVisit" getComponent={() => LogVisitScreen} />
+        <Stack.Screen name="Capture" getComponent={() => CaptureScreen} />
         <Stack.Screen name="AppointmentForm" getComponent={() => AppointmentFormScreen} />
         <Stack.Screen name="ReminderTemplate" getComponent={() => ReminderTemplateScreen} />
       </Stack.Group>

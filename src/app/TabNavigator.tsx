@@ -5,6 +5,7 @@ import Truck from 'lucide-react-native/icons/truck';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CameraButton } from '@/features/capture';
 import { ClientsScreen } from '@/features/clients';
 import { HubScreen } from '@/features/hub';
 import { LoadoutScreen } from '@/features/loadout';
@@ -26,6 +27,12 @@ export function TabNavigator(): ReactElement {
   const tabBarHeight = TAB_BAR_HEIGHT + useSafeAreaInsets().bottom;
   return (
     <Tab.Navigator
+      layout={({ children, state }) => (
+        <>
+          {children}
+          {state.routes[state.index]?.name !== 'Settings' && <CameraButton bottomOffset={tabBarHeight} />}
+        </>
+      )}
       screenOptions={{
         headerShown: false,
         tabBarInactiveTintColor: colours.textSecondary,

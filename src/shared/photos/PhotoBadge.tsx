@@ -15,7 +15,7 @@ export function PhotoBadge({ label, icon: BadgeIcon, style }: PhotoBadgeProps): 
   const { colours } = useTheme();
   return (
     <View style={[styles.badge, style]}>
-      {BadgeIcon && <BadgeIcon size={12} strokeWidth={2.5} color={colours.onMedia} />}
+      {BadgeIcon && <BadgeIcon size={12} color={colours.onMedia} />}
       {label && (
         <Text variant="captionStrong" tone="onMedia" allowFontScaling={false} isTabular style={styles.label}>
           {label}

@@ -3,4 +3,5 @@ export * from './PhotoBadge';
 export * from './PhotoImage';
 export * from './PhotoPlaceholder';
 export * from './PhotoThumbnail';
+export * from './use-delete-photos';
 export * from './use-library-import';

@@ -1,0 +1,45 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { formatCount } from '@/shared/format';
+import { createThemedStyles, radius, spacing } from '@/shared/theme';
+import { Banner, Text } from '@/shared/ui';
+import type { CaptureSession } from './use-capture-session';
+
+function describeProblem({ failureCount, isDiskFull }: CaptureSession): string | null {
+  const failureText = failureCount > 0 ? `${formatCount(failureCount, "photo wasn't", "photos weren't")} saved. ` : '';
+  if (isDiskFull) return `${failureText}Your phone is full. Free up some space to take more.`;
+  return failureCount > 0 ? `${failureText}Take ${failureCount === 1 ? 'it' : 'them'} again.` : null;
+}
+
+function describeSaved(photoCount: number, isForVisit: boolean): string {
+  if (isForVisit) return `${photoCount} saved to this visit.`;
+  return `${photoCount} saved. Assign ${photoCount === 1 ? 'it' : 'them'} later.`;
+}
+
+export function CaptureNotice({ session, isForVisit }: { session: CaptureSession; isForVisit: boolean }): ReactElement {
+  const styles = useStyles();
+  const problem = describeProblem(session);
+  return (
+    <>
+      {problem && <Banner tone="danger" icon={CircleAlert} message={problem} />}
+      {session.photoIds.length > 0 && (
+        <View aria-live="polite" style={styles.pill}>
+          <Text variant="captionStrong" tone="onMedia" align="center" isTabular>
+            {describeSaved(session.photoIds.length, isForVisit)}
+          </Text>
+        </View>
+      )}
+    </>
+  );
+}
+
+const useStyles = createThemedStyles(({ colours }) => ({
+  pill: {
+    alignSelf: 'center',
+    paddingHorizontal: spacing.md,
+    paddingVertical: 6,
+    borderRadius: radius.sheet,
+    backgroundColor: colours.mediaScrim,
+  },
+}));

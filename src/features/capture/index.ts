@@ -1,0 +1,2 @@
+export { CameraButton } from './CameraButton';
+export { CaptureScreen } from './CaptureScreen';

@@ -1,0 +1,2 @@
+export { AssignSheet } from './AssignSheet';
+export { TrayScreen } from './TrayScreen';

@@ -1,0 +1,67 @@
+import { useState } from 'react';
+import type { CalendarDate } from '@/domain/dates';
+import {
+  getDefaultVisitChoice,
+  getInitialSectionChoice,
+  type SectionChoice,
+  type VisitChoice,
+  type VisitSummary,
+} from '@/domain/photo-assignment';
+import type { Photo } from '@/domain/records';
+import { toLocalDate } from '@/domain/time-zones';
+import { useLocalDay } from '@/queries/account-context';
+import { assignmentQueries } from '@/queries/photo-assignment';
+import { useStoreQuery } from '@/queries/store-query';
+import type { DueHorse } from '@/storage/due-horses';
+import type { HorseSuggestions } from '@/storage/photo-assignment';
+
+/** What the farrier has changed. Everything else follows its default. */
+interface AssignmentEdits {
+  horseId?: string;
+  visit?: VisitChoice;
+  keepsDueDate?: boolean;
+  section?: SectionChoice;
+}
+
+export interface AssignmentForm {
+  /** Undefined while it loads. */
+  suggestions: HorseSuggestions | undefined;
+  takenDate: CalendarDate;
+  horse: DueHorse | null;
+  visits: VisitSummary[];
+  /** Null until a horse is chosen and its visits have loaded. */
+  visit: VisitChoice | null;
+  keepsDueDate: boolean;
+  section: SectionChoice;
+  edit(edits: AssignmentEdits): void;
+}
+
+/** `photos` must be ordered oldest first. The form starts afresh each time that `isOpen` becomes true. */
+export function useAssignmentForm(photos: readonly Photo[], isOpen: boolean): AssignmentForm {
+  const day = useLocalDay();
+  const [edits, setEdits] = useState<AssignmentEdits>({});
+  if (!isOpen && Object.keys(edits).length > 0) setEdits({});
+
+  const [firstPhoto] = photos;
+  const { data: suggestions } = useStoreQuery(assignmentQueries.horseSuggestions(day, firstPhoto?.takenAt ?? ''), {
+    enabled: isOpen && firstPhoto !== undefined,
+  });
+  // With several horses at the appointment, a guess would move the wrong horse's due date.
+  const onlyStopHorse = suggestions?.stop?.horses.length === 1 ? suggestions.stop.horses[0] : undefined;
+  const horseId = edits.horseId ?? firstPhoto?.horseId ?? onlyStopHorse?.id;
+  const horse = suggestions?.allHorses.find(({ id }) => id === horseId) ?? null;
+  const { data: visits } = useStoreQuery(assignmentQueries.visits(horse?.id ?? ''), { enabled: isOpen && !!horse });
+
+  const localDate = firstPhoto ? toLocalDate(firstPhoto.takenAt, day.timeZone) : day.today;
+  const takenDate = localDate < day.today ? localDate : day.today;
+  return {
+    suggestions,
+    takenDate,
+    horse,
+    visits: visits ?? [],
+    visit: visits ? (edits.visit ?? getDefaultVisitChoice(visits, takenDate, firstPhoto?.visitId ?? null)) : null,
+    keepsDueDate: edits.keepsDueDate ?? false,
+    section: edits.section ?? getInitialSectionChoice(photos),
+    edit: (newEdits) => setEdits((previousEdits) => ({ ...previousEdits, ...newEdits })),
+  };
+}

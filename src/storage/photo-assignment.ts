@@ -1,0 +1,165 @@
+import { and, desc, eq } from 'drizzle-orm';
+import { indexById } from '@/domain/collections';
+import { addMinutes, type CalendarDate, type Instant } from '@/domain/dates';
+import { createId } from '@/domain/ids';
+import {
+  applySectionChoice,
+  EARLY_MARGIN_MIN,
+  findNearestStop,
+  OVERRUN_MARGIN_MIN,
+  type SectionChoice,
+  type VisitChoice,
+  type VisitSummary,
+} from '@/domain/photo-assignment';
+import type { Photo } from '@/domain/records';
+import type { Stop } from '@/domain/stops';
+import { NO_WORK } from '@/domain/visit-work';
+import { listOverlappingStops } from './appointments';
+import { isLive, isOneOf } from './conditions';
+import type { Database } from './database';
+import { findDeviceValue, saveDeviceValue } from './device-values';
+import { listDueHorses, type DueHorse, type LocalDay } from './due-horses';
+import { listStoredRecords } from './records/find';
+import { deleteRecords, saveRecords, updateRecords } from './records/write';
+import { photos, visits } from './schema/records';
+import type { Transaction } from './store';
+
+const RECENT_HORSE_IDS_KEY = 'photoAssignment/recentHorseIds';
+const RECENT_HORSE_COUNT = 3;
+
+export interface HorseSuggestions {
+  /** The appointment during which the photos were taken. */
+  stop: Stop | null;
+  /** The horses of `stop`, then the horses that were last given photos or visited. */
+  suggestedHorses: DueHorse[];
+  allHorses: DueHorse[];
+}
+
+export interface Assignment {
+  photoIds: string[];
+  horseId: string;
+  visit: VisitChoice;
+  /** Applies only to a new visit. */
+  keepsDueDate: boolean;
+  section: SectionChoice;
+}
+
+/** What `undoAssignment` needs. */
+export interface AssignmentResult {
+  previousPhotos: Pick<Photo, 'id' | 'horseId' | 'visitId' | 'section' | 'hoofView'>[];
+  createdVisitId: string | null;
+}
+
+async function findStopAt(db: Database, takenAt: Instant): Promise<Stop | null> {
+  const slot = { start: addMinutes(takenAt, -OVERRUN_MARGIN_MIN), durationMin: OVERRUN_MARGIN_MIN + EARLY_MARGIN_MIN };
+  const stops = await listOverlappingStops(db, slot);
+  const attendedStops = stops.filter(({ appointment, horses }) => appointment.status !== 'noShow' && horses.length > 0);
+  return findNearestStop(attendedStops, takenAt);
+}
+
+async function listRecentHorseIds(db: Database): Promise<string[]> {
+  return (await findDeviceValue<string[]>(db, RECENT_HORSE_IDS_KEY)) ?? [];
+}
+
+export async function getHorseSuggestions(db: Database, day: LocalDay, takenAt: Instant): Promise<HorseSuggestions> {
+  const stop = await findStopAt(db, takenAt);
+  const allHorses = await listDueHorses(db, day);
+  const horsesById = indexById(allHorses);
+  const getLastDate = (horse: DueHorse) => horse.lastVisitDate ?? horse.addedOn;
+  const lastVisitedIds = allHorses
+    .filter(({ archived }) => !archived)
+    .sort(
+      (first, second) =>
+        Number(getLastDate(first) < getLastDate(second)) - Number(getLastDate(first) > getLastDate(second)),
+    )
+    .map(({ id }) => id);
+
+  const stopHorseIds = stop?.horses.map(({ id }) => id) ?? [];
+  const orderedIds = new Set([...stopHorseIds, ...(await listRecentHorseIds(db)), ...lastVisitedIds]);
+  const suggestedHorses = [...orderedIds]
+    .flatMap((id) => horsesById.get(id) ?? [])
+    .slice(0, Math.max(stopHorseIds.length, RECENT_HORSE_COUNT));
+  return { stop, suggestedHorses, allHorses };
+}
+
+/** Newest first. */
+export function listVisitSummaries(db: Database, horseId: string): Promise<VisitSummary[]> {
+  return db
+    .select({ id: visits.id, date: visits.date })
+    .from(visits)
+    .where(and(eq(visits.horseId, horseId), isLive(visits)))
+    .orderBy(desc(visits.date));
+}
+
+async function createPhotoVisit(
+  transaction: Transaction,
+  fields: { horseId: string; date: CalendarDate; keepsDueDate: boolean },
+): Promise<string> {
+  const id = createId();
+  const noWork = { appointmentId: null, workPerHoof: NO_WORK, shoesUsed: [], notes: '', chargeNote: '' };
+  await saveRecords(transaction, 'visit', [{ id, ...fields, ...noWork, origin: 'photos' }]);
+  return id;
+}
+
+/** A visit that only ever held photos goes with its last one, or it would keep moving the wrong horse's due date. */
+async function deleteEmptyPhotoVisits(transaction: Transaction, visitIds: (string | null)[]): Promise<void> {
+  const candidateIds = visitIds.filter((id) => id !== null);
+  const remainingPhotos = await transaction.db
+    .select({ visitId: photos.visitId })
+    .from(photos)
+    .where(and(isOneOf(photos.visitId, candidateIds), isLive(photos)));
+  const emptyIds = (await listStoredRecords(transaction.db, 'visit', candidateIds))
+    .filter(({ origin, notes, chargeNote }) => origin === 'photos' && notes === '' && chargeNote === '')
+    .map(({ id }) => id)
+    .filter((id) => !remainingPhotos.some(({ visitId }) => visitId === id));
+  await deleteRecords(transaction, 'visit', emptyIds);
+}
+
+async function listLivePhotos(db: Database, photoIds: string[]): Promise<Photo[]> {
+  return (await listStoredRecords(db, 'photo', photoIds)).filter(({ deleted }) => !deleted);
+}
+
+export async function assignPhotos(transaction: Transaction, assignment: Assignment): Promise<AssignmentResult> {
+  const { horseId, visit, keepsDueDate } = assignment;
+  const livePhotos = await listLivePhotos(transaction.db, assignment.photoIds);
+  if (livePhotos.length === 0) return { previousPhotos: [], createdVisitId: null };
+
+  const visitId =
+    visit.kind === 'new' ? await createPhotoVisit(transaction, { horseId, date: visit.date, keepsDueDate }) : visit.id;
+  const sections = applySectionChoice(livePhotos, assignment.section);
+  const changes = livePhotos.map(({ id }, photoIndex) => ({ id, horseId, visitId, ...sections[photoIndex] }));
+  await updateRecords(transaction, 'photo', changes);
+  await deleteEmptyPhotoVisits(
+    transaction,
+    livePhotos.map((photo) => photo.visitId),
+  );
+
+  const recentHorseIds = new Set([horseId, ...(await listRecentHorseIds(transaction.db))]);
+  await saveDeviceValue(transaction, RECENT_HORSE_IDS_KEY, [...recentHorseIds].slice(0, RECENT_HORSE_COUNT));
+  return {
+    previousPhotos: livePhotos.map(({ id, horseId, visitId, section, hoofView }) => ({
+      id,
+      horseId,
+      visitId,
+      section,
+      hoofView,
+    })),
+    createdVisitId: visit.kind === 'new' ? visitId : null,
+  };
+}
+
+/** Returning a photo to a visit that the assignment emptied restores that visit. */
+export async function undoAssignment(transaction: Transaction, result: AssignmentResult): Promise<void> {
+  const livePhotos = indexById(
+    await listLivePhotos(
+      transaction.db,
+      result.previousPhotos.map(({ id }) => id),
+    ),
+  );
+  await updateRecords(
+    transaction,
+    'photo',
+    result.previousPhotos.filter(({ id }) => livePhotos.has(id)),
+  );
+  await deleteEmptyPhotoVisits(transaction, [result.createdVisitId]);
+}
