@@ -7,10 +7,8 @@ import { findAppointmentDetail, type AppointmentDetail } from '@/storage/appoint
 import {
   findAppointmentDraft,
   getSchedule,
-  listClientChoices,
   listClientDueHorses,
   type AppointmentDraft,
-  type ClientChoice,
   type DraftRequest,
 } from '@/storage/appointment-draft';
 import { findNextAppointment, listOverlappingStops } from '@/storage/appointments';
@@ -30,7 +28,6 @@ export const appointmentQueries = {
     key: ['appointments', 'draft', day, now, request],
     read: (db) => findAppointmentDraft(db, day, now, request),
   }),
-  clientChoices: (): StoreQuery<ClientChoice[]> => ({ key: ['appointments', 'clients'], read: listClientChoices }),
   horseChoices: (day: LocalDay, clientId: string): StoreQuery<DueHorse[]> => ({
     key: ['appointments', 'horses', day, clientId],
     read: (db) => listClientDueHorses(db, day, clientId),

@@ -1,4 +1,3 @@
-import { sql } from 'drizzle-orm';
 import { getDefaultDurationMin } from '@/domain/appointments';
 import {
   findFirstFreeStart,
@@ -8,14 +7,13 @@ import {
   type Schedule,
 } from '@/domain/booking-suggestions';
 import { addDays, type CalendarDate, type Instant, type TimeOfDay } from '@/domain/dates';
-import type { AppointmentStatus, Client } from '@/domain/records';
+import type { AppointmentStatus } from '@/domain/records';
+import { sortByName } from '@/domain/search';
 import { toWallClock } from '@/domain/time-zones';
 import { listBookings } from './appointments';
-import { isLive } from './conditions';
 import type { Database } from './database';
 import { listDueHorses, type DueHorse, type LocalDay } from './due-horses';
 import { findRecord } from './records/find';
-import { clients } from './schema/records';
 import { getSettings } from './settings';
 import { findStop } from './stops';
 
@@ -45,21 +43,9 @@ export interface DraftRequest {
   time?: TimeOfDay;
 }
 
-export type ClientChoice = Pick<Client, 'id' | 'name' | 'town'>;
-
-export async function listClientChoices(db: Database): Promise<ClientChoice[]> {
-  const { id, name, town } = clients;
-  return db
-    .select({ id, name, town })
-    .from(clients)
-    .where(isLive(clients))
-    .orderBy(sql`${name} collate nocase`);
-}
-
 /** Lists the client's horses by name, archived ones included. */
 export async function listClientDueHorses(db: Database, day: LocalDay, clientId: string): Promise<DueHorse[]> {
-  const horses = await listDueHorses(db, day, { clientId });
-  return horses.sort((first, second) => first.name.localeCompare(second.name));
+  return sortByName(await listDueHorses(db, day, { clientId }));
 }
 
 /** Returns the bookings of the suggestion period that starts on `firstDate`, with the working hours. */

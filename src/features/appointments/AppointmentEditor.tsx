@@ -17,8 +17,9 @@ import {
 } from '@/shared/forms';
 import { spacing } from '@/shared/theme';
 import { Button, ConfirmSheet, Screen, toaster } from '@/shared/ui';
-import type { AppointmentDraft, AppointmentValues, ClientChoice } from '@/storage/appointment-draft';
+import type { AppointmentDraft, AppointmentValues } from '@/storage/appointment-draft';
 import { createAppointment, listOverlappingStops, updateAppointment } from '@/storage/appointments';
+import type { ClientName } from '@/storage/clients';
 import type { Transaction } from '@/storage/store';
 import { appointmentSchema, type ValidAppointmentValues } from './appointment-form';
 import { describeBooking, describeOverlaps } from './appointment-text';
@@ -32,7 +33,7 @@ interface AppointmentEditorProps {
   /** Null for a new appointment. */
   appointmentId: string | null;
   draft: AppointmentDraft;
-  clients: ClientChoice[];
+  clients: ClientName[];
   isDeleted: boolean;
 }
 

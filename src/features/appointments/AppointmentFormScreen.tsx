@@ -3,6 +3,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { toInstant } from '@/domain/dates';
 import { useLocalDay } from '@/queries/account-context';
 import { appointmentQueries } from '@/queries/appointments';
+import { clientQueries } from '@/queries/clients';
 import { useDevice } from '@/queries/device-context';
 import { useStoreQuery } from '@/queries/store-query';
 import { useRetainedQuery } from '@/shared/forms';
@@ -15,7 +16,7 @@ export function AppointmentFormScreen({ navigation, route }: ScreenProps<'Appoin
   const { clock } = useDevice();
   const [openedAt] = useState(() => toInstant(clock.now()));
   const draftQuery = useRetainedQuery(useStoreQuery(appointmentQueries.draft(useLocalDay(), openedAt, request)));
-  const { data: clients } = useStoreQuery(appointmentQueries.clientChoices());
+  const { data: clients } = useStoreQuery(clientQueries.names());
   const isNew = request.appointmentId === undefined;
 
   const header = <Header title={isNew ? 'New appointment' : 'Edit appointment'} leading="close" />;

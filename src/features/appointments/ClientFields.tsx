@@ -10,14 +10,15 @@ import { appointmentQueries } from '@/queries/appointments';
 import { useStoreQuery } from '@/queries/store-query';
 import { formatCount, useFormatter } from '@/shared/format';
 import { Checkbox, FieldMessage, SectionHeader, SelectField, Text } from '@/shared/ui';
-import { listClientDueHorses, type AppointmentDraft, type ClientChoice } from '@/storage/appointment-draft';
+import { listClientDueHorses, type AppointmentDraft } from '@/storage/appointment-draft';
+import type { ClientName } from '@/storage/clients';
 import type { DueHorse } from '@/storage/due-horses';
 import type { AppointmentForm } from './appointment-form';
 
 interface ClientFieldsProps {
   form: AppointmentForm;
   draft: AppointmentDraft;
-  clients: ClientChoice[];
+  clients: ClientName[];
 }
 
 /** The duration follows the number of horses until the farrier sets another. */
@@ -26,7 +27,7 @@ function setHorseIds(form: AppointmentForm, horseIds: string[]): void {
   if (previous.durationMin === getDefaultDurationMin(previous.horseIds.length)) {
     form.setValue('durationMin', getDefaultDurationMin(horseIds.length), { shouldDirty: true });
   }
-  form.setValue('horseIds', horseIds, { shouldDirty: true, shouldValidate: form.formState.isSubmitted });
+  form.setValue('horseIds', horseIds, { shouldDirty: true, shouldValidate: form.getFieldState('horseIds').invalid });
 }
 
 export function ClientFields({ form, draft, clients }: ClientFieldsProps): ReactElement {

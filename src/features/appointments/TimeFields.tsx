@@ -14,14 +14,14 @@ import { formatDuration, useFormatter } from '@/shared/format';
 import { FormDateField, FormStepper, FormTimeField } from '@/shared/forms';
 import { spacing } from '@/shared/theme';
 import { Banner, Chip, Text } from '@/shared/ui';
-import type { ClientChoice } from '@/storage/appointment-draft';
+import type { ClientName } from '@/storage/clients';
 import type { AppointmentForm } from './appointment-form';
 import { describeOverlaps } from './appointment-text';
 
 interface TimeFieldsProps {
   form: AppointmentForm;
   appointmentId: string;
-  clients: ClientChoice[];
+  clients: ClientName[];
   initialDate: CalendarDate;
   isNew: boolean;
 }
