@@ -155,3 +155,18 @@ export function expireEntitlement(account: Account): Promise<void> {
 export function listEmails(apiUrl: string, address: string): Promise<RecordedEmail[]> {
   return requestJson({ apiUrl }, 'GET', `/dev/emails?to=${encodeURIComponent(address)}`);
 }
+
+/** Returns the texts that the fake sender recorded for `phone`, oldest first. */
+export async function listTexts(apiUrl: string, phone: string): Promise<string[]> {
+  const path = `/dev/texts?to=${encodeURIComponent(phone)}`;
+  return (await requestJson<{ text: string }[]>({ apiUrl }, 'GET', path)).map(({ text }) => text);
+}
+
+/** Sets how the fake sender treats texts to `phone`. */
+export async function setTextMode(
+  apiUrl: string,
+  phone: string,
+  mode: 'deliver' | 'refuse' | 'fail_later' | 'timeout' | 'unconfigured',
+): Promise<void> {
+  await requestJson({ apiUrl }, 'PUT', '/dev/texts/mode', { mode, to: phone });
+}

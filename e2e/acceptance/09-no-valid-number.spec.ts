@@ -1,7 +1,10 @@
 import { expect, pullRecords, test } from '../support';
 import { bookTomorrow, getReminderRow, openReminders } from '../support/reminders';
 
-test('a client without a phone shows "No valid number" and is left out of Send all', async ({ account, openDevice }) => {
+test('a client without a phone shows "No valid number" and is left out of Send all', async ({
+  account,
+  openDevice,
+}) => {
   const mia = await bookTomorrow(account, '09:00', { name: 'Mia Kerr', phone: null }, ['Milo']);
   const ada = await bookTomorrow(account, '11:00', { name: 'Ada Okoro' }, ['Blue']);
   const page = await openDevice();

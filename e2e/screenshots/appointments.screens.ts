@@ -5,7 +5,8 @@ import { pickTime, pushRecords, takeScreenshots, test } from '../support';
 
 const TIME_ZONE = 'Europe/London';
 const today = toLocalDate(toInstant(Date.now()), TIME_ZONE);
-const getStart = (dayOffset: number, time: string) => fromWallClock({ date: addDays(today, dayOffset), time }, TIME_ZONE);
+const getStart = (dayOffset: number, time: string) =>
+  fromWallClock({ date: addDays(today, dayOffset), time }, TIME_ZONE);
 
 const client = buildClient();
 const bramble = buildHorse(client.id);
@@ -25,7 +26,9 @@ const practice = { client: [client], horse: [bramble, otto, tilly], shoeConfig: 
 test('appointment form', async ({ account, openDevice }) => {
   const neighbour = buildClient({ name: 'Tom Aldous' });
   const major = buildHorse(neighbour.id, { name: 'Major' });
-  const bookings = [1, 2, 3].map((day) => buildAppointment(neighbour.id, [major.id], { start: getStart(day, '10:00') }));
+  const bookings = [1, 2, 3].map((day) =>
+    buildAppointment(neighbour.id, [major.id], { start: getStart(day, '10:00') }),
+  );
   await pushRecords(account, practice);
   await pushRecords(account, { client: [neighbour], horse: [major], appointment: bookings });
   const page = await openDevice();

@@ -4,7 +4,11 @@ import { bookTomorrow, getTomorrowAt, openReminders } from '../support/reminders
 
 test('reminders in every state', async ({ account, openDevice }) => {
   await bookTomorrow(account, '08:00', { name: 'Ada Okoro' }, ['Blue']);
-  await bookTomorrow(account, '09:30', { name: 'Featherstonehaugh-Cholmondeley Equestrian and Livery Centre' }, ['Ace', 'Pip', 'Sir Lancelot']);
+  await bookTomorrow(account, '09:30', { name: 'Featherstonehaugh-Cholmondeley Equestrian and Livery Centre' }, [
+    'Ace',
+    'Pip',
+    'Sir Lancelot',
+  ]);
   const sent = await bookTomorrow(account, '11:00', { name: 'Jo Shaw' }, ['Dolly']);
   const queued = await bookTomorrow(account, '12:00', { name: 'Priya Nair' }, ['Sky']);
   const moved = await bookTomorrow(account, '13:00', { name: 'Tom Aldous' }, ['Major']);
@@ -48,7 +52,9 @@ test('reminders with nothing booked, and the template', async ({ account, openDe
 
   await page.evaluate(() => previewDevice.localAlerts.state.setState({ isPermitted: false }));
   await page.getByRole('button', { name: 'Template' }).click();
-  await page.getByRole('textbox', { name: 'Message' }).fill('Hi {client}, see you at {time} on {date}. Please have {horses} in and dry 🐴');
+  await page
+    .getByRole('textbox', { name: 'Message' })
+    .fill('Hi {client}, see you at {time} on {date}. Please have {horses} in and dry 🐴');
   await page.getByRole('switch', { name: 'Send automatically' }).click();
   await takeScreenshots(page, 'reminder-template-problems', { height: 1050 });
 });
