@@ -20,13 +20,13 @@ export function Panel(props: SectionProps): ReactElement {
       <h1>Pritchel preview</h1>
       <DeviceSection {...props} />
       <LoginsSection {...props} />
+      <TextsSection {...props} />
+      <EmailsSection {...props} />
       <CameraSection {...props} />
       <StoreSection {...props} />
       <LinksSection {...props} />
       <ShareSection {...props} />
-      <TextsSection {...props} />
       <AlertsSection {...props} />
-      <EmailsSection {...props} />
     </QueryClientProvider>
   );
 }

@@ -17,10 +17,15 @@ body {
 }
 
 #panel {
-  width: 340px;
+  width: clamp(300px, 100vw - 520px, 692px);
   height: var(--phone-height);
   overflow-y: auto;
   font-size: 14px;
+}
+
+#panel > div {
+  columns: 320px;
+  column-gap: 12px;
 }
 
 #panel:empty {
@@ -28,6 +33,7 @@ body {
 }
 
 h1 {
+  column-span: all;
   margin: 8px 0 16px;
   font: 20px/26px Inter-Bold;
 }
@@ -38,6 +44,7 @@ h2 {
 }
 
 section {
+  break-inside: avoid;
   margin-bottom: 12px;
   padding: 14px 16px 8px;
   border-radius: 14px;
