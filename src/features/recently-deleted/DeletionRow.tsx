@@ -1,13 +1,17 @@
 import type { ReactElement } from 'react';
+import { View } from 'react-native';
 import { countDaysBetween } from '@/domain/dates';
 import { TOMBSTONE_RETENTION_DAYS } from '@/domain/records';
 import { joinNames } from '@/domain/reminder-template';
 import { toLocalDate } from '@/domain/time-zones';
 import { formatCount, useFormatter } from '@/shared/format';
+import { PhotoThumbnail } from '@/shared/photos';
 import { describeSubject } from '@/shared/records/describe-subject';
-import { Button, ListRow, Text } from '@/shared/ui';
+import { createThemedStyles, radius, sizes, useTheme } from '@/shared/theme';
+import { Button, ListRow, Text, type Icon } from '@/shared/ui';
 import type { Deletion } from '@/storage/recently-deleted';
 
+const TILE_SIZE = 44;
 const EXPIRY_WARNING_DAY_COUNT = 3;
 
 interface DeletionRowProps {
@@ -17,13 +21,20 @@ interface DeletionRowProps {
 
 export function DeletionRow({ deletion, onRestore }: DeletionRowProps): ReactElement {
   const formatter = useFormatter();
-  const { icon, title, detail } = describeSubject(deletion.subject, formatter);
+  const { subject } = deletion;
+  const { icon, title, detail } = describeSubject(subject, formatter);
   const descendants = deletion.descendantCounts.map(({ entity, recordCount }) => formatCount(recordCount, entity));
   const elapsedDayCount = countDaysBetween(toLocalDate(deletion.deletedAt, formatter.timeZone), formatter.today);
   const remainingDayCount = TOMBSTONE_RETENTION_DAYS - elapsedDayCount;
   return (
     <ListRow
-      icon={icon}
+      leading={
+        subject.entity === 'photo' ? (
+          <PhotoThumbnail photo={subject.record} size={TILE_SIZE} hasBadges={false} />
+        ) : (
+          <IconTile icon={icon} />
+        )
+      }
       title={title}
       subtitle={descendants.length > 0 ? `${detail}\nWith ${joinNames(descendants)}` : detail}
       action={
@@ -36,3 +47,22 @@ export function DeletionRow({ deletion, onRestore }: DeletionRowProps): ReactEle
     </ListRow>
   );
 }
+
+function IconTile({ icon: TileIcon }: { icon: Icon }): ReactElement {
+  return (
+    <View style={useStyles().tile}>
+      <TileIcon size={sizes.icon} color={useTheme().colours.textSecondary} />
+    </View>
+  );
+}
+
+const useStyles = createThemedStyles(({ colours }) => ({
+  tile: {
+    width: TILE_SIZE,
+    height: TILE_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radius.photo,
+    backgroundColor: colours.surface,
+  },
+}));

@@ -8,6 +8,7 @@ import { syncReportQueries } from '@/queries/sync-report';
 import { Button, Header, QueryView, Screen, useToast } from '@/shared/ui';
 import { CardSection } from './CardSection';
 import { NoticeCard } from './NoticeCard';
+import { PhotoUploads } from './PhotoUploads';
 import { RefusedChangeCard } from './RefusedChangeCard';
 import { ReplacedEditCard } from './ReplacedEditCard';
 import { SyncStatusCard } from './SyncStatusCard';
@@ -18,7 +19,10 @@ export function SyncScreen(): ReactElement {
   const toast = useToast();
   const query = useStoreQuery(syncReportQueries.report());
   const syncNow = useMutation({
-    mutationFn: () => account.sync.syncNow(),
+    mutationFn() {
+      account.photos.resume();
+      return account.sync.syncNow();
+    },
     onError: (error) =>
       toast.show({
         message:
@@ -53,6 +57,7 @@ export function SyncScreen(): ReactElement {
               {(notice) => <NoticeCard key={notice.entityId} notice={notice} />}
             </CardSection>
             <WaitingChanges report={report} />
+            <PhotoUploads />
           </>
         )}
       </QueryView>

@@ -1,0 +1,62 @@
+import { buildClient, buildHorse } from '../../test/support/factories';
+import { expect, pullRecords, pushRecords, seedPractice, setAirplaneMode, takeScreenshots, test } from '../support';
+import { pushDeletion } from '../support/deletions';
+
+test('Sync: synced and offline', async ({ openDevice }) => {
+  const page = await openDevice();
+  await page.getByRole('button', { name: 'Sync: Synced' }).click();
+  await takeScreenshots(page, 'sync-synced');
+
+  await page.getByRole('button', { name: 'Back' }).click();
+  await setAirplaneMode(page, true);
+  await page.getByRole('button', { name: 'Add your first client' }).click();
+  await page.getByRole('textbox', { name: 'Name' }).fill('Hannah Price');
+  await page.getByRole('button', { name: 'Save client' }).click();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: /^Sync: Offline/ }).click();
+  await takeScreenshots(page, 'sync-offline');
+});
+
+test('Sync: replaced edits', async ({ account, openDevice }) => {
+  const page = await openDevice();
+  const client = buildClient();
+  const horse = buildHorse(client.id, { notes: 'Thin soles. Keep the pads on through winter.' });
+  await pushRecords(account, { client: [client], horse: [horse] });
+  await pushRecords(account, {
+    client: [{ ...client, phone: '+447700900456' }],
+    horse: [{ ...horse, notes: '', intervalWeeks: 8 }],
+  });
+  await page.getByRole('button', { name: 'Sync: Needs a look' }).click();
+  await takeScreenshots(page, 'sync-replaced-edits', { height: 1050 });
+});
+
+test('Sync: first sync paused', async ({ openDevice }) => {
+  const page = await openDevice();
+  await page.route('**/sync/pull*', (route) =>
+    route.fulfill({ body: '<html>', headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
+  await page.evaluate(async () => {
+    const { farrierId } = await previewDevice.credentials.read();
+    await previewDevice.sql.delete(`account-${farrierId}.sqlite`);
+  });
+  await page.reload();
+  await expect(page.getByText('Needs connection')).toBeVisible();
+  await takeScreenshots(page, 'sync-first-paused');
+});
+
+test('Recently deleted', async ({ account, openDevice }) => {
+  await seedPractice(account);
+  const page = await openDevice();
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  await page.getByRole('button', { name: 'Recently deleted' }).click();
+  await takeScreenshots(page, 'recently-deleted-empty');
+
+  const { photos, visits, appointments, horses, clients } = await pullRecords(account);
+  await pushDeletion(account, 'photo', photos[0].id);
+  await pushDeletion(account, 'visit', visits.at(-1).id);
+  await pushDeletion(account, 'appointment', appointments[0].id);
+  await pushDeletion(account, 'horse', horses[9].id);
+  await pushDeletion(account, 'client', clients[12].id);
+  await expect(page.getByRole('button', { name: /^Restore/ })).toHaveCount(5);
+  await takeScreenshots(page, 'recently-deleted');
+});

@@ -1,0 +1,20 @@
+import { toInstant } from '@/domain/dates';
+import { createId } from '@/domain/ids';
+import type { Entity } from '@/domain/records';
+import { pullRecords, requestJson, type Account } from '../../dev/api-client';
+
+/** Deletes a record as another device would. */
+export async function pushDeletion(account: Account, entity: Entity, entityId: string) {
+  const records = Object.values(await pullRecords(account)).flat();
+  const baseVersionId = records.find(({ id }) => id === entityId)?.versionId;
+  const op = {
+    id: createId(),
+    entity,
+    entityId,
+    op: 'delete',
+    payload: null,
+    baseVersionId,
+    createdAt: toInstant(Date.now()),
+  };
+  await requestJson(account, 'POST', '/sync/push', { ops: [op] });
+}

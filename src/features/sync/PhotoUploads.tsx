@@ -1,0 +1,30 @@
+import ImageUp from 'lucide-react-native/icons/image-up';
+import type { ReactElement } from 'react';
+import { photoQueries } from '@/queries/photos';
+import { useStoreQuery } from '@/queries/store-query';
+import { formatCount } from '@/shared/format';
+import { ListRow, SectionHeader, Text } from '@/shared/ui';
+
+export function PhotoUploads(): ReactElement | null {
+  const { data: uploads } = useStoreQuery(photoQueries.uploads());
+  if (!uploads) return null;
+  const failedCount = uploads.filter(({ failureCount }) => failureCount > 0).length;
+  return (
+    <>
+      <SectionHeader title="Photo uploads" />
+      {uploads.length === 0 ? (
+        <Text tone="secondary">Every photo taken on this phone is backed up.</Text>
+      ) : (
+        <ListRow
+          icon={ImageUp}
+          title={`${formatCount(uploads.length, 'photo')} to upload`}
+          subtitle={
+            failedCount > 0
+              ? `${failedCount} didn't get through and will be tried again`
+              : 'Safe on this phone until then'
+          }
+        />
+      )}
+    </>
+  );
+}
