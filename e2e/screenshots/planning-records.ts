@@ -113,7 +113,9 @@ export function buildCrowdedDay() {
   const yards = Array.from({ length: 14 }, (_, index) => ({
     name: `${['Ada', 'Ben', 'Jo', 'Mia'][index % 4]} ${['Okoro', 'Ellis', 'Shaw', 'Kerr', 'Lowe'][index % 5]}`,
     horses: [{ name: 'Blue', dueDate: '2027-01-20' }],
-    bookings: [{ start: addMinutes(toStart(12, '05:00'), index * 60), durationMin: 45, loggedCount: index < 3 ? 1 : 0 }],
+    bookings: [
+      { start: addMinutes(toStart(12, '05:00'), index * 60), durationMin: 45, loggedCount: index < 3 ? 1 : 0 },
+    ],
     ...variants[index],
   }));
   const dueHorses = ['2025-11-03', '2027-01-12', '2027-01-13'].map((dueDate) => ({ name: LONG_HORSE_NAME, dueDate }));

@@ -12,10 +12,10 @@ function pressButton(page: Page, name: string | RegExp): Promise<void> {
 async function takeListScreenshots(page: Page, suffix: string, height?: number): Promise<void> {
   await pressButton(page, /^Overdue:/);
   await takeScreenshots(page, `overdue${suffix}`, { height });
-  await pressButton(page, 'Back');
+  await pressButton(page, /^Back$/);
   await pressButton(page, 'Rest of week');
   await takeScreenshots(page, `rest-of-week${suffix}`, { height });
-  await pressButton(page, 'Back');
+  await pressButton(page, /^Back$/);
 }
 
 test('a typical week', async ({ account, openDevice }) => {
@@ -65,7 +65,7 @@ test('empty states', async ({ account, openDevice }) => {
   await takeScreenshots(page, 'hub-empty');
 
   await pushRecords(account, buildYards({}));
-  await expect(page.getByText('Nothing booked today')).toBeVisible();
+  await expect(page.getByText('No stops today')).toBeVisible();
   await takeScreenshots(page, 'hub-no-bookings');
   await takeListScreenshots(page, '-empty');
   await pressButton(page, "Next week's loadout");

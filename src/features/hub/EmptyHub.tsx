@@ -1,18 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
-import { formatCount } from '@/shared/format';
+import { formatCount, joinDetails } from '@/shared/format';
 import { Banner, EmptyState } from '@/shared/ui';
+import type { TraySummary } from '@/storage/photos';
 
-export function EmptyHub({ unassignedPhotoCount }: { unassignedPhotoCount: number }): ReactElement {
+export function EmptyHub({ tray }: { tray: TraySummary }): ReactElement {
   const navigation = useNavigation();
   return (
     <>
-      {unassignedPhotoCount > 0 && (
+      {tray.photoCount > 0 && (
         <Banner
           tone="accent"
           icon={Images}
-          message={formatCount(unassignedPhotoCount, 'unassigned photo')}
+          message={joinDetails([formatCount(tray.photoCount, 'unassigned photo'), tray.pendingCount > 0 && 'Pending'])}
           action={{ label: 'View', onPress: () => navigation.navigate('Tray') }}
         />
       )}

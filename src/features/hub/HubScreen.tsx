@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { FirstSyncProgress, SyncChip } from '@/features/sync';
 import { useLocalDay } from '@/queries/account-context';
+import { photoQueries } from '@/queries/photos';
 import { planningQueries } from '@/queries/planning';
 import { useStoreQuery } from '@/queries/store-query';
 import { syncQueries } from '@/queries/sync';
@@ -16,6 +17,7 @@ import { TodaySection } from './TodaySection';
 
 const INITIAL_UNLOGGED_STOP_LIMIT = 3;
 const UNLOGGED_STOP_PAGE_SIZE = 10;
+const EMPTY_TRAY = { photoCount: 0, pendingCount: 0 };
 
 export function HubScreen(): ReactElement {
   const { today, formatLongWeekdayDate } = useFormatter();
@@ -37,12 +39,13 @@ export function HubScreen(): ReactElement {
 function HubContent(): ReactElement {
   const [unloggedStopLimit, setUnloggedStopLimit] = useState(INITIAL_UNLOGGED_STOP_LIMIT);
   const hubQuery = useStoreQuery(planningQueries.hub(useLocalDay(), unloggedStopLimit), { keepsPreviousValue: true });
+  const { data: tray = EMPTY_TRAY } = useStoreQuery(photoQueries.traySummary());
   return (
     <QueryView query={hubQuery} skeleton={<HubSkeleton />}>
       {(hub) =>
         hub.hasClients ? (
           <>
-            <CountTiles hub={hub} />
+            <CountTiles counts={hub} tray={tray} />
             <TodaySection hub={hub} />
             <NeedsLoggingSection
               {...hub.unloggedStops}
@@ -51,7 +54,7 @@ function HubContent(): ReactElement {
             <LookAheadSection hub={hub} hasHeading={hub.unloggedStops.totalCount > 0} />
           </>
         ) : (
-          <EmptyHub unassignedPhotoCount={hub.unassignedPhotoCount} />
+          <EmptyHub tray={tray} />
         )
       }
     </QueryView>

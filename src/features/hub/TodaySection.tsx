@@ -23,7 +23,7 @@ export function TodaySection({ hub: { todaysStops, nextStop } }: { hub: Hub }): 
   return (
     <>
       <SectionHeader
-        title={workload ?? 'Nothing booked today'}
+        title={workload ?? 'No stops today'}
         action={{ label: 'Rest of week', onPress: () => navigation.navigate('RestOfWeek') }}
       />
       <TodaysStops stops={todaysStops} />

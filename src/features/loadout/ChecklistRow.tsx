@@ -3,8 +3,7 @@ import { View } from 'react-native';
 import type { ChecklistLine } from '@/domain/loadout';
 import { formatLineLabel } from '@/domain/loadout-lines';
 import { createThemedStyles, sizes, spacing } from '@/shared/theme';
-import { Checkbox, Text, Touchable } from '@/shared/ui';
-import { CheckMark } from './CheckMark';
+import { Checkbox, CheckMark, Text, Touchable } from '@/shared/ui';
 import { LineRow } from './LineRow';
 
 interface ChecklistRowProps {

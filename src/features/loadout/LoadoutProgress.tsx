@@ -2,24 +2,27 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Loadout } from '@/domain/loadout';
 import { formatCount, joinDetails, useFormatter } from '@/shared/format';
+import { useIsNarrowScreen } from '@/shared/planning';
 import { spacing } from '@/shared/theme';
 import { ProgressBar, Text } from '@/shared/ui';
 
 export function LoadoutProgress({ loadout }: { loadout: Loadout }): ReactElement {
   const { formatRange } = useFormatter();
+  const variant = useIsNarrowScreen() ? 'caption' : 'secondary';
   const { range, bookedHorses, checklist } = loadout;
   const tickedCount = checklist.filter(({ isTicked }) => isTicked).length;
   const isComplete = tickedCount === checklist.length;
   return (
     <View style={styles.container}>
       <View style={styles.labels}>
-        <Text variant="secondary" tone="secondary">
+        <Text variant={variant} tone="secondary">
           {joinDetails([formatRange(range), bookedHorses.length > 0 && formatCount(bookedHorses.length, 'horse')])}
         </Text>
         {checklist.length > 0 && (
           <Text
             aria-live="polite"
-            variant={isComplete ? 'secondaryStrong' : 'secondary'}
+            variant={variant}
+            weight={isComplete ? 'semibold' : 'regular'}
             tone={isComplete ? 'accent' : 'secondary'}
             isTabular
           >

@@ -3,14 +3,17 @@ import CalendarCheck from 'lucide-react-native/icons/calendar-check';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { countDaysBetween, type CalendarDate } from '@/domain/dates';
-import { formatCount, joinDetails, useFormatter } from '@/shared/format';
-import { Avatar, Badge, Button, ListRow, Text } from '@/shared/ui';
+import { joinDetails, useFormatter } from '@/shared/format';
+import { Avatar, Badge, Button, ListRow } from '@/shared/ui';
 import type { DueHorse } from '@/storage/due-horses';
+import { DueText } from './DueText';
+import { useIsNarrowScreen } from './narrow-screen';
 
 /** A horse with its due date, and Book unless it has a booking. Pressing it opens the horse. */
 export function DueHorseRow({ horse }: { horse: DueHorse }): ReactElement {
   const navigation = useNavigation();
   const { today } = useFormatter();
+  const isNarrow = useIsNarrowScreen();
   const { id, name, clientId, nextDueDate, nextBookingDate } = horse;
 
   function openBookingForm(): void {
@@ -20,7 +23,7 @@ export function DueHorseRow({ horse }: { horse: DueHorse }): ReactElement {
 
   return (
     <ListRow
-      leading={<Avatar name={name} clientId={clientId} kind="horse" />}
+      leading={!isNarrow && <Avatar name={name} clientId={clientId} kind="horse" />}
       title={name}
       subtitle={joinDetails([horse.clientName, horse.town])}
       trailing={nextBookingDate !== null && <BookingBadge date={nextBookingDate} />}
@@ -31,34 +34,8 @@ export function DueHorseRow({ horse }: { horse: DueHorse }): ReactElement {
       }
       onPress={() => navigation.navigate('HorseDetail', { horseId: id })}
     >
-      <Text variant="secondary" tone="secondary">
-        <DueText horse={horse} />
-      </Text>
+      <DueText horse={horse} />
     </ListRow>
-  );
-}
-
-function DueText({ horse: { nextDueDate, addedOn } }: { horse: DueHorse }): ReactElement {
-  const { today, formatShortDate, formatMediumWeekdayDate } = useFormatter();
-  if (nextDueDate === null) return <Text>Added {formatShortDate(addedOn)}</Text>;
-
-  const overdueDayCount = countDaysBetween(nextDueDate, today);
-  if (overdueDayCount < -1) return <Text>Due {formatMediumWeekdayDate(nextDueDate)}</Text>;
-  if (overdueDayCount <= 0) {
-    return (
-      <Text tone="warning" weight="semibold">
-        Due {overdueDayCount === 0 ? 'today' : 'tomorrow'}
-      </Text>
-    );
-  }
-  return (
-    <Text>
-      <Text tone="danger" weight="semibold">
-        {formatCount(overdueDayCount, 'day')} overdue
-      </Text>
-      {/* No-break spaces keep the date on one line when the row wraps. */}
-      {`\u00a0· ${`due ${formatShortDate(nextDueDate)}`.replaceAll(' ', '\u00a0')}`}
-    </Text>
   );
 }
 
@@ -67,7 +44,7 @@ function BookingBadge({ date }: { date: CalendarDate }): ReactElement {
   const dayCount = countDaysBetween(today, date);
   const dateLabel = dayCount < 7 ? formatWeekdayAndDay(date) : formatShortDate(date);
   return (
-    <View role="img" aria-label={`Booked ${formatRelativeLongDate(date)}`}>
+    <View accessible role="img" aria-label={`Booked ${formatRelativeLongDate(date)}`}>
       <Badge tone="accent" icon={CalendarCheck} label={dayCount === 0 ? 'Today' : dateLabel} />
     </View>
   );

@@ -1,5 +1,7 @@
 export { DueHorseRow } from './DueHorseRow';
+export { DueText } from './DueText';
 export { HandlingWarnings } from './HandlingWarnings';
+export { useIsNarrowScreen } from './narrow-screen';
 export { createHorseSection, PlanningList, type PlanningItem } from './PlanningList';
 export { StopRow } from './StopRow';
 export { StopStatusBadge } from './StopStatusBadge';

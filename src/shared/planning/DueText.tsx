@@ -1,0 +1,42 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { countDaysBetween } from '@/domain/dates';
+import { formatCount, useFormatter } from '@/shared/format';
+import { spacing } from '@/shared/theme';
+import { Text } from '@/shared/ui';
+import type { DueHorse } from '@/storage/due-horses';
+
+/** One line that says when `horse` is due, or when it was added if it has no due date. Not for nesting in Text. */
+export function DueText({ horse }: { horse: Pick<DueHorse, 'nextDueDate' | 'addedOn'> }): ReactElement {
+  const { today, formatShortDate, formatMediumWeekdayDate } = useFormatter();
+  const { nextDueDate, addedOn } = horse;
+  if (nextDueDate === null) return <DetailText text={`Added ${formatShortDate(addedOn)}`} />;
+
+  const overdueDayCount = countDaysBetween(nextDueDate, today);
+  if (overdueDayCount < -1) return <DetailText text={`Due ${formatMediumWeekdayDate(nextDueDate)}`} />;
+  if (overdueDayCount <= 0) {
+    return (
+      <Text variant="secondaryStrong" tone="warning">
+        {overdueDayCount === 0 ? 'Due today' : 'Due tomorrow'}
+      </Text>
+    );
+  }
+  return (
+    <View style={styles.line}>
+      <Text variant="secondaryStrong" tone="danger">
+        {formatCount(overdueDayCount, 'day')} overdue
+      </Text>
+      <DetailText text={`due ${formatShortDate(nextDueDate)}`} />
+    </View>
+  );
+}
+
+function DetailText({ text }: { text: string }): ReactElement {
+  return (
+    <Text variant="secondary" tone="secondary">
+      {text}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({ line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm } });

@@ -1,0 +1,72 @@
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { getSlotEnd } from '@/domain/appointments';
+import { addMinutes } from '@/domain/dates';
+import { isActiveStop, listUnloggedHorses } from '@/domain/stop-progress';
+import type { Stop } from '@/domain/stops';
+import { toLocalDate } from '@/domain/time-zones';
+import { useFormatter } from '@/shared/format';
+import { spacing } from '@/shared/theme';
+import { Badge, Text } from '@/shared/ui';
+import { HandlingWarnings } from './HandlingWarnings';
+import { useIsNarrowScreen } from './narrow-screen';
+import { StopStatusBadge } from './StopStatusBadge';
+
+/** The longest client name that has a badge beside it. Any other badge goes under the address. */
+const MAX_BADGED_NAME_LENGTH = 20;
+
+export function StopDetails({ stop, badge }: { stop: Stop; badge?: ReactNode }): ReactElement {
+  const { formatTime, timeZone } = useFormatter();
+  const { appointment, client, horses } = stop;
+  const isBadgeBeside = !useIsNarrowScreen() && client.name.length <= MAX_BADGED_NAME_LENGTH;
+  const statusBadge = badge ?? (appointment.status !== 'booked' && <StopStatusBadge stop={stop} />);
+  const tone = isActiveStop(stop) ? 'primary' : 'secondary';
+  const address = [client.addressLine1, client.town].filter(Boolean).join(', ');
+  const end = getSlotEnd(appointment);
+  const crossesMidnight = toLocalDate(addMinutes(end, -1), timeZone) !== toLocalDate(appointment.start, timeZone);
+  return (
+    <>
+      <View style={styles.titleLine}>
+        <Text
+          variant="bodyStrong"
+          tone={tone}
+          numberOfLines={3}
+          style={[styles.title, appointment.status === 'cancelled' && styles.cancelled]}
+        >
+          {client.name}
+        </Text>
+        {isBadgeBeside && !!statusBadge && <View style={styles.badgeBeside}>{statusBadge}</View>}
+      </View>
+      {horses.length > 0 && (
+        <Text variant="secondary" tone={tone} numberOfLines={3}>
+          {horses.map(({ name }) => name).join(', ')}
+        </Text>
+      )}
+      {address !== '' && (
+        <Text variant="secondary" tone="secondary" numberOfLines={3}>
+          {address}
+        </Text>
+      )}
+      {crossesMidnight && (
+        <Text variant="secondary" tone="secondary">
+          Ends {formatTime(end)} next day
+        </Text>
+      )}
+      {!isBadgeBeside && !!statusBadge && <View style={styles.badgeBelow}>{statusBadge}</View>}
+      {horses.length === 0 && appointment.status === 'booked' && (
+        <Badge label="No horses booked" tone="danger" icon={TriangleAlert} style={styles.badgeBelow} />
+      )}
+      <HandlingWarnings horses={listUnloggedHorses(stop)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleLine: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.sm },
+  title: { flex: 1 },
+  cancelled: { textDecorationLine: 'line-through' },
+  // A badge is taller than the name's line. These margins keep it from spacing the lines apart.
+  badgeBeside: { marginTop: -spacing.xs, marginBottom: -spacing.xxs },
+  badgeBelow: { marginTop: spacing.xs },
+});
