@@ -1,7 +1,10 @@
+import { groupBy } from './collections';
 import type { CalendarDate } from './dates';
 import { isFrontHoof, type Hoof } from './hooves';
 import type { Shoe } from './records';
 import { formatShoeName, isShod, SHOE_TYPES } from './shoes';
+
+export type LoadoutShoe = Omit<Shoe, 'clips' | 'notes'>;
 
 export interface LoadoutHorse {
   id: string;
@@ -11,7 +14,7 @@ export interface LoadoutHorse {
   /** The horse's first booking in the range or, if it has none, its due date. */
   date: CalendarDate;
   /** Empty when the horse has no shoe configuration. */
-  shoes: Shoe[];
+  shoes: LoadoutShoe[];
 }
 
 /** One horse's part of a line. */
@@ -21,11 +24,14 @@ export interface LineShare {
   quantity: number;
 }
 
-export interface LoadoutLine {
+export interface LineTotal {
   kind: 'shoe' | 'fitting' | 'equipment';
   /** "Steel 2", "Pads" or "Forge gas". */
   name: string;
   quantity: number;
+}
+
+export interface LoadoutLine extends LineTotal {
   /** Empty for equipment. */
   shares: LineShare[];
 }
@@ -36,8 +42,11 @@ function createLine(kind: LoadoutLine['kind'], name: string): LoadoutLine {
 
 /** All the hooves of one horse must be added consecutively. */
 function addHoof(line: LoadoutLine, horse: LoadoutHorse, hoof: Hoof, quantity: number): void {
-  if (line.shares.at(-1)?.horse !== horse) line.shares.push({ horse, hooves: [], quantity: 0 });
-  const share = line.shares.at(-1)!;
+  let share = line.shares.at(-1);
+  if (share?.horse !== horse) {
+    share = { horse, hooves: [], quantity: 0 };
+    line.shares.push(share);
+  }
   share.hooves.push(hoof);
   share.quantity += quantity;
   line.quantity += quantity;
@@ -51,23 +60,28 @@ function compareSizes(size: string, otherSize: string): number {
   return value - otherValue || (size.toLowerCase() < otherSize.toLowerCase() ? -1 : 1);
 }
 
-function compareShoes(shoe: Shoe, otherShoe: Shoe): number {
+function compareShoes(shoe: LoadoutShoe, otherShoe: LoadoutShoe): number {
   const typeOrder = SHOE_TYPES.indexOf(shoe.type) - SHOE_TYPES.indexOf(otherShoe.type);
   return typeOrder || compareSizes(shoe.size.trim(), otherShoe.size.trim());
 }
 
-/** Returns a line for each shoe type and size, ignoring case and outer spaces, followed by pads and studs. */
+/** Sizes are text: they match ignoring case and outer spaces, and are never converted. */
+function getShoeKey({ type, size }: Pick<Shoe, 'type' | 'size'>): string {
+  return type + size.trim().toLowerCase();
+}
+
+/** Returns a line for each shoe type and size, followed by pads and studs. */
 export function listHorseLines(horses: readonly LoadoutHorse[]): LoadoutLine[] {
-  const shoeGroups = new Map<string, { shoe: Shoe; line: LoadoutLine }>();
+  const shoeGroups = new Map<string, { shoe: LoadoutShoe; line: LoadoutLine }>();
   const pads = createLine('fitting', 'Pads');
   const studs = createLine('fitting', 'Studs');
 
   for (const horse of horses) {
-    for (const shoe of horse.shoes.filter(({ type }) => isShod(type))) {
-      const name = formatShoeName(shoe);
-      const group = shoeGroups.get(name.toLowerCase()) ?? { shoe, line: createLine('shoe', name) };
-      shoeGroups.set(name.toLowerCase(), group);
-      addHoof(group.line, horse, shoe.hoof, 1);
+    for (const shoe of horse.shoes) {
+      if (!isShod(shoe.type)) continue;
+      const key = getShoeKey(shoe);
+      if (!shoeGroups.has(key)) shoeGroups.set(key, { shoe, line: createLine('shoe', formatShoeName(shoe)) });
+      addHoof(shoeGroups.get(key)!.line, horse, shoe.hoof, 1);
       if (shoe.pads) addHoof(pads, horse, shoe.hoof, 1);
       if (shoe.studs > 0) addHoof(studs, horse, shoe.hoof, shoe.studs);
     }
@@ -75,6 +89,30 @@ export function listHorseLines(horses: readonly LoadoutHorse[]): LoadoutLine[] {
 
   const shoeLines = [...shoeGroups.values()].sort((a, b) => compareShoes(a.shoe, b.shoe)).map(({ line }) => line);
   return [...shoeLines, pads, studs].filter(({ quantity }) => quantity > 0);
+}
+
+/** The hooves that wear one type in one spelling of a size. */
+export interface ShoeTally extends Pick<Shoe, 'type' | 'size'> {
+  hoofCount: number;
+  padCount: number;
+  studCount: number;
+}
+
+/** Like `listHorseLines`, from counted hooves, with the shoes in no particular order. */
+export function listLineTotals(tallies: readonly ShoeTally[]): LineTotal[] {
+  const shodTallies = tallies.filter(({ type }) => isShod(type));
+  const sumCounts = (group: ShoeTally[], name: 'hoofCount' | 'padCount' | 'studCount') =>
+    group.reduce((sum, tally) => sum + tally[name], 0);
+  const totals: LineTotal[] = [
+    ...[...groupBy(shodTallies, getShoeKey).values()].map((group) => ({
+      kind: 'shoe' as const,
+      name: formatShoeName(group[0]!),
+      quantity: sumCounts(group, 'hoofCount'),
+    })),
+    { kind: 'fitting', name: 'Pads', quantity: sumCounts(shodTallies, 'padCount') },
+    { kind: 'fitting', name: 'Studs', quantity: sumCounts(shodTallies, 'studCount') },
+  ];
+  return totals.filter(({ quantity }) => quantity > 0);
 }
 
 /** Drops blank names, and names that repeat when case is ignored. */
@@ -85,7 +123,7 @@ export function listEquipmentLines(equipment: readonly string[]): LoadoutLine[] 
 }
 
 /** Returns "Steel 2 × 8", or only the name for equipment. */
-export function formatLineLabel({ kind, name, quantity }: LoadoutLine): string {
+export function formatLineLabel({ kind, name, quantity }: LineTotal): string {
   return kind === 'equipment' ? name : `${name} × ${quantity}`;
 }
 

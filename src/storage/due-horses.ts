@@ -1,10 +1,18 @@
-import { and, between, eq, gte, lt, sql, type SQL } from 'drizzle-orm';
-import { getDayRange, type CalendarDate, type DateRange } from '@/domain/dates';
-import { groupDueHorses, selectUnbookedHorses, type Dated, type DueLists } from '@/domain/due-lists';
-import { getDueState, getLastComingUpDate, type DueState } from '@/domain/due-dates';
-import { toInstantRange, toLocalDate } from '@/domain/time-zones';
-import { isBookedAppointment, isLive, isOneOf } from './conditions';
+import { and, between, eq, lte, sql, type SQL } from 'drizzle-orm';
+import type { CalendarDate, DateRange, Instant } from '@/domain/dates';
+import {
+  getDueThisWeekRange,
+  groupDueHorses,
+  selectUnbookedHorses,
+  type Dated,
+  type DueLists,
+} from '@/domain/due-lists';
+import { getDueState, getLastComingUpDate, type DueFacts, type DueState } from '@/domain/due-dates';
+import { memoize } from '@/domain/memoize';
+import { toLocalDate } from '@/domain/time-zones';
+import { isLive, isOneOf } from './conditions';
 import type { Database } from './database';
+import { aggregateJsonArray, buildJsonObject, prerenderSql } from './json-rows';
 import { unloggedHorses } from './schema/planning';
 import { appointments, clients, horses, visits } from './schema/records';
 
@@ -31,68 +39,67 @@ export interface DueHorseFilter {
   horseIds?: readonly string[];
 }
 
-const lastVisitDate: SQL<CalendarDate | null> = sql`(
+const lastVisitDate = sql<CalendarDate | null>`(
   select ${visits.date} from ${visits}
   where ${visits.horseId} = ${horses.id} and ${isLive(visits)} and ${visits.keepsDueDate} = 0
   order by ${visits.date} desc limit 1)`;
 
-/** The SQL form of `getNextDueDate`, used only to leave out the horses that a list cannot contain. */
-const nextDueDate: SQL<CalendarDate | null> = sql`date(${lastVisitDate}, (${horses.intervalWeeks} * 7) || ' days')`;
+/** The SQL form of `getNextDueDate`, null for an archived horse. It only narrows the rows that a list reads. */
+const nextDueDate = prerenderSql(
+  sql`iif(${horses.archived}, null, date(${lastVisitDate}, (${horses.intervalWeeks} * 7) || ' days'))`,
+);
 
-const isActive = eq(horses.archived, false);
+/** An appointment that the horse has no visit at. One that is not booked is done. */
+type OpenBooking = [start: Instant, isBooked: 0 | 1];
 
-type Booking = Pick<typeof appointments.$inferSelect, 'clientId' | 'horseIds' | 'start'>;
+const bookings = sql<OpenBooking[]>`json((
+  select json_group_array(json_array(${appointments.start}, ${appointments.status} = 'booked'))
+  from ${unloggedHorses} cross join ${appointments} on ${appointments.id} = ${unloggedHorses.appointmentId}
+  where ${unloggedHorses.horseId} = ${horses.id} and ${appointments.clientId} = ${horses.clientId}))`;
 
-/** The first visit marks an appointment done, but its other horses are still booked for the rest of that day. */
-async function listBookingsInProgress(db: Database, { today, timeZone }: LocalDay): Promise<Booking[]> {
-  const { start, end } = toInstantRange(getDayRange(today), timeZone);
-  const rows = await db
-    .select({ clientId: appointments.clientId, horseId: unloggedHorses.horseId, start: appointments.start })
-    .from(appointments)
-    .innerJoin(unloggedHorses, eq(unloggedHorses.appointmentId, appointments.id))
-    .where(and(eq(appointments.status, 'done'), gte(appointments.start, start), lt(appointments.start, end)));
-  return rows.map(({ horseId, ...booking }) => ({ ...booking, horseIds: [horseId] }));
-}
+const factFields = { archived: horses.archived, intervalWeeks: horses.intervalWeeks, lastVisitDate };
 
-/** Keys include the client, because a horse that has moved drops out of its former client's appointments. */
-async function getBookingDatesByHorse(db: Database, day: LocalDay): Promise<Map<string, CalendarDate[]>> {
-  const bookings = await db
-    .select({ clientId: appointments.clientId, horseIds: appointments.horseIds, start: appointments.start })
-    .from(appointments)
-    .where(isBookedAppointment);
-  const datesByHorse = new Map<string, CalendarDate[]>();
-  for (const { clientId, horseIds, start } of [...bookings, ...(await listBookingsInProgress(db, day))]) {
-    const date = toLocalDate(start, day.timeZone);
-    for (const horseId of horseIds) {
-      const key = clientId + horseId;
-      datesByHorse.set(key, [...(datesByHorse.get(key) ?? []), date].sort());
-    }
-  }
-  return datesByHorse;
-}
+const factsRow = buildJsonObject({ horse: buildJsonObject(factFields), bookings });
 
-async function listDueHorsesWhere(db: Database, day: LocalDay, condition: SQL | undefined): Promise<DueHorse[]> {
-  const rows = await db
-    .select({
-      id: horses.id,
-      name: horses.name,
-      archived: horses.archived,
-      intervalWeeks: horses.intervalWeeks,
-      addedOn: horses.addedOn,
-      lastVisitDate,
-      clientId: horses.clientId,
-      clientName: clients.name,
-      town: clients.town,
-    })
+const horseRow = buildJsonObject({
+  horse: buildJsonObject({
+    ...factFields,
+    id: horses.id,
+    name: horses.name,
+    addedOn: horses.addedOn,
+    clientId: horses.clientId,
+    clientName: clients.name,
+    town: clients.town,
+  }),
+  bookings,
+});
+
+async function selectWithDueState<Horse extends Omit<DueFacts, 'bookingDates'>>(
+  db: Database,
+  { today, timeZone }: LocalDay,
+  rows: SQL<{ horse: Horse; bookings: OpenBooking[] }[]>,
+  condition: SQL | undefined,
+): Promise<(Horse & DueState)[]> {
+  const [result] = await db
+    .select({ rows })
     .from(horses)
     .innerJoin(clients, eq(clients.id, horses.clientId))
-    .where(and(isLive(horses), isLive(clients), condition))
-    .orderBy(sql`${horses.name} collate nocase`);
-  const bookingDatesByHorse = await getBookingDatesByHorse(db, day);
-  return rows.map((row) => {
-    const bookingDates = bookingDatesByHorse.get(row.clientId + row.id) ?? [];
-    return { ...row, ...getDueState({ ...row, bookingDates }, day.today) };
+    .where(and(isLive(horses), isLive(clients), condition));
+
+  const getDate = memoize((start: Instant) => toLocalDate(start, timeZone));
+  return result!.rows.map(({ horse, bookings }) => {
+    // The first visit marks an appointment done, but its other horses stay booked until its day has passed.
+    const bookingDates = bookings
+      .filter(([start, isBooked]) => isBooked || getDate(start) >= today)
+      .map(([start]) => getDate(start))
+      .sort();
+    const { archived, intervalWeeks, lastVisitDate } = horse;
+    return Object.assign(horse, getDueState({ archived, intervalWeeks, lastVisitDate, bookingDates }, today));
   });
+}
+
+function listDueHorsesWhere(db: Database, day: LocalDay, condition: SQL | undefined): Promise<DueHorse[]> {
+  return selectWithDueState(db, day, aggregateJsonArray(horseRow, sql`${horses.name} collate nocase`), condition);
 }
 
 /** Lists live horses, archived ones included, with their due dates, ordered by name. */
@@ -106,13 +113,28 @@ export function listDueHorses(db: Database, day: LocalDay, filter: DueHorseFilte
 
 /** Lists the horses whose due date is in `range` and that have no booking from today on, soonest due first. */
 export async function listHorsesFallingDue(db: Database, day: LocalDay, range: DateRange): Promise<Dated<DueHorse>[]> {
-  const condition = and(isActive, between(nextDueDate, range.firstDate, range.lastDate));
+  const condition = between(nextDueDate, range.firstDate, range.lastDate);
   return selectUnbookedHorses(await listDueHorsesWhere(db, day, condition), range);
 }
 
 /** Lists the horses that are overdue, coming up or never visited. Each list is in the order that Overdue shows. */
 export async function getDueLists(db: Database, day: LocalDay): Promise<DueLists<DueHorse>> {
   const lastDate = getLastComingUpDate(day.today);
-  const condition = and(isActive, sql`coalesce(${nextDueDate} <= ${lastDate}, true)`);
+  const condition = and(eq(horses.archived, false), sql`coalesce(${nextDueDate} <= ${lastDate}, true)`);
   return groupDueHorses(await listDueHorsesWhere(db, day, condition));
+}
+
+export interface DueCounts {
+  overdueCount: number;
+  /** Horses that fall due from today to the end of the week and have no booking. */
+  dueThisWeekCount: number;
+}
+
+export async function countDueHorses(db: Database, day: LocalDay): Promise<DueCounts> {
+  const range = getDueThisWeekRange(day.today);
+  const states = await selectWithDueState(db, day, aggregateJsonArray(factsRow), lte(nextDueDate, range.lastDate));
+  return {
+    overdueCount: states.filter(({ status }) => status === 'overdue').length,
+    dueThisWeekCount: selectUnbookedHorses(states, range).length,
+  };
 }

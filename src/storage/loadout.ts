@@ -1,53 +1,83 @@
-import { and, eq, gte, lt, sql } from 'drizzle-orm';
-import type { DateRange } from '@/domain/dates';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { indexById } from '@/domain/collections';
+import type { DateRange, Instant } from '@/domain/dates';
 import { getLoadoutItemId } from '@/domain/ids';
 import { buildLoadout, type ChecklistLine, type Loadout } from '@/domain/loadout';
-import { listHorseLines, type LoadoutHorse, type LoadoutLine } from '@/domain/loadout-lines';
+import type { LoadoutHorse, LoadoutShoe } from '@/domain/loadout-lines';
 import { getRangeKey } from '@/domain/loadout-ranges';
-import { toInstantRange, toLocalDate } from '@/domain/time-zones';
-import { isBookedAppointment, isLive } from './conditions';
+import { memoize } from '@/domain/memoize';
+import { toLocalDate } from '@/domain/time-zones';
+import { isBookedAppointment, isLive, isOneOf } from './conditions';
 import type { Database } from './database';
 import { listHorsesFallingDue, type LocalDay } from './due-horses';
+import { aggregateJsonArray, buildJsonObject } from './json-rows';
 import { saveRecords } from './records/write';
-import { appointments, clients, horses, loadoutItems } from './schema/records';
+import { appointments, clients, horses, loadoutItems, shoeConfigs } from './schema/records';
 import { getSettings } from './settings';
-import { getShoesByHorse } from './shoe-configs';
+import { isHorseStillBooked, startsInRange } from './stops';
 import type { Transaction } from './store';
-import { isHorseStillBooked } from './unlogged-stops';
 
-async function attachShoes(db: Database, rows: Omit<LoadoutHorse, 'shoes'>[]): Promise<LoadoutHorse[]> {
-  const horseIds = rows.map(({ id }) => id);
-  const shoesByHorse = await getShoesByHorse(db, horseIds);
-  return rows.map(({ id, name, clientId, clientName, date }) => {
-    return { id, name, clientId, clientName, date, shoes: shoesByHorse.get(id) ?? [] };
-  });
+const { hoof, type, size, pads, studs } = shoeConfigs;
+
+const shoes = sql<LoadoutShoe[]>`json((
+  select ${aggregateJsonArray(buildJsonObject({ hoof, type, size, pads, studs }))}
+  from ${shoeConfigs} where ${shoeConfigs.horseId} = ${horses.id} and ${isLive(shoeConfigs)}))`;
+
+const horseObject = buildJsonObject({
+  id: horses.id,
+  name: horses.name,
+  clientId: clients.id,
+  clientName: clients.name,
+  shoes,
+});
+
+const bookingObject = buildJsonObject({ horse: horseObject, start: appointments.start });
+
+/** Returns `rows`, an aggregate over each pair of a booked appointment in `range` and one of its horses. */
+export async function aggregateBookedHorses<Value>(
+  db: Database,
+  range: DateRange,
+  timeZone: string,
+  rows: SQL<Value>,
+): Promise<Value> {
+  const [result] = await db
+    .select({ rows })
+    .from(appointments)
+    .crossJoin(sql`json_each(${appointments.horseIds}) as horseIds`)
+    .crossJoin(horses)
+    .innerJoin(clients, eq(clients.id, appointments.clientId))
+    .where(
+      and(isBookedAppointment, startsInRange(range, timeZone), eq(horses.id, sql`horseIds.value`), isHorseStillBooked),
+    );
+  return result!.rows;
 }
 
 /** Lists each horse of the booked appointments in `range` once, in the order of its first booking. */
 async function listBookedHorses(db: Database, range: DateRange, timeZone: string): Promise<LoadoutHorse[]> {
-  const { start, end } = toInstantRange(range, timeZone);
-  const firstStart = sql<string>`min(${appointments.start})`;
-  const rows = await db
-    .select({ id: horses.id, name: horses.name, clientId: clients.id, clientName: clients.name, firstStart })
-    .from(appointments)
-    .crossJoin(sql`json_each(${appointments.horseIds}) as horseIds`)
-    .innerJoin(horses, eq(horses.id, sql`horseIds.value`))
-    .innerJoin(clients, eq(clients.id, appointments.clientId))
-    .where(and(isBookedAppointment, gte(appointments.start, start), lt(appointments.start, end), isHorseStillBooked))
-    .groupBy(horses.id)
-    .orderBy(firstStart, horses.name);
-  return attachShoes(
+  const bookings = await aggregateBookedHorses(
     db,
-    rows.map((row) => ({ ...row, date: toLocalDate(row.firstStart, timeZone) })),
+    range,
+    timeZone,
+    aggregateJsonArray(bookingObject, sql`${appointments.start}, ${horses.name}`),
   );
+  const getDate = memoize((start: Instant) => toLocalDate(start, timeZone));
+  const horsesById = new Map<string, LoadoutHorse>();
+  for (const { horse, start } of bookings) {
+    if (!horsesById.has(horse.id)) horsesById.set(horse.id, Object.assign(horse, { date: getDate(start) }));
+  }
+  return [...horsesById.values()];
 }
 
 async function listLikelyHorses(db: Database, day: LocalDay, range: DateRange): Promise<LoadoutHorse[]> {
   const dueHorses = await listHorsesFallingDue(db, day, range);
-  return attachShoes(
-    db,
-    dueHorses.map((horse) => ({ ...horse, date: horse.nextDueDate })),
-  );
+  const horseIds = dueHorses.map(({ id }) => id);
+  const [result] = await db
+    .select({ horses: aggregateJsonArray(horseObject) })
+    .from(horses)
+    .innerJoin(clients, eq(clients.id, horses.clientId))
+    .where(isOneOf(horses.id, horseIds));
+  const horsesById = indexById(result!.horses);
+  return dueHorses.map(({ id, nextDueDate }) => ({ ...horsesById.get(id)!, date: nextDueDate }));
 }
 
 export async function getLoadout(db: Database, day: LocalDay, range: DateRange): Promise<Loadout> {
@@ -62,17 +92,6 @@ export async function getLoadout(db: Database, day: LocalDay, range: DateRange):
       .from(loadoutItems)
       .where(and(eq(loadoutItems.rangeKey, getRangeKey(range)), isLive(loadoutItems))),
   });
-}
-
-export interface LoadoutSummary {
-  horseCount: number;
-  lines: LoadoutLine[];
-}
-
-/** Covers only the booked horses, so it does not compute due dates. */
-export async function getLoadoutSummary(db: Database, range: DateRange, timeZone: string): Promise<LoadoutSummary> {
-  const bookedHorses = await listBookedHorses(db, range, timeZone);
-  return { horseCount: bookedHorses.length, lines: listHorseLines(bookedHorses) };
 }
 
 export interface LoadoutTick {

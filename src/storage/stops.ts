@@ -1,55 +1,56 @@
-import { and, eq, gte, lt, type SQL } from 'drizzle-orm';
-import { indexById } from '@/domain/collections';
+import { and, eq, getTableColumns, gte, lt, sql, type SQL } from 'drizzle-orm';
 import type { DateRange, Instant } from '@/domain/dates';
 import type { Stop, StopHorse } from '@/domain/stops';
 import { toInstantRange } from '@/domain/time-zones';
-import { isBookedAppointment, isLive, isOneOf } from './conditions';
+import { isBookedAppointment, isLive } from './conditions';
 import type { Database } from './database';
-import { listStoredRecords } from './records/find';
-import { appointments, horses, visits } from './schema/records';
+import { aggregateJsonArray, buildJsonObject, prerenderSql } from './json-rows';
+import { appointments, clients, horses, visits } from './schema/records';
+
+/** Matches a joined `horses` row unless it has dropped out of the joined `appointments` row. */
+export const isHorseStillBooked: SQL = prerenderSql(
+  sql`(${isLive(horses)} and ${horses.archived} = 0 and ${horses.clientId} = ${appointments.clientId})`,
+);
+
+// The unary plus keeps SQLite off the index by horse, which would read the horse's whole history.
+const visitId = sql<string | null>`(
+  select ${visits.id} from ${visits}
+  where ${visits.appointmentId} = ${appointments.id} and +${visits.horseId} = ${horses.id} and ${isLive(visits)})`;
+
+const horseObject = buildJsonObject({
+  id: horses.id,
+  name: horses.name,
+  handlingWarning: horses.handlingWarning,
+  visitId,
+});
+
+const stopObject: SQL<Stop> = buildJsonObject({
+  appointment: buildJsonObject(getTableColumns(appointments)),
+  client: buildJsonObject(getTableColumns(clients)),
+  horses: sql<StopHorse[]>`json((
+    select ${aggregateJsonArray(horseObject, sql`horseIds.key`)}
+    from json_each(${appointments.horseIds}) as horseIds cross join ${horses} on ${horses.id} = horseIds.value
+    where ${isHorseStillBooked} or (${isLive(horses)} and ${visitId} is not null)))`,
+});
 
 /** Lists the live appointments that match `condition`, of every status, ordered by start. */
 export async function listStopsWhere(db: Database, condition: SQL | undefined): Promise<Stop[]> {
-  const appointmentRows = await db
-    .select()
+  const [result] = await db
+    .select({ stops: aggregateJsonArray(stopObject, appointments.start) })
     .from(appointments)
-    .where(and(isLive(appointments), condition))
-    .orderBy(appointments.start);
-
-  const appointmentIds = appointmentRows.map(({ id }) => id);
-  const clientIds = appointmentRows.map(({ clientId }) => clientId);
-  const horseIds = appointmentRows.flatMap((appointment) => appointment.horseIds);
-  const { id, name, handlingWarning, clientId, archived } = horses;
-  const clientsById = indexById(await listStoredRecords(db, 'client', clientIds));
-  const horsesById = indexById(
-    await db
-      .select({ id, name, handlingWarning, clientId, archived })
-      .from(horses)
-      .where(and(isOneOf(horses.id, horseIds), isLive(horses))),
-  );
-  const visitRows = await db
-    .select({ id: visits.id, appointmentId: visits.appointmentId, horseId: visits.horseId })
-    .from(visits)
-    .where(and(isOneOf(visits.appointmentId, appointmentIds), isLive(visits)));
-  const visitIds = new Map(visitRows.map((visit) => [visit.appointmentId + visit.horseId, visit.id]));
-
-  return appointmentRows.flatMap((appointment) => {
-    const client = clientsById.get(appointment.clientId);
-    if (!client || client.deleted) return [];
-    const stopHorses = appointment.horseIds.flatMap((horseId): StopHorse[] => {
-      const horse = horsesById.get(horseId);
-      const visitId = visitIds.get(appointment.id + horseId) ?? null;
-      if (!horse || (visitId === null && (horse.archived || horse.clientId !== client.id))) return [];
-      return [{ id: horseId, name: horse.name, handlingWarning: horse.handlingWarning, visitId }];
-    });
-    return [{ appointment, client, horses: stopHorses }];
-  });
+    .innerJoin(clients, eq(clients.id, appointments.clientId))
+    .where(and(isLive(appointments), isLive(clients), condition));
+  return result!.stops;
 }
 
-/** Lists the appointments that start on a date in `range`. */
-export function listStops(db: Database, range: DateRange, timeZone: string): Promise<Stop[]> {
+/** Matches the appointments that start on a date in `range`. */
+export function startsInRange(range: DateRange, timeZone: string): SQL | undefined {
   const { start, end } = toInstantRange(range, timeZone);
-  return listStopsWhere(db, and(gte(appointments.start, start), lt(appointments.start, end)));
+  return and(gte(appointments.start, start), lt(appointments.start, end));
+}
+
+export function listStops(db: Database, range: DateRange, timeZone: string): Promise<Stop[]> {
+  return listStopsWhere(db, startsInRange(range, timeZone));
 }
 
 export async function findStop(db: Database, appointmentId: string): Promise<Stop | null> {

@@ -1,24 +1,17 @@
-import { and, desc, eq, lt, type SQL } from 'drizzle-orm';
+import { and, desc, eq, lt } from 'drizzle-orm';
 import type { Instant } from '@/domain/dates';
 import type { Stop } from '@/domain/stops';
-import { isLive, isOneOf } from './conditions';
+import { isOneOf } from './conditions';
 import type { Database } from './database';
 import { unloggedHorses } from './schema/planning';
 import { appointments, horses } from './schema/records';
-import { listStopsWhere } from './stops';
+import { isHorseStillBooked, listStopsWhere } from './stops';
 
 export interface UnloggedStops {
   /** The most recent, newest first. */
   stops: Stop[];
   totalCount: number;
 }
-
-/** Matches a joined `horses` row unless it has dropped out of the joined `appointments` row. */
-export const isHorseStillBooked: SQL | undefined = and(
-  isLive(horses),
-  eq(horses.archived, false),
-  eq(horses.clientId, appointments.clientId),
-);
 
 /** Lists up to `limit` of the appointments that started before `cutoff` and have a horse with no visit logged. */
 export async function listUnloggedStops(db: Database, cutoff: Instant, limit: number): Promise<UnloggedStops> {

@@ -49,7 +49,10 @@ export function buildYards(...yards: Yard[]) {
     const horseIds = horses.map((horse) => addHorse(client.id, horse));
     records.client.push(client);
     for (const { loggedCount = 0, ...fields } of bookings) {
-      const appointment = buildAppointment(client.id, horseIds, { status: loggedCount > 0 ? 'done' : 'booked', ...fields });
+      const appointment = buildAppointment(client.id, horseIds, {
+        status: loggedCount > 0 ? 'done' : 'booked',
+        ...fields,
+      });
       const visitFields = { appointmentId: appointment.id, date: appointment.start.slice(0, 10) };
       records.appointment.push(appointment);
       records.visit.push(...horseIds.slice(0, loggedCount).map((horseId) => buildVisit(horseId, visitFields)));

@@ -1,4 +1,4 @@
-import { primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { index, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 
 /**
  * One row for each horse of a live booked or done appointment that has no live visit at it. Only the triggers in the
@@ -7,5 +7,8 @@ import { primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 export const unloggedHorses = sqliteTable(
   'unloggedHorses',
   { appointmentId: text().notNull(), horseId: text().notNull() },
-  (table) => [primaryKey({ columns: [table.appointmentId, table.horseId] })],
+  (table) => [
+    primaryKey({ columns: [table.appointmentId, table.horseId] }),
+    index('unloggedHorsesByHorse').on(table.horseId),
+  ],
 );

@@ -1,0 +1,9 @@
+/** Returns `compute` with a cache of its results. The cache is unbounded, so keep the returned function short-lived. */
+export function memoize<Key, Value extends NonNullable<unknown>>(compute: (key: Key) => Value): (key: Key) => Value {
+  const valuesByKey = new Map<Key, Value>();
+  return (key) => {
+    const value = valuesByKey.get(key) ?? compute(key);
+    valuesByKey.set(key, value);
+    return value;
+  };
+}

@@ -1,0 +1,1 @@
+CREATE INDEX `unloggedHorsesByHorse` ON `unloggedHorses` (`horseId`);
