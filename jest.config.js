@@ -17,7 +17,8 @@ const commonConfig = {
 };
 
 module.exports = {
-  testTimeout: 30_000,
+  // React Native loads modules lazily, so with a cold cache a file's first test also pays for transpiling them.
+  testTimeout: 90_000,
   projects: [
     {
       ...commonConfig,
