@@ -40,7 +40,7 @@ export function CreateAccountScreen({ route }: AuthScreenProps<'CreateAccount'>)
   return (
     <AuthLayout
       title="Create an account"
-      message="Everything is free for 14 days, with no card needed."
+      message="Free for 14 days, with no card needed."
       footer={
         <>
           <AuthFailureBanner error={signUp.error} fieldErrorCode="email_taken" />

@@ -10,6 +10,9 @@ import { AuthFailureBanner } from './AuthFailureBanner';
 import { ACCOUNT_EMAIL_PROPS } from './input-props';
 import type { AuthScreenProps } from './routes';
 
+/** Keeps the error line and the Sign in button above the keyboard while the password is typed. */
+const SIGN_IN_BUTTON_CLEARANCE = 130;
+
 const schema = Joi.object<{ email: string; password: string }>({
   email: emailSchema,
   password: Joi.string().messages({ 'string.empty': 'Enter your password, or ask for a code.' }),
@@ -47,7 +50,7 @@ export function SignInScreen({ navigation, expiredEmail }: SignInScreenProps): R
   }
 
   return (
-    <Screen contentStyle={styles.content}>
+    <Screen inputClearance={SIGN_IN_BUTTON_CLEARANCE} contentStyle={styles.content}>
       <View style={styles.brand}>
         <View style={styles.logo}>
           <Horseshoe size={46} color={colours.onAccent} />

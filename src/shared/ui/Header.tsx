@@ -8,6 +8,7 @@ import { HeaderAction, type HeaderActionProps } from './HeaderAction';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
+const SIDE_WIDTH = 72;
 const LEADING_BUTTONS = { back: { label: 'Back', icon: ChevronLeft }, close: { label: 'Close', icon: X } };
 
 export interface HeaderProps {
@@ -25,7 +26,7 @@ export function Header({ title, leading = 'back', onLeave, action, trailing }: H
   const navigation = useContext(NavigationContext);
   return (
     <View style={styles.header}>
-      <View style={styles.side}>
+      <View style={styles.leadingSide}>
         <IconButton
           {...LEADING_BUTTONS[leading]}
           tone="textPrimary"
@@ -38,9 +39,11 @@ export function Header({ title, leading = 'back', onLeave, action, trailing }: H
           {title}
         </Text>
       )}
-      <View style={[styles.side, styles.trailing]}>
-        {trailing}
-        {action && <HeaderAction {...action} />}
+      <View style={styles.trailingSide}>
+        <View style={styles.trailing}>
+          {trailing}
+          {action && <HeaderAction {...action} />}
+        </View>
       </View>
     </View>
   );
@@ -48,9 +51,16 @@ export function Header({ title, leading = 'back', onLeave, action, trailing }: H
 
 const styles = StyleSheet.create({
   header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: sizes.screenMargin },
-  // Both sides grow from the same minimum, which centres the title unless one side's content is wider.
-  side: { flexGrow: 1, flexShrink: 0, minWidth: 72, flexDirection: 'row', alignItems: 'center' },
+  // Both sides grow from SIDE_WIDTH, which centres the title unless the trailing content is wider than that.
+  leadingSide: { flexGrow: 1, flexBasis: SIDE_WIDTH },
+  trailingSide: { flexGrow: 1 },
   leadingButton: { marginLeft: -spacing.md },
   title: { flexShrink: 1 },
-  trailing: { justifyContent: 'flex-end', gap: spacing.md },
+  trailing: {
+    minWidth: SIDE_WIDTH,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    gap: spacing.md,
+  },
 });

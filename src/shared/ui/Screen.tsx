@@ -20,6 +20,8 @@ export interface ScreenProps {
   /** Draws a black background, for the camera and photos. Use it under a dark ThemeProvider. */
   isImmersive?: boolean;
   isBannerHidden?: boolean;
+  /** Space to keep between the focused input and the keyboard or footer. */
+  inputClearance?: number;
   contentStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
@@ -30,6 +32,7 @@ export function Screen({
   isScrollable = true,
   isImmersive = false,
   isBannerHidden = false,
+  inputClearance = sizes.touchTarget,
   contentStyle,
   children,
 }: ScreenProps): ReactElement {
@@ -64,7 +67,7 @@ export function Screen({
       {isScrollable ? (
         <KeyboardAwareScrollView
           enabled={isFocused}
-          bottomOffset={footerHeight + sizes.touchTarget}
+          bottomOffset={footerHeight + inputClearance}
           keyboardShouldPersistTaps="handled"
           style={styles.fill}
           contentContainerStyle={[styles.content, isTab && styles.tabContent, contentStyle]}

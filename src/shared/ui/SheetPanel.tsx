@@ -1,11 +1,12 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
-import { Pressable, ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 import { createThemedStyles, durationsMs, radius, sizes, spacing } from '@/shared/theme';
+import { SheetScrollView } from './SheetScrollView';
 import { Text } from './Text';
 
 const SHEET_MARGIN = 20;
@@ -82,13 +83,7 @@ export function SheetPanel({
           </View>
         </GestureDetector>
         {isScrollable ? (
-          <ScrollView
-            keyboardShouldPersistTaps="handled"
-            alwaysBounceVertical={false}
-            contentContainerStyle={styles.content}
-          >
-            {children}
-          </ScrollView>
+          <SheetScrollView contentStyle={styles.content}>{children}</SheetScrollView>
         ) : (
           <View style={[styles.fill, styles.content]}>{children}</View>
         )}

@@ -36,7 +36,7 @@ export function ClientHorses({ horses, onAddHorse }: ClientHorsesProps): ReactEl
       <SectionHeader title="Horses" action={onAddHorse ? { label: 'Add horse', onPress: onAddHorse } : undefined} />
       {horses.length === 0 && (
         <Text variant="secondary" tone="secondary">
-          Add their first horse to start tracking when it's due.
+          Add a horse to see when it's next due.
         </Text>
       )}
       {[...activeHorses, ...archivedHorses].map(renderHorse)}

@@ -44,7 +44,8 @@ const useStyles = createThemedStyles(({ colours }) => ({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
   button: {
     flexGrow: 1,
-    flexBasis: '20%',
+    minWidth: 60,
+    paddingHorizontal: spacing.sm,
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: 10,

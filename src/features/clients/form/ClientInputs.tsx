@@ -49,7 +49,7 @@ export function ClientInputs({ form }: { form: UseFormReturn<ClientFormValues, u
         hint={
           lacksReminderNumber
             ? 'Add a mobile number, or none can be sent.'
-            : 'They have agreed to a text the day before a visit.'
+            : "They're happy to get a text the day before."
         }
       />
       <SectionHeader title="Where the horses are" />
@@ -82,13 +82,7 @@ export function ClientInputs({ form }: { form: UseFormReturn<ClientFormValues, u
         autoCapitalize="characters"
         {...chainFocus(form, 'notes')}
       />
-      <FormTextField
-        control={control}
-        name="notes"
-        label="Notes"
-        placeholder="Gate code, where to park, how they pay"
-        multiline
-      />
+      <FormTextField control={control} name="notes" label="Notes" placeholder="Gate code, where to park" multiline />
     </>
   );
 }
