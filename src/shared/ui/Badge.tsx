@@ -18,7 +18,11 @@ export function Badge({ label, tone = 'neutral', icon: LeadingIcon, style }: Bad
   const controlSurface = useControlSurface();
   return (
     <View style={[styles.badge, { backgroundColor: tone === 'neutral' ? controlSurface : background }, style]}>
-      {LeadingIcon && <LeadingIcon size={sizes.smallIcon} color={foreground} />}
+      {LeadingIcon && (
+        <View>
+          <LeadingIcon size={sizes.smallIcon} color={foreground} />
+        </View>
+      )}
       <Text variant="captionStrong" style={[styles.label, { color: foreground }]}>
         {label}
       </Text>

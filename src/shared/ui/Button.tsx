@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator, StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radius, sizes, spacing } from '@/shared/theme';
 import type { Action } from './action';
 import { useButtonColours, type ButtonVariant } from './button-colours';
@@ -48,7 +48,11 @@ export function Button({
       ]}
     >
       {isLoading && <ActivityIndicator aria-hidden color={foreground} />}
-      {!isLoading && LeadingIcon && <LeadingIcon size={20} color={foreground} />}
+      {!isLoading && LeadingIcon && (
+        <View>
+          <LeadingIcon size={20} color={foreground} />
+        </View>
+      )}
       <Text variant="bodyStrong" align="center" style={[styles.label, { color: foreground }]}>
         {label}
       </Text>

@@ -1,6 +1,6 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import type { ReactElement } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radius, sizes, spacing } from '@/shared/theme';
 import type { Action } from './action';
 import { useButtonColours } from './button-colours';
@@ -38,7 +38,11 @@ export function Chip({
       hitSlop={spacing.xxs}
       style={[styles.chip, { backgroundColor: background }, style]}
     >
-      {LeadingIcon && <LeadingIcon size={18} color={foreground} />}
+      {LeadingIcon && (
+        <View>
+          <LeadingIcon size={18} color={foreground} />
+        </View>
+      )}
       <Text variant="secondaryStrong" align="center" numberOfLines={2} style={[styles.label, { color: foreground }]}>
         {label}
       </Text>

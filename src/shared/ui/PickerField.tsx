@@ -1,7 +1,7 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { Keyboard, StyleSheet, View } from 'react-native';
 import { sizes, spacing, useTheme } from '@/shared/theme';
 import { FIELD_LABEL_OVERLAP, FieldFrame, type FieldProps } from './FieldFrame';
 import type { Icon } from './icon';
@@ -47,7 +47,11 @@ export function PickerField({
         }}
         style={styles.control}
       >
-        {LeadingIcon && <LeadingIcon size={20} color={colours.textSecondary} />}
+        {LeadingIcon && (
+          <View>
+            <LeadingIcon size={20} color={colours.textSecondary} />
+          </View>
+        )}
         <Text tone={text === null ? 'secondary' : 'primary'} style={styles.text}>
           {text ?? placeholder}
         </Text>
