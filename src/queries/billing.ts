@@ -16,6 +16,7 @@ export type StoreOutcome =
   | 'pending'
   | 'nothingToRestore'
   | 'otherAccount'
+  | 'expiredReceipt'
   | 'invalidReceipt'
   /** The store has a subscription, and the server has not verified it yet. */
   | 'unverified'
@@ -43,7 +44,7 @@ async function findRefusal(entitlement: EntitlementSync, receipt: Receipt): Prom
     return null;
   } catch (error) {
     if (hasErrorCode(error, 'receipt_in_use')) return 'otherAccount';
-    if (hasErrorCode(error, 'receipt_expired')) return 'nothingToRestore';
+    if (hasErrorCode(error, 'receipt_expired')) return 'expiredReceipt';
     return hasErrorCode(error, 'invalid_receipt') ? 'invalidReceipt' : 'unverified';
   }
 }

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { hasErrorCode } from '@/api/errors';
 import { useDeleteAccount } from '@/queries/account';
 import { usePlan, useSettings } from '@/queries/account-context';
 import { useDevice } from '@/queries/device-context';
@@ -47,6 +48,8 @@ function DeletionSheet({ isOpen, onClose }: { isOpen: boolean; onClose(): void }
   const { email, hasPassword } = useSettings();
   const [password, setPassword] = useState('');
   const deleteAccount = useDeleteAccount(() => toaster.show({ message: 'Your account has been deleted' }));
+  const errorMessage = deleteAccount.error ? describeAccountError(deleteAccount.error) : undefined;
+  const isPasswordError = hasErrorCode(deleteAccount.error, 'wrong_password');
   return (
     <ConfirmSheet
       isOpen={isOpen}
@@ -59,12 +62,13 @@ function DeletionSheet({ isOpen, onClose }: { isOpen: boolean; onClose(): void }
       onConfirm={() => deleteAccount.mutate(password || null)}
       onClose={onClose}
     >
-      {deleteAccount.error && <Banner tone="danger" message={describeAccountError(deleteAccount.error)} />}
+      {errorMessage && !isPasswordError && <Banner message={errorMessage} />}
       {hasPassword && (
         <TextField
           label="Password"
           value={password}
           onChangeText={setPassword}
+          error={isPasswordError ? errorMessage : undefined}
           isPassword
           autoComplete="current-password"
         />

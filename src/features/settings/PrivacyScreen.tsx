@@ -4,8 +4,10 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Server from 'lucide-react-native/icons/server';
 import Trash from 'lucide-react-native/icons/trash';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { TOMBSTONE_RETENTION_DAYS } from '@/domain/records';
-import { Header, ListRow, Screen, Text } from '@/shared/ui';
+import { sizes, spacing, useTheme } from '@/shared/theme';
+import { Header, Screen, Text } from '@/shared/ui';
 
 const STATEMENTS = [
   {
@@ -36,15 +38,26 @@ const STATEMENTS = [
 ];
 
 export function PrivacyScreen(): ReactElement {
+  const { colours } = useTheme();
   return (
-    <Screen header={<Header title="Privacy" />} isBannerHidden>
-      {STATEMENTS.map(({ icon, title, text }, index) => (
-        <ListRow key={title} icon={icon} title={title} hasDivider={index < STATEMENTS.length - 1}>
-          <Text variant="secondary" tone="secondary">
-            {text}
-          </Text>
-        </ListRow>
+    <Screen header={<Header title="Privacy" />} isBannerHidden contentStyle={styles.content}>
+      {STATEMENTS.map(({ icon: StatementIcon, title, text }) => (
+        <View key={title} style={styles.statement}>
+          <StatementIcon size={sizes.icon} color={colours.accent} />
+          <View style={styles.lines}>
+            <Text role="heading" variant="section">
+              {title}
+            </Text>
+            <Text tone="secondary">{text}</Text>
+          </View>
+        </View>
       ))}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: spacing.xl, paddingTop: spacing.md },
+  statement: { flexDirection: 'row', gap: spacing.md },
+  lines: { flex: 1, gap: spacing.xs },
+});

@@ -27,6 +27,7 @@ const NOTICES: Record<StoreOutcome, { tone: Tone; icon: Icon; message: string }>
     icon: CircleAlert,
     message: 'This subscription belongs to another Pritchel account. Sign in with that email to use it.',
   },
+  expiredReceipt: { tone: 'neutral', icon: Info, message: 'That subscription has ended or was refunded.' },
   invalidReceipt: {
     tone: 'danger',
     icon: CircleAlert,

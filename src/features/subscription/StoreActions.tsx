@@ -10,6 +10,7 @@ import { formatOffer } from './plan-text';
 
 function Price({ billing }: { billing: Billing }): ReactElement | null {
   const offer = useOffer(billing);
+  const isOnline = useIsOnline();
   if (offer.data) {
     return (
       <Text variant="heading" align="center">
@@ -18,7 +19,7 @@ function Price({ billing }: { billing: Billing }): ReactElement | null {
     );
   }
   if (offer.isFetching) return <SkeletonBlock height={26} />;
-  if (!offer.isError) return null;
+  if (!offer.isError || !isOnline) return null;
   return (
     <Banner
       message="The store didn't send its price."
@@ -33,7 +34,9 @@ export function StoreActions({ billing }: { billing: Billing }): ReactElement {
   const isSubscribed = usePlan() === 'active';
   const hasOffer = useOffer(billing).data !== undefined;
   const action = useStoreAction(billing);
-  const outcome = isOnline ? action.data : 'needsConnection';
+  const isSettled = isSubscribed && (action.data === 'pending' || action.data === 'unverified');
+  const latestOutcome = isSettled ? 'purchased' : action.data;
+  const outcome = isOnline ? latestOutcome : 'needsConnection';
   const isUnavailable = !isOnline || action.isPending;
   const runningAction = action.isPending ? action.variables : null;
 
