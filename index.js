@@ -20,6 +20,7 @@ import { nativePhotoLibrary } from './src/platform/native/photo-library';
 import { systemPickers } from './src/platform/native/pickers';
 import { nativeShare } from './src/platform/native/share';
 import { opSqliteDriver } from './src/platform/native/sql';
+import { nativeSystemAppearance } from './src/platform/native/system-appearance';
 
 /** @type {import('./src/platform/device').Device} */
 const device = {
@@ -42,6 +43,7 @@ const device = {
   pushGateway: null,
   share: nativeShare,
   sql: opSqliteDriver,
+  systemAppearance: nativeSystemAppearance,
 };
 
 function Root() {

@@ -4,6 +4,7 @@ import { createSkiaImageCodec } from '@/platform/skia-image-codec';
 import { createFakeBilling } from '../../test/fakes/billing';
 import { createFakeHaptics } from '../../test/fakes/haptics';
 import { createFakeLocale } from '../../test/fakes/locale';
+import { createFakeSystemAppearance } from '../../test/fakes/system-appearance';
 import { createPreviewCamera } from '../stand-ins/camera';
 import { createPreviewConnectivity } from '../stand-ins/connectivity';
 import { createPreviewCredentialStore } from '../stand-ins/credentials';
@@ -45,6 +46,7 @@ export function createPreviewDevice(storage: DeviceStorage, apiUrl: string) {
     pushGateway: createFakePushGateway(`preview-${storage.deviceName}`),
     share: createPreviewShare(),
     sql: createPreviewSqlDriver(storage),
+    systemAppearance: createFakeSystemAppearance(),
   } satisfies Device;
 }
 

@@ -1,10 +1,11 @@
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useEffect, useMemo, type ReactElement, type ReactNode } from 'react';
 import { getPlan } from '@/domain/entitlement';
 import type { Settings } from '@/domain/records';
 import { toLocalDate } from '@/domain/time-zones';
 import { FirstSyncProgress } from '@/features/sync';
 import { LocalDayContext, PlanContext, SettingsContext, useAccount } from '@/queries/account-context';
 import { appearanceQuery } from '@/queries/appearance';
+import { useDevice } from '@/queries/device-context';
 import { recordQueries } from '@/queries/records';
 import { useStoreQuery } from '@/queries/store-query';
 import { useNow } from '@/queries/use-now';
@@ -17,6 +18,14 @@ import { LaunchScreen } from './LaunchScreen';
 export function PracticeProvider({ children }: { children: ReactNode }): ReactElement {
   const settings = useStoreQuery(recordQueries.settings());
   const appearance = useStoreQuery(appearanceQuery);
+  const { systemAppearance } = useDevice();
+  const chosenAppearance = appearance.data ?? 'system';
+
+  useEffect(() => {
+    systemAppearance.setAppearance(chosenAppearance);
+    return () => systemAppearance.setAppearance('system');
+  }, [systemAppearance, chosenAppearance]);
+
   if (settings.isLoadingError) throw settings.error;
   if (settings.data === undefined || appearance.isPending) return <LaunchScreen />;
   if (settings.data === null)
@@ -26,7 +35,7 @@ export function PracticeProvider({ children }: { children: ReactNode }): ReactEl
       </Screen>
     );
   return (
-    <ThemeProvider appearance={appearance.data ?? 'system'}>
+    <ThemeProvider appearance={chosenAppearance}>
       <SettingsProvider settings={settings.data}>{children}</SettingsProvider>
     </ThemeProvider>
   );

@@ -16,6 +16,7 @@ import type { PhotoLibrary } from './photo-library';
 import type { PushGateway } from './push-gateway';
 import type { Share } from './share';
 import type { SqlDriver } from './sql';
+import type { SystemAppearance } from './system-appearance';
 
 /** Everything that the app needs from the phone. The entry point creates it and passes it to `App`. */
 export interface Device {
@@ -39,4 +40,5 @@ export interface Device {
   pushGateway: PushGateway | null;
   share: Share;
   sql: SqlDriver;
+  systemAppearance: SystemAppearance;
 }

@@ -14,6 +14,7 @@ import { createFakePhotoDevices } from './photo-devices';
 import { createFakePickers } from './pickers';
 import { createFakeShare } from './share';
 import { createFakeSqlDriver } from './sql';
+import { createFakeSystemAppearance } from './system-appearance';
 
 type FakePhotoDevices = ReturnType<typeof createFakePhotoDevices>;
 
@@ -33,6 +34,7 @@ function createDefaultFakes() {
     pushGateway: createFakePushGateway(),
     share: createFakeShare(),
     sql: createFakeSqlDriver(),
+    systemAppearance: createFakeSystemAppearance(),
   } satisfies Omit<Device, keyof FakePhotoDevices>;
 }
 

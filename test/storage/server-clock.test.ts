@@ -40,7 +40,11 @@ test.each([
   ['the trial', { trialEndsAt: '2027-01-18T09:00:00.000Z' }],
   [
     'the offline allowance',
-    { trialEndsAt: '2026-01-01T00:00:00.000Z', entitlement: 'active', entitlementExpiresAt: '2027-01-11T09:00:00.000Z' },
+    {
+      trialEndsAt: '2026-01-01T00:00:00.000Z',
+      entitlement: 'active',
+      entitlementExpiresAt: '2027-01-11T09:00:00.000Z',
+    },
   ],
 ] as const)('setting the clock back in the last millisecond does not extend %s', async (_name, farrier) => {
   const clock = createFakeClock(LAST_ENTITLED_INSTANT);

@@ -51,7 +51,11 @@ test.each(Object.keys(writePath))('%s refuses a lapsed farrier and changes nothi
   const store = await openTestStore({ client: [client, deletedClient], horse: [buildHorse(client.id)] });
   await store.write(async (transaction) => {
     await writePath.deleteRecords(transaction, 'client', [deletedClient.id]);
-    await saveEntitlement(transaction, { entitlement: 'expired', entitlementExpiresAt: null, trialEndsAt: transaction.now });
+    await saveEntitlement(transaction, {
+      entitlement: 'expired',
+      entitlementExpiresAt: null,
+      trialEndsAt: transaction.now,
+    });
   });
   const expectedRows = await readAllRows(store);
 

@@ -19,7 +19,12 @@ export function SubscriptionScreen(): ReactElement {
   const isLargeText = useIsLargeText();
   const actions = billing ? <StoreActions billing={billing} /> : !isSubscribed && <RefreshPlanActions />;
   return (
-    <Screen header={<Header title="Subscription" />} footer={!isLargeText && actions} isBannerHidden contentStyle={styles.content}>
+    <Screen
+      header={<Header title="Subscription" />}
+      footer={!isLargeText && actions}
+      isBannerHidden
+      contentStyle={styles.content}
+    >
       <PlanCard />
       {/* With large text, a fixed footer would leave no room to scroll. */}
       {isLargeText && actions}
@@ -41,5 +46,7 @@ export function SubscriptionScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ content: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.sm },
- links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl } });
+const styles = StyleSheet.create({
+  content: { gap: spacing.sm, paddingTop: spacing.sm, paddingBottom: spacing.sm },
+  links: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xl },
+});
