@@ -1,4 +1,6 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { TrialNotice } from '@/features/subscription';
 import { FirstSyncProgress, SyncChip } from '@/features/sync';
 import { useLocalDay } from '@/queries/account-context';
 import { photoQueries } from '@/queries/photos';
@@ -6,6 +8,7 @@ import { planningQueries } from '@/queries/planning';
 import { useStoreQuery } from '@/queries/store-query';
 import { syncQueries } from '@/queries/sync';
 import { useFormatter } from '@/shared/format';
+import { spacing } from '@/shared/theme';
 import { QueryView, Screen, TabHeader } from '@/shared/ui';
 import { CountTiles } from './CountTiles';
 import { EmptyHub } from './EmptyHub';
@@ -28,6 +31,7 @@ export function HubScreen(): ReactElement {
       isScrollable={false}
     >
       <PullToSyncView>
+        <TrialNotice style={styles.trialNotice} />
         <QueryView query={firstSyncQuery} skeleton={<HubSkeleton />}>
           {(hasCompletedFirstSync) => (hasCompletedFirstSync ? <HubContent /> : <FirstSyncProgress />)}
         </QueryView>
@@ -60,3 +64,5 @@ function HubContent(): ReactElement {
     </QueryView>
   );
 }
+
+const styles = StyleSheet.create({ trialNotice: { marginBottom: spacing.sm } });

@@ -12,13 +12,11 @@ import { useIsNarrowScreen } from './narrow-screen';
 /** A horse with its due date, and Book unless it has a booking. Pressing it opens the horse. */
 export function DueHorseRow({ horse }: { horse: DueHorse }): ReactElement {
   const navigation = useNavigation();
-  const { today } = useFormatter();
   const isNarrow = useIsNarrowScreen();
-  const { id, name, clientId, nextDueDate, nextBookingDate } = horse;
+  const { id, name, clientId, nextBookingDate } = horse;
 
   function openBookingForm(): void {
-    const date = nextDueDate !== null && nextDueDate > today ? nextDueDate : undefined;
-    navigation.navigate('AppointmentForm', { clientId, horseIds: [id], date });
+    navigation.navigate('AppointmentForm', { clientId, horseIds: [id] });
   }
 
   return (
