@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { MAX_INTERVAL_WEEKS } from '@/domain/records';
 import { formatCount, useFormatter } from '@/shared/format';
 import { chainFocus, FormDateField, FormStepper, FormTextField } from '@/shared/forms';
-import { spacing } from '@/shared/theme';
+import { spacing, useIsLargeText } from '@/shared/theme';
 import { Card, SectionHeader, Text } from '@/shared/ui';
 import type { EditableHorse } from '@/storage/horse-editing';
 import { isLastShodEditable, previewDueDate } from './horse-edit';
@@ -16,6 +16,7 @@ interface HorseInputsProps extends Pick<EditableHorse, 'lastVisit'> {
 
 export function HorseInputs({ form, lastVisit }: HorseInputsProps): ReactElement {
   const { control } = form;
+  const isSideBySide = !useIsLargeText();
   const { today, formatLongDate } = useFormatter();
   const [archived, intervalWeeks, lastShodDate] = useWatch({
     control,
@@ -65,13 +66,13 @@ export function HorseInputs({ form, lastVisit }: HorseInputsProps): ReactElement
         </Text>
       </Card>
       <SectionHeader title="About the horse" />
-      <View style={styles.row}>
+      <View style={isSideBySide && styles.row}>
         <FormTextField
           control={control}
           name="breed"
           label="Breed"
           autoCapitalize="words"
-          style={styles.wideField}
+          style={isSideBySide && styles.wideField}
           {...chainFocus(form, 'ageYears')}
         />
         <FormTextField
@@ -79,7 +80,7 @@ export function HorseInputs({ form, lastVisit }: HorseInputsProps): ReactElement
           name="ageYears"
           label="Age in years"
           inputMode="numeric"
-          style={styles.narrowField}
+          style={isSideBySide && styles.narrowField}
           {...chainFocus(form, 'colour')}
         />
       </View>

@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { createThemedStyles, radius, spacing, useIsLargeText } from '@/shared/theme';
+import { useWindowDimensions, View } from 'react-native';
+import { createThemedStyles, radius, spacing } from '@/shared/theme';
 import { useControlSurface } from './control-surface';
 import type { Option } from './option';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
 const TRACK_PADDING = 3;
+/** Below this window width, at the default text size, each segment takes the width of its label. */
+const MIN_EQUAL_SEGMENTS_WIDTH = 360;
 
 interface SegmentedControlProps<Value> {
   /** Names the group for screen readers. */
@@ -23,7 +25,8 @@ export function SegmentedControl<Value extends string | number>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
-  const isLargeText = useIsLargeText();
+  const { width, fontScale } = useWindowDimensions();
+  const fitsLabels = width / fontScale < MIN_EQUAL_SEGMENTS_WIDTH;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, { backgroundColor: useControlSurface() }]}>
       {options.map((option) => {
@@ -35,7 +38,7 @@ export function SegmentedControl<Value extends string | number>({
             aria-checked={isSelected}
             hitSlop={{ top: 5, bottom: 5 }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, isLargeText && styles.fittedSegment, isSelected && styles.selected]}
+            style={[styles.segment, fitsLabels && styles.fittedSegment, isSelected && styles.selected]}
           >
             <Text
               variant="secondary"

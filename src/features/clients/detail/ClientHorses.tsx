@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { countDaysBetween } from '@/domain/dates';
+import type { CalendarDate } from '@/domain/dates';
+import { useLocalDay } from '@/queries/account-context';
 import { usePendingIds } from '@/queries/sync';
-import { formatCount, useFormatter } from '@/shared/format';
+import { DueText } from '@/shared/planning';
 import { Avatar, ListRow, PendingBadge, SectionHeader, Text } from '@/shared/ui';
 import type { DueHorse } from '@/storage/due-horses';
 
@@ -14,6 +15,7 @@ interface ClientHorsesProps {
 
 export function ClientHorses({ horses, onAddHorse }: ClientHorsesProps): ReactElement {
   const navigation = useNavigation();
+  const { today } = useLocalDay();
   const pendingIds = usePendingIds('horse');
   const activeHorses = horses.filter((horse) => !horse.archived);
   const archivedHorses = horses.filter((horse) => horse.archived);
@@ -23,12 +25,14 @@ export function ClientHorses({ horses, onAddHorse }: ClientHorsesProps): ReactEl
       key={horse.id}
       title={horse.name}
       tone={horse.archived ? 'secondary' : 'primary'}
-      subtitle={horse.archived ? 'Archived' : <DueStatusText horse={horse} />}
+      subtitle={describeException(horse, today)}
       leading={<Avatar name={horse.name} clientId={horse.clientId} kind="horse" />}
       trailing={pendingIds.has(horse.id) && <PendingBadge />}
       hasChevron
       onPress={() => navigation.navigate('HorseDetail', { horseId: horse.id })}
-    />
+    >
+      {describeException(horse, today) === null && <DueText horse={horse} />}
+    </ListRow>
   );
 
   return (
@@ -44,26 +48,10 @@ export function ClientHorses({ horses, onAddHorse }: ClientHorsesProps): ReactEl
   );
 }
 
-function DueStatusText({ horse: { status, nextDueDate } }: { horse: DueHorse }): ReactElement {
-  const { today, formatShortDate, formatShortWeekdayDate } = useFormatter();
-  if (nextDueDate === null) return <Text>Never visited</Text>;
-  if (status === 'overdue') {
-    return (
-      <Text>
-        <Text
-          tone="danger"
-          weight="semibold"
-        >{`${formatCount(countDaysBetween(nextDueDate, today), 'day')} overdue`}</Text>
-        {` · due ${formatShortDate(nextDueDate)}`}
-      </Text>
-    );
-  }
-  const dueText = nextDueDate === today ? 'Due today' : `Due ${formatShortWeekdayDate(nextDueDate)}`;
-  return status === 'comingUp' ? (
-    <Text tone="warning" weight="semibold">
-      {dueText}
-    </Text>
-  ) : (
-    <Text>{dueText}</Text>
-  );
+/** Returns the text that replaces a horse's due date, or null when the due date says it all. */
+function describeException({ archived, status, nextDueDate }: DueHorse, today: CalendarDate): string | null {
+  if (archived) return 'Archived';
+  if (nextDueDate === null) return 'Never visited';
+  // A horse past its due date is not overdue while an appointment booked in time is still open.
+  return status === 'notDue' && nextDueDate < today ? 'Needs logging' : null;
 }

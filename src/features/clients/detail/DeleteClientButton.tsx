@@ -32,7 +32,7 @@ export function DeleteClientButton({ name, horseCount, isDeleting, onConfirm }: 
       <ConfirmSheet
         isOpen={isConfirming}
         title={`Delete ${name}?`}
-        message={`This also deletes their ${dependants}, on all your devices. Recently deleted keeps everything for ${TOMBSTONE_RETENTION_DAYS} days.`}
+        message={`This also deletes their ${dependants}. You can restore them for ${TOMBSTONE_RETENTION_DAYS} days.`}
         confirmLabel="Delete"
         confirmationText="DELETE"
         isDestructive
