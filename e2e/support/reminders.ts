@@ -1,20 +1,15 @@
-import { randomInt } from 'node:crypto';
 import type { Page } from '@playwright/test';
 import { addDays, toInstant, type Instant, type TimeOfDay } from '@/domain/dates';
 import type { ClientFields } from '@/domain/records';
 import { fromWallClock, toLocalDate } from '@/domain/time-zones';
 import { listTexts, pushRecords, type Account } from '../../dev/api-client';
 import { buildAppointment, buildClient, buildHorse } from '../../test/support/factories';
+import { createUniquePhone } from '../../test/support/phones';
 
 const TIME_ZONE = 'Europe/London';
 
 export function getTomorrowAt(time: TimeOfDay): Instant {
   return fromWallClock({ date: addDays(toLocalDate(toInstant(Date.now()), TIME_ZONE), 1), time }, TIME_ZONE);
-}
-
-/** The fake sender is shared by every test, so each client gets a number of its own, in an unassigned range. */
-function createUniquePhone(): string {
-  return `+441632${randomInt(100_000, 1_000_000)}`;
 }
 
 export async function bookTomorrow(

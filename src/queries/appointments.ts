@@ -7,12 +7,11 @@ import { findAppointmentDetail, type AppointmentDetail } from '@/storage/appoint
 import {
   findAppointmentDraft,
   getSchedule,
-  listClientDueHorses,
   type AppointmentDraft,
   type DraftRequest,
 } from '@/storage/appointment-draft';
 import { findNextAppointment, listOverlappingStops } from '@/storage/appointments';
-import type { DueHorse, LocalDay } from '@/storage/due-horses';
+import { listDueHorses, type DueHorse, type LocalDay } from '@/storage/due-horses';
 import type { StoreQuery } from './store-query';
 
 export interface NextAppointmentOffer extends NextAppointment {
@@ -30,7 +29,7 @@ export const appointmentQueries = {
   }),
   horseChoices: (day: LocalDay, clientId: string): StoreQuery<DueHorse[]> => ({
     key: ['appointments', 'horses', day, clientId],
-    read: (db) => listClientDueHorses(db, day, clientId),
+    read: (db) => listDueHorses(db, day, { clientId }),
   }),
   schedule: (firstDate: CalendarDate): StoreQuery<Omit<Schedule, 'now'>> => ({
     key: ['appointments', 'schedule', firstDate],

@@ -8,7 +8,6 @@ import {
 } from '@/domain/booking-suggestions';
 import { addDays, type CalendarDate, type Instant, type TimeOfDay } from '@/domain/dates';
 import type { AppointmentStatus } from '@/domain/records';
-import { sortByName } from '@/domain/search';
 import { toWallClock } from '@/domain/time-zones';
 import { listBookings } from './appointments';
 import type { Database } from './database';
@@ -41,11 +40,6 @@ export interface DraftRequest {
   horseIds?: string[];
   date?: CalendarDate;
   time?: TimeOfDay;
-}
-
-/** Lists the client's horses by name, archived ones included. */
-export async function listClientDueHorses(db: Database, day: LocalDay, clientId: string): Promise<DueHorse[]> {
-  return sortByName(await listDueHorses(db, day, { clientId }));
 }
 
 /** Returns the bookings of the suggestion period that starts on `firstDate`, with the working hours. */
@@ -92,7 +86,7 @@ export async function findAppointmentDraft(
   if (request.appointmentId !== undefined) return findStoredDraft(db, day, request.appointmentId);
 
   const clientId = await findRequestedClientId(db, request);
-  const horses = clientId === null ? [] : await listClientDueHorses(db, day, clientId);
+  const horses = clientId === null ? [] : await listDueHorses(db, day, { clientId });
   const requestedHorses = horses.filter(({ id }) => request.horseIds?.includes(id));
   const firstDate = request.date ?? getEarliestBookingDate(requestedHorses, day.today);
   const horseIds = selectHorsesToBook(horses, firstDate, request.horseIds);

@@ -1,4 +1,4 @@
-"""A local mock of the SMS gateway's third-party API. Like the real one, it refuses before it checks for a repeated id."""
+"""A local mock of the SMS gateway's API. Like the real one, it refuses before it checks for a repeated id."""
 
 import base64
 import json

@@ -9,7 +9,7 @@ import { useStoreWrite } from '@/queries/store-query';
 import { useFormatter } from '@/shared/format';
 import {
   DeletedRecordBanner,
-  FormChipGroup,
+  FormSelectField,
   FormTextField,
   pickDirtyValues,
   useDiscardGuard,
@@ -90,7 +90,7 @@ export function AppointmentEditor(props: AppointmentEditorProps): ReactElement {
       <ClientFields form={form} draft={draft} clients={clients} />
       <TimeFields form={form} appointmentId={id} clients={clients} initialDate={initialValues.date} isNew={isNew} />
       <FormTextField control={form.control} name="notes" label="Notes" multiline maxLength={MAX_NOTES_LENGTH} />
-      <FormChipGroup control={form.control} name="status" label="Status" options={STATUS_OPTIONS} columnCount={2} />
+      <FormSelectField control={form.control} name="status" label="Status" options={STATUS_OPTIONS} />
       <ConfirmSheet
         isOpen={overlappingStops.length > 0}
         title="That time is already booked"

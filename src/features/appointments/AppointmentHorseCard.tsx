@@ -21,7 +21,7 @@ export function AppointmentHorseCard({ stop, horse }: { stop: Stop; horse: Appoi
 
   function removeHorse(): void {
     changeAppointment({
-      message: `${name} taken off`,
+      message: `${name} is no longer on this appointment`,
       fields: { horseIds: horseIds.filter((id) => id !== horseId) },
       previousFields: { horseIds },
     });
@@ -52,8 +52,8 @@ export function AppointmentHorseCard({ stop, horse }: { stop: Stop; horse: Appoi
           <ButtonRow>
             {stop.horses.length > 1 && (
               <Button
-                label="Take off"
-                aria-label={`Take off ${name}`}
+                label="Leave out"
+                aria-label={`Leave out ${name}`}
                 variant="neutral"
                 isCompact
                 onPress={removeHorse}

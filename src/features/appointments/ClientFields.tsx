@@ -10,9 +10,9 @@ import { appointmentQueries } from '@/queries/appointments';
 import { useStoreQuery } from '@/queries/store-query';
 import { formatCount, useFormatter } from '@/shared/format';
 import { Checkbox, FieldMessage, SectionHeader, SelectField, Text } from '@/shared/ui';
-import { listClientDueHorses, type AppointmentDraft } from '@/storage/appointment-draft';
+import type { AppointmentDraft } from '@/storage/appointment-draft';
 import type { ClientName } from '@/storage/clients';
-import type { DueHorse } from '@/storage/due-horses';
+import { listDueHorses, type DueHorse } from '@/storage/due-horses';
 import type { AppointmentForm } from './appointment-form';
 
 interface ClientFieldsProps {
@@ -37,7 +37,7 @@ export function ClientFields({ form, draft, clients }: ClientFieldsProps): React
 
   async function selectClient(clientId: string): Promise<void> {
     if (clientId === field.value) return;
-    const horses = await store.read((db) => listClientDueHorses(db, day, clientId));
+    const horses = await store.read((db) => listDueHorses(db, day, { clientId }));
     field.onChange(clientId);
     setHorseIds(form, selectHorsesToBook(horses, form.getValues('date')));
   }

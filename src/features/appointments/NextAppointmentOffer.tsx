@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState } from '@react-navigation/native';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -23,7 +23,7 @@ interface OfferProps {
   onChange(params: StackParams['AppointmentForm']): void;
 }
 
-/** The offered appointment, with the button that books it in one tap. */
+/** The offered appointment, with the button that books it in one tap. Key it by `offer.start`: it holds the new id. */
 export function OfferContent({ offer, onChange }: OfferProps): ReactElement {
   const { clientId, start, durationMin, horses, overlappingStops } = offer;
   const formatter = useFormatter();
@@ -69,13 +69,18 @@ export function OfferContent({ offer, onChange }: OfferProps): ReactElement {
 export function NextAppointmentCard({ appointmentId }: { appointmentId: string }): ReactElement | null {
   const navigation = useNavigation();
   const { data: offer } = useStoreQuery(appointmentQueries.nextOffer(useLocalDay(), appointmentId));
-  if (!offer) return null;
+  const isUnderOfferSheet = useNavigationState(({ routes }) => routes.at(-1)?.name === 'NextAppointment');
+  if (!offer || isUnderOfferSheet) return null;
   return (
     <Card tone="accent" aria-label="Next appointment" style={styles.card}>
       <Text variant="captionStrong" tone="accent">
         Book the next appointment?
       </Text>
-      <OfferContent offer={offer} onChange={(params) => navigation.navigate('AppointmentForm', params)} />
+      <OfferContent
+        key={offer.start}
+        offer={offer}
+        onChange={(params) => navigation.navigate('AppointmentForm', params)}
+      />
     </Card>
   );
 }

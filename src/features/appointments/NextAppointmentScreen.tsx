@@ -28,7 +28,7 @@ export function NextAppointmentScreen({ navigation, route }: ScreenProps<'NextAp
       onDismissed={() => (formParams ? navigation.replace('AppointmentForm', formParams) : navigation.goBack())}
       footer={<Button label="Not now" variant="text" onPress={() => setIsDeclined(true)} />}
     >
-      {offer && <OfferContent offer={offer} onChange={setFormParams} />}
+      {offer && <OfferContent key={offer.start} offer={offer} onChange={setFormParams} />}
     </Sheet>
   );
 }

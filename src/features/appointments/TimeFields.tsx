@@ -1,4 +1,3 @@
-import MapPin from 'lucide-react-native/icons/map-pin';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -96,7 +95,6 @@ function TownDays({ form, town, nearDate }: TownDaysProps): ReactElement | null 
           <Chip
             key={start}
             role="radio"
-            icon={MapPin}
             label={formatter.formatDateTime(start)}
             isSelected={slot.date === date && slot.time === time}
             onPress={() => {

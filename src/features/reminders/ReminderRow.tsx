@@ -24,6 +24,8 @@ const PROBLEMS: Partial<Record<ReminderState['kind'], { label: string; tone: Tex
 
 interface ReminderRowProps {
   reminder: Reminder;
+  /** True while this device's request for the reminder has no response. */
+  isInFlight: boolean;
   onSend(): void;
 }
 
@@ -34,7 +36,7 @@ function renderBadge(state: ReminderState, formatter: Formatter): ReactNode {
   return <Badge label={`Sent ${formatter.formatTime(state.sentAt)}`} tone="accent" icon={Check} />;
 }
 
-export function ReminderRow({ reminder, onSend }: ReminderRowProps): ReactElement {
+export function ReminderRow({ reminder, isInFlight, onSend }: ReminderRowProps): ReactElement {
   const { appointment, client, horses, state } = reminder;
   const styles = useStyles();
   const navigation = useNavigation();
@@ -58,6 +60,7 @@ export function ReminderRow({ reminder, onSend }: ReminderRowProps): ReactElemen
   const button = buttons[state.kind];
   const problem = PROBLEMS[state.kind];
   const canTextByHand = state.kind === 'failed' || state.kind === 'timeChanged';
+  const isUnconfirmed = state.kind === 'sending' && !isInFlight;
   const hasMessage = canTextByHand || state.kind === 'ready' || state.kind === 'sending';
 
   return (
@@ -88,7 +91,21 @@ export function ReminderRow({ reminder, onSend }: ReminderRowProps): ReactElemen
               {`Their reminder said ${formatter.formatTime(state.statedStart)}.`}
             </Text>
           )}
+          {isUnconfirmed && (
+            <Text variant="secondary" tone="secondary">
+              The texting service hasn't confirmed this yet. It won't go twice.
+            </Text>
+          )}
           <MessageBubble message={composeMessage(reminderTemplate, reminder, formatter)} />
+          {isUnconfirmed && (
+            <Button
+              label="Check again"
+              aria-label={`Check again, ${client.name}`}
+              variant="secondary"
+              isCompact
+              onPress={onSend}
+            />
+          )}
           {canTextByHand && <TextByHandButton reminder={reminder} />}
         </View>
       )}

@@ -69,7 +69,11 @@ export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>): React
       <QueryView query={query}>
         {() =>
           reminders.length > 0 ? (
-            <ReminderList reminders={reminders} onSend={(appointmentId) => sendIfEntitled([appointmentId])} />
+            <ReminderList
+              reminders={reminders}
+              sendingIds={sendingIds}
+              onSend={(appointmentId) => sendIfEntitled([appointmentId])}
+            />
           ) : (
             <EmptyState
               icon={MessageSquareText}
@@ -89,10 +93,11 @@ export function RemindersScreen({ navigation }: ScreenProps<'Reminders'>): React
 
 interface ReminderListProps {
   reminders: Reminder[];
+  sendingIds: ReadonlySet<string>;
   onSend(appointmentId: string): void;
 }
 
-function ReminderList({ reminders, onSend }: ReminderListProps): ReactElement {
+function ReminderList({ reminders, sendingIds, onSend }: ReminderListProps): ReactElement {
   const formatter = useFormatter();
   const isOnline = useIsOnline();
   const { autoReminderTime } = useSettings();
@@ -100,7 +105,7 @@ function ReminderList({ reminders, onSend }: ReminderListProps): ReactElement {
 
   function renderRow(reminder: Reminder): ReactElement {
     const { id } = reminder.appointment;
-    return <ReminderRow key={id} reminder={reminder} onSend={() => onSend(id)} />;
+    return <ReminderRow key={id} reminder={reminder} isInFlight={sendingIds.has(id)} onSend={() => onSend(id)} />;
   }
 
   return (

@@ -1,4 +1,3 @@
-import Plus from 'lucide-react-native/icons/plus';
 import { useRef, useState, type ReactElement } from 'react';
 import { useController, type Control } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
@@ -67,7 +66,7 @@ export function TemplateEditor({ control }: { control: Control<TemplateValues> }
             key={placeholder}
             label={placeholder}
             aria-label={`Insert ${placeholder}`}
-            icon={Plus}
+            style={styles.placeholder}
             onPress={() => insertPlaceholder(placeholder)}
           />
         ))}
@@ -108,5 +107,6 @@ function TemplatePreview({ template }: { template: string }): ReactElement {
 
 const styles = StyleSheet.create({
   placeholders: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm, paddingTop: spacing.md },
+  placeholder: { flexGrow: 1 },
   preview: { gap: spacing.xs },
 });

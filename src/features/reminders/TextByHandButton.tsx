@@ -37,7 +37,7 @@ export function TextByHandButton({ reminder }: { reminder: Reminder }): ReactEle
       <Button
         label="Text from my phone"
         aria-label={`Text from my phone, ${client.name}`}
-        variant="neutral"
+        variant="secondary"
         icon={MessageSquareShare}
         isCompact
         onPress={guardWrite(openMessagesApp)}
