@@ -37,6 +37,17 @@ test('a refused text shows its reason, and Retry sends it', async ({ account, op
   expect(await rob.listTexts()).toHaveLength(1);
 });
 
+test('the worker turns an accepted text to failed when its delivery fails', async ({ account, openDevice }) => {
+  const rob = await bookTomorrow(account, '15:30', { name: 'Rob Lowe' }, ['Star']);
+  await setTextMode(account.apiUrl, rob.phone, 'fail_later');
+  const page = await openDevice();
+  await openReminders(page);
+
+  await page.getByRole('button', { name: 'Send all (1)' }).click();
+
+  await expect(getReminderRow(page, 'Rob Lowe')).toContainText("couldn't deliver it", { timeout: 40_000 });
+});
+
 test('a text sent from the phone replaces Retry on every device', async ({ account, openDevice }) => {
   const rob = await bookTomorrow(account, '15:30', { name: 'Rob Lowe' }, ['Star']);
   await setTextMode(account.apiUrl, rob.phone, 'unconfigured');
