@@ -15,14 +15,12 @@ export function LookAheadSection({ hub, hasHeading }: { hub: Hub; hasHeading: bo
         icon={MessageSquareText}
         title="Tomorrow's reminders"
         subtitle={summarizeReminders(hub.reminderCounts)}
-        hasChevron
         onPress={() => navigation.navigate('Reminders')}
       />
       <ListRow
         icon={Truck}
         title="Next week's loadout"
         subtitle={summarizeLoadout(hub.nextWeeksLoadout)}
-        hasChevron
         onPress={() => navigation.navigate('Tabs', { screen: 'Loadout', params: { range: 'nextWeek' } })}
       />
     </>

@@ -36,11 +36,18 @@ export function NextStopActions({ stop }: { stop: Stop }): ReactElement {
             label={`Directions to ${name}`}
             icon={Navigation}
             variant="filled"
+            style={styles.iconButton}
             onPress={() => links.openDirections(address)}
           />
         )}
         {phone !== null && (
-          <IconButton label={`Call ${name}`} icon={Phone} variant="filled" onPress={() => links.openDialer(phone)} />
+          <IconButton
+            label={`Call ${name}`}
+            icon={Phone}
+            variant="filled"
+            style={styles.iconButton}
+            onPress={() => links.openDialer(phone)}
+          />
         )}
       </View>
     </View>
@@ -49,6 +56,8 @@ export function NextStopActions({ stop }: { stop: Stop }): ReactElement {
 
 const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
-  logButton: { flexGrow: 1, paddingHorizontal: spacing.sm },
-  iconButtons: { flexDirection: 'row', gap: spacing.sm },
+  // The large factor gives Log visit all the spare width, unless the icon buttons wrap to a line of their own.
+  logButton: { flexGrow: 1000, paddingHorizontal: spacing.sm },
+  iconButtons: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm },
+  iconButton: { flexGrow: 1 },
 });

@@ -97,7 +97,7 @@ function NoBookings(): ReactElement {
         isCompact
         icon={CalendarDays}
         title="The diary is clear"
-        message="Book a horse and your next stop shows here."
+        message="Your next stop will show here."
         action={{ label: 'Book an appointment', onPress: () => navigation.navigate('AppointmentForm') }}
       />
       <Divider />

@@ -58,7 +58,7 @@ export function RestOfWeekScreen({ navigation, route }: ScreenProps<'RestOfWeek'
             <Screen header={header}>
               <EmptyState
                 icon={CalendarDays}
-                title="The rest of the week is clear"
+                title="A clear week"
                 message={`Nothing is booked for ${formatter.formatRange(week.range)}, and no horse is waiting for a date.`}
                 action={bookAction}
               />
