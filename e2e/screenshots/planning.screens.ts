@@ -1,7 +1,16 @@
 import type { Page } from '@playwright/test';
 import { buildPhoto } from '../../test/support/factories';
 import { buildYards } from '../../test/support/yards';
-import { createAccount, expect, pullRecords, pushRecords, setAirplaneMode, takeScreenshots, test } from '../support';
+import {
+  createAccount,
+  expect,
+  expireEntitlement,
+  pullRecords,
+  pushRecords,
+  setAirplaneMode,
+  takeScreenshots,
+  test,
+} from '../support';
 import { buildCrowdedDay, buildFreeDay, buildTypicalWeek, NOW } from './planning-records';
 
 function pressButton(page: Page, name: string | RegExp): Promise<void> {
@@ -70,4 +79,13 @@ test('empty states', async ({ account, openDevice }) => {
   await takeListScreenshots(page, '-empty');
   await pressButton(page, "Next week's loadout");
   await takeScreenshots(page, 'loadout-empty');
+});
+
+test('a lapsed farrier', async ({ account, openDevice }) => {
+  await pushRecords(account, buildTypicalWeek());
+  await expireEntitlement(account);
+  const page = await openDevice({ now: NOW });
+  await takeScreenshots(page, 'hub-lapsed');
+  await pressButton(page, "Next week's loadout");
+  await takeScreenshots(page, 'loadout-lapsed');
 });
