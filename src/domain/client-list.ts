@@ -1,4 +1,4 @@
-import { groupBy } from './collections';
+import { indexById } from './collections';
 import type { DueState } from './due-dates';
 import type { Client, Horse } from './records';
 import { createSearchMatcher, normaliseForSearch, sortByName } from './search';
@@ -27,17 +27,17 @@ function getSectionLetter(name: string): string {
 
 /** Returns one summary per client, in alphabetical order. */
 export function summariseClients(clients: readonly ListedClient[], horses: readonly ListedHorse[]): ClientSummary[] {
-  const horsesByClient = groupBy(horses, (horse) => horse.clientId);
-  return sortByName(clients).map((client) => {
-    const clientHorses = horsesByClient.get(client.id) ?? [];
-    return {
-      ...client,
-      letter: getSectionLetter(client.name),
-      horseNames: clientHorses.filter((horse) => !horse.archived).map((horse) => horse.name),
-      archivedHorseNames: clientHorses.filter((horse) => horse.archived).map((horse) => horse.name),
-      overdueCount: clientHorses.filter((horse) => horse.status === 'overdue').length,
-    };
+  const summaries = sortByName(clients).map(({ id, name, town }): ClientSummary => {
+    return { id, name, town, letter: getSectionLetter(name), horseNames: [], archivedHorseNames: [], overdueCount: 0 };
   });
+  const summariesById = indexById(summaries);
+  for (const horse of horses) {
+    const summary = summariesById.get(horse.clientId);
+    if (!summary) continue;
+    (horse.archived ? summary.archivedHorseNames : summary.horseNames).push(horse.name);
+    if (horse.status === 'overdue') summary.overdueCount += 1;
+  }
+  return summaries;
 }
 
 /** Normalises every name once, and returns a function that searches by client, town or horse. */

@@ -1,11 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { getToneColours, radius, spacing, useTheme, type Tone } from '@/shared/theme';
 import type { Action } from './action';
 import { Button } from './Button';
 import { Horseshoe } from './Horseshoe';
 import type { Icon } from './icon';
 import { Text } from './Text';
+
+/** In a shorter window the illustration shrinks, so that the actions stay clear of the floating button. */
+const MIN_TALL_WINDOW_HEIGHT = 640;
 
 export interface EmptyStateProps {
   title: string;
@@ -30,9 +33,10 @@ export function EmptyState({
   isCompact = false,
 }: EmptyStateProps): ReactElement {
   const { foreground, background } = getToneColours(useTheme().colours, tone);
-  const diameter = isCompact ? 72 : 132;
+  const isShortWindow = useWindowDimensions().height < MIN_TALL_WINDOW_HEIGHT;
+  const diameter = isCompact || isShortWindow ? 72 : 132;
   return (
-    <View style={[styles.container, !isCompact && styles.fill]}>
+    <View style={[styles.container, !isCompact && styles.fill, isShortWindow && styles.tight]}>
       <View style={[styles.circle, { width: diameter, height: diameter, backgroundColor: background }]}>
         <Illustration size={diameter * (Illustration === Horseshoe ? 0.55 : 0.42)} color={foreground} />
       </View>
@@ -54,6 +58,7 @@ export function EmptyState({
 
 const styles = StyleSheet.create({
   container: { justifyContent: 'center', gap: spacing.sm, paddingHorizontal: 20, paddingVertical: spacing.xl },
+  tight: { paddingHorizontal: spacing.sm, paddingVertical: spacing.sm },
   fill: { flexGrow: 1 },
   circle: {
     alignSelf: 'center',

@@ -8,7 +8,7 @@ import { HeaderAction, type HeaderActionProps } from './HeaderAction';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
-const SIDE_WIDTH = 72;
+const SIDE_WIDTHS = { withAction: 72, withoutAction: 36 };
 const LEADING_BUTTONS = { back: { label: 'Back', icon: ChevronLeft }, close: { label: 'Close', icon: X } };
 
 export interface HeaderProps {
@@ -24,9 +24,11 @@ export interface HeaderProps {
 
 export function Header({ title, leading = 'back', onLeave, action, trailing }: HeaderProps): ReactElement {
   const navigation = useContext(NavigationContext);
+  const sideWidth = SIDE_WIDTHS[action || trailing ? 'withAction' : 'withoutAction'];
+  // Both sides grow from sideWidth, which centres the title unless the trailing content is wider than that.
   return (
     <View style={styles.header}>
-      <View style={styles.leadingSide}>
+      <View style={[styles.side, { flexBasis: sideWidth }]}>
         <IconButton
           {...LEADING_BUTTONS[leading]}
           tone="textPrimary"
@@ -39,8 +41,8 @@ export function Header({ title, leading = 'back', onLeave, action, trailing }: H
           {title}
         </Text>
       )}
-      <View style={styles.trailingSide}>
-        <View style={styles.trailing}>
+      <View style={styles.side}>
+        <View style={[styles.trailing, { minWidth: sideWidth }]}>
           {trailing}
           {action && <HeaderAction {...action} />}
         </View>
@@ -51,13 +53,10 @@ export function Header({ title, leading = 'back', onLeave, action, trailing }: H
 
 const styles = StyleSheet.create({
   header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: sizes.screenMargin },
-  // Both sides grow from SIDE_WIDTH, which centres the title unless the trailing content is wider than that.
-  leadingSide: { flexGrow: 1, flexBasis: SIDE_WIDTH },
-  trailingSide: { flexGrow: 1 },
+  side: { flexGrow: 1 },
   leadingButton: { marginLeft: -spacing.md },
   title: { flexShrink: 1 },
   trailing: {
-    minWidth: SIDE_WIDTH,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'flex-end',
