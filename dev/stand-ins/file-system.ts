@@ -22,9 +22,15 @@ export interface SimulatedFileSystem extends FileSystem {
 }
 
 const FREE_BYTE_COUNT = 32e9;
+/** Well below the limit on a call's argument count. */
+const CHUNK_BYTE_COUNT = 8192;
 
 function toBase64(bytes: Uint8Array): string {
-  return btoa(Array.from(bytes, (byte) => String.fromCharCode(byte)).join(''));
+  let binaryText = '';
+  for (let offset = 0; offset < bytes.length; offset += CHUNK_BYTE_COUNT) {
+    binaryText += Reflect.apply(String.fromCharCode, null, bytes.subarray(offset, offset + CHUNK_BYTE_COUNT));
+  }
+  return btoa(binaryText);
 }
 
 /** Keeps files in `backend` and transfers them over `network`. */

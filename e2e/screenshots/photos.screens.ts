@@ -26,14 +26,16 @@ test('camera', async ({ openDevice }) => {
   await takeScreenshots(page, 'capture');
 
   await page.evaluate(() => previewDevice.files.setDiskFull(true));
-  await pressButton(page, 'Torch');
+  await page.getByRole('checkbox', { name: 'Torch' }).click();
   await pressButton(page, 'Take photo');
   await takeScreenshots(page, 'capture-disk-full', { themes: ['light'] });
 });
 
 test('camera permission and hardware', async ({ openDevice }) => {
   const page = await openDevice();
-  await page.evaluate(() => previewDevice.permissions.state.setState({ cameraStatus: 'requestable', promptResult: 'requestable' }));
+  await page.evaluate(() =>
+    previewDevice.permissions.state.setState({ cameraStatus: 'requestable', promptResult: 'requestable' }),
+  );
   await pressButton(page, 'Quick capture');
   await takeScreenshots(page, 'capture-not-asked');
   await pressButton(page, 'Continue');
@@ -78,8 +80,16 @@ test('tray with pending photos and placeholders', async ({ account, openDevice }
 test('assignment', async ({ account, openDevice }) => {
   const horseIds = horses.map(({ id }) => id);
   const appointment = buildAppointment(client.id, horseIds, { start: getPastInstant(30) });
-  const olderPhotos = (['LF', 'RF', null] as const).map((section) => buildPhoto({ takenAt: getPastInstant(3000), section }));
-  await pushRecords(account, { client: [client], horse: horses, visit: visits, appointment: [appointment], photo: olderPhotos });
+  const olderPhotos = (['LF', 'RF', null] as const).map((section) =>
+    buildPhoto({ takenAt: getPastInstant(3000), section }),
+  );
+  await pushRecords(account, {
+    client: [client],
+    horse: horses,
+    visit: visits,
+    appointment: [appointment],
+    photo: olderPhotos,
+  });
   for (const { id } of olderPhotos) await uploadPhoto(account, id, await readSamplePhoto('black-dorsal.jpg'));
   const page = await openDevice();
   await takeQuickPhotos(page, 3, 'LF');

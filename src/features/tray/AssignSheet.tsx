@@ -50,7 +50,7 @@ export function AssignSheet({ photos, isOpen, onClose, onAssigned }: AssignSheet
   const footer = (
     <Button
       label={horse ? `Assign to ${horse.name}` : 'Choose a horse'}
-      isDisabled={!visit}
+      isDisabled={!visit || form.isLoadingVisits}
       isLoading={assign.isPending}
       onPress={submitAssignment}
     />

@@ -2,9 +2,10 @@ import Search from 'lucide-react-native/icons/search';
 import { useMemo, useState, type ReactElement } from 'react';
 import { sortByName } from '@/domain/search';
 import { joinDetails } from '@/shared/format';
-import { ChipGroup, IconButton, OptionSheet, type SheetOption } from '@/shared/ui';
+import { ChipGroup, OptionSheet, type SheetOption } from '@/shared/ui';
 import type { DueHorse } from '@/storage/due-horses';
 import type { HorseSuggestions } from '@/storage/photo-assignment';
+import { IconChip } from './IconChip';
 
 interface HorseFieldProps {
   suggestions: HorseSuggestions;
@@ -40,13 +41,7 @@ export function HorseField({ suggestions, horse, onSelect }: HorseFieldProps): R
         value={horse?.id ?? null}
         onSelect={onSelect}
       >
-        <IconButton
-          label="Search horses"
-          icon={Search}
-          variant="filled"
-          tone="textPrimary"
-          onPress={() => setSearching(true)}
-        />
+        <IconChip label="Search horses" icon={Search} onPress={() => setSearching(true)} />
       </ChipGroup>
       <OptionSheet
         isOpen={isSearching}

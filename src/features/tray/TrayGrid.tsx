@@ -6,8 +6,8 @@ import type { Photo } from '@/domain/records';
 import { useFormatter } from '@/shared/format';
 import { sizes, spacing } from '@/shared/theme';
 import { Button, Text } from '@/shared/ui';
-import { COLUMN_COUNT, TILE_GAP, useTileSize } from './tile-size';
 import { TrayTile } from './TrayTile';
+import { TILE_GAP, useGridLayout } from './use-grid-layout';
 
 interface TrayRow {
   kind: 'header' | 'tiles';
@@ -23,20 +23,20 @@ interface TrayGridProps {
   onPreview(photo: Photo): void;
 }
 
-function listRows(photos: readonly Photo[]): TrayRow[] {
+function listRows(photos: readonly Photo[], columnCount: number): TrayRow[] {
   return groupIntoBursts(photos).flatMap((burst): TrayRow[] => [
     { kind: 'header', photos: burst },
-    ...Array.from({ length: Math.ceil(burst.length / COLUMN_COUNT) }, (_, rowIndex): TrayRow => ({
+    ...Array.from({ length: Math.ceil(burst.length / columnCount) }, (_, rowIndex): TrayRow => ({
       kind: 'tiles',
-      photos: burst.slice(rowIndex * COLUMN_COUNT, (rowIndex + 1) * COLUMN_COUNT),
+      photos: burst.slice(rowIndex * columnCount, (rowIndex + 1) * columnCount),
     })),
   ]);
 }
 
 export function TrayGrid({ photos, selectedIds, onSelect, onAssign, onPreview }: TrayGridProps): ReactElement {
   const { formatDateTime } = useFormatter();
-  const tileSize = useTileSize();
-  const rows = useMemo(() => listRows(photos), [photos]);
+  const { columnCount, tileSize } = useGridLayout();
+  const rows = useMemo(() => listRows(photos, columnCount), [photos, columnCount]);
 
   function renderHeader(burst: Photo[]): ReactElement {
     const title = formatDateTime(burst[0]!.takenAt);

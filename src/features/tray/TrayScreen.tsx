@@ -14,17 +14,17 @@ import { useDeletePhotos, useLibraryImport } from '@/shared/photos';
 import { radius, sizes, spacing } from '@/shared/theme';
 import { Button, EmptyState, Header, IconButton, QueryView, Screen, Skeleton, SkeletonBlock } from '@/shared/ui';
 import { AssignSheet } from './AssignSheet';
-import { COLUMN_COUNT, TILE_GAP, useTileSize } from './tile-size';
 import { TrayGrid } from './TrayGrid';
+import { TILE_GAP, useGridLayout } from './use-grid-layout';
 
 function TraySkeleton(): ReactElement {
-  const tileSize = useTileSize();
+  const { columnCount, tileSize } = useGridLayout();
   return (
     <Skeleton>
       <View style={styles.skeleton}>
         <SkeletonBlock width={120} height={20} />
         <View style={styles.skeletonRow}>
-          {Array.from({ length: COLUMN_COUNT }, (_, columnIndex) => (
+          {Array.from({ length: columnCount }, (_, columnIndex) => (
             <SkeletonBlock key={columnIndex} width={tileSize} height={tileSize} borderRadius={radius.photo} />
           ))}
         </View>

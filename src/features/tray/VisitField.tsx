@@ -3,9 +3,8 @@ import { useState, type ReactElement } from 'react';
 import type { CalendarDate } from '@/domain/dates';
 import type { VisitChoice, VisitSummary } from '@/domain/photo-assignment';
 import { useFormatter } from '@/shared/format';
-import { ChipGroup, IconButton, OptionSheet } from '@/shared/ui';
-
-const VISIT_CHIP_COUNT = 2;
+import { ChipGroup, OptionSheet } from '@/shared/ui';
+import { IconChip } from './IconChip';
 
 interface VisitFieldProps {
   /** Newest first. */
@@ -30,7 +29,7 @@ export function VisitField({ visits, takenDate, value, onSelect }: VisitFieldPro
   const existingChoices = visits.map((visit): VisitChoice => ({ kind: 'existing', ...visit }));
   const chipChoices = existingChoices.filter(
     (choice, visitIndex) =>
-      visitIndex < VISIT_CHIP_COUNT || choice.date === takenDate || getChoiceKey(choice) === getChoiceKey(value),
+      visitIndex === 0 || choice.date === takenDate || getChoiceKey(choice) === getChoiceKey(value),
   );
 
   function formatChoice({ kind, date }: VisitChoice): string {
@@ -55,13 +54,7 @@ export function VisitField({ visits, takenDate, value, onSelect }: VisitFieldPro
         onSelect={selectKey}
       >
         {chipChoices.length < visits.length && (
-          <IconButton
-            label="All visits"
-            icon={Ellipsis}
-            variant="filled"
-            tone="textPrimary"
-            onPress={() => setListOpen(true)}
-          />
+          <IconChip label="All visits" icon={Ellipsis} onPress={() => setListOpen(true)} />
         )}
       </ChipGroup>
       <OptionSheet

@@ -31,6 +31,8 @@ export interface AssignmentForm {
   visits: VisitSummary[];
   /** Null until a horse is chosen and its visits have loaded. */
   visit: VisitChoice | null;
+  /** True while `visits` still belongs to the previous horse, which keeps the sheet's height steady. */
+  isLoadingVisits: boolean;
   keepsDueDate: boolean;
   section: SectionChoice;
   edit(edits: AssignmentEdits): void;
@@ -50,7 +52,10 @@ export function useAssignmentForm(photos: readonly Photo[], isOpen: boolean): As
   const onlyStopHorse = suggestions?.stop?.horses.length === 1 ? suggestions.stop.horses[0] : undefined;
   const horseId = edits.horseId ?? firstPhoto?.horseId ?? onlyStopHorse?.id;
   const horse = suggestions?.allHorses.find(({ id }) => id === horseId) ?? null;
-  const { data: visits } = useStoreQuery(assignmentQueries.visits(horse?.id ?? ''), { enabled: isOpen && !!horse });
+  const { data: visits, isPlaceholderData } = useStoreQuery(assignmentQueries.visits(horse?.id ?? ''), {
+    enabled: isOpen && !!horse,
+    keepsPreviousValue: horse !== null,
+  });
 
   const localDate = firstPhoto ? toLocalDate(firstPhoto.takenAt, day.timeZone) : day.today;
   const takenDate = localDate < day.today ? localDate : day.today;
@@ -60,6 +65,7 @@ export function useAssignmentForm(photos: readonly Photo[], isOpen: boolean): As
     horse,
     visits: visits ?? [],
     visit: visits ? (edits.visit ?? getDefaultVisitChoice(visits, takenDate, firstPhoto?.visitId ?? null)) : null,
+    isLoadingVisits: isPlaceholderData,
     keepsDueDate: edits.keepsDueDate ?? false,
     section: edits.section ?? getInitialSectionChoice(photos),
     edit: (newEdits) => setEdits((previousEdits) => ({ ...previousEdits, ...newEdits })),
