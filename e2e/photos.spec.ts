@@ -1,5 +1,5 @@
 import { addMinutes, toInstant } from '@/domain/dates';
-import { buildAppointment, buildClient, buildHorse } from '../test/support/factories';
+import { buildAppointment, buildClient, buildHorse, buildVisit } from '../test/support/factories';
 import { expect, pullRecords, pushRecords, setAirplaneMode, test, waitUntilSynced } from './support';
 import { expectImageLoaded, getTrayPhotos, openTray, takeQuickPhotos } from './support/photos';
 
@@ -39,6 +39,21 @@ test('20 rapid shots taken offline survive a restart and then upload', async ({ 
 
   const { photos } = await pullRecords(account);
   expect(photos).toMatchObject(Array(20).fill({ section: 'LF', remotePath: expect.any(String) }));
+});
+
+test('a photo taken from a visit is saved onto it and skips the tray', async ({ account, openDevice }) => {
+  const visit = buildVisit(bramble.id, { date: '2026-12-01' });
+  await pushRecords(account, { client: [client], horse: [bramble], visit: [visit] });
+  const page = await openDevice();
+  await page.getByRole('tab', { name: 'Clients' }).click();
+  for (const name of [/Hannah Price/, /^Bramble/, /^1 December/, /^Take photos$/, /^Take photo$/]) {
+    await page.getByRole('button', { name }).click();
+  }
+
+  await expect(page.getByText('1 saved to this visit.')).toBeVisible();
+  await expect
+    .poll(async () => (await pullRecords(account)).photos)
+    .toMatchObject([{ horseId: bramble.id, visitId: visit.id }]);
 });
 
 test('a horse that is not suggested is found by search', async ({ account, openDevice }) => {

@@ -14,11 +14,11 @@ import { createPhotoPaths } from './photo-paths';
 import { createPrefetcher } from './prefetch';
 import { uploadWaitingPhotos } from './uploads';
 
-export const MAX_CACHE_BYTE_COUNT = 500 * 1024 * 1024;
+const MAX_CACHE_BYTE_COUNT = 500 * 1024 * 1024;
 /** Compression waits this long after the latest shot, so that it never competes with a burst. */
-export const COMPRESSION_DELAY_MS = 1_000;
+const COMPRESSION_DELAY_MS = 1_000;
 /** Lets the photos on screen download first, and merges the commits of one pull into one prefetch. */
-export const PREFETCH_DELAY_MS = 3_000;
+const PREFETCH_DELAY_MS = 3_000;
 const DOWNLOADS_PER_EVICTION = 100;
 
 /** Takes each photo from the shutter to the server, and fetches the photos of other devices. */

@@ -19,16 +19,18 @@ export interface Prefetcher {
 
 export function createPrefetcher(context: PhotoContext, cache: PhotoCache): Prefetcher {
   const { clock, closeSignal, connectivity, store } = context;
-  /** Files handled since launch. */
-  const settledKeys = new Set<string>();
+  /** Files found or downloaded since launch. */
+  const keptKeys = new Set<string>();
 
   async function prefetchFile(photoId: string, size: PhotoSize): Promise<void> {
-    if (settledKeys.has(photoId + size)) return;
-    await cache.keepFile(photoId, size).catch((error: unknown) => {
-      // A file that the server refuses must not block the others; it is requested again when it is shown.
+    if (keptKeys.has(photoId + size)) return;
+    try {
+      await cache.keepFile(photoId, size);
+      keptKeys.add(photoId + size);
+    } catch (error) {
+      // A file that the server refuses must not block the others; the next prefetch requests it again.
       if (error instanceof ConnectionError) throw error;
-    });
-    settledKeys.add(photoId + size);
+    }
   }
 
   return {

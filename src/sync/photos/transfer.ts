@@ -3,7 +3,7 @@ import type { TransferRequest } from '@/platform/file-system';
 import type { PhotoContext } from './photo-context';
 
 /** Long enough for a 1 MB original at 70 kbit/s. */
-export const TRANSFER_TIMEOUT_MS = 120_000;
+const TRANSFER_TIMEOUT_MS = 120_000;
 
 /** Runs `send` for the API's `route` and the file at `path`. Throws `ConnectionError` when no response arrives. */
 export async function runTransfer<Result>(

@@ -46,7 +46,7 @@ test('Done waits for a shot that the camera is still taking', async () => {
   expect(screen.getByRole('button', { name: 'Take photo' })).toBeOnTheScreen();
   await act(async () => finishShot());
 
-  expect(await screen.findByRole('button', { name: 'Unassigned: 1' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Unassigned: 1, Pending' })).toBeOnTheScreen();
 });
 
 test('the torch and zoom buttons reach the camera', async () => {

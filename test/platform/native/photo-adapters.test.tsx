@@ -1,0 +1,41 @@
+import RNFS from 'react-native-fs';
+import { launchImageLibrary } from 'react-native-image-picker';
+import { nativeFileSystem } from '@/platform/native/file-system';
+import { nativePhotoLibrary } from '@/platform/native/photo-library';
+
+jest.mock('react-native-fs', () => ({ uploadFiles: jest.fn(), stopUpload: jest.fn() }));
+jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
+
+test('an aborted upload stops its job and rejects, although the job never settles', async () => {
+  jest.mocked(RNFS.uploadFiles).mockReturnValue({ jobId: 7, promise: new Promise(() => undefined) });
+  const controller = new AbortController();
+  const upload = nativeFileSystem.upload({
+    url: 'https://api.pritchel.test',
+    headers: {},
+    path: '/a.jpg',
+    signal: controller.signal,
+  });
+
+  controller.abort();
+
+  await expect(upload).rejects.toThrow('transfer job 7 was aborted');
+  expect(RNFS.stopUpload).toHaveBeenCalledWith(7);
+});
+
+test('a picked photo has a plain path and its date taken in UTC', async () => {
+  const assets = [{ uri: 'file:///tmp/left%20fore.jpg', timestamp: '2026-07-01T10:30:00.000+0100' }];
+  jest.mocked(launchImageLibrary).mockResolvedValue({ assets });
+
+  expect(await nativePhotoLibrary.pickPhotos()).toEqual([
+    { path: '/tmp/left fore.jpg', takenAt: '2026-07-01T09:30:00.000Z' },
+  ]);
+});
+
+test.each([
+  [{ didCancel: true }, []],
+  [{ errorCode: 'permission' as const }, 'blocked'],
+])('the picker response %j gives %j', async (response, expected) => {
+  jest.mocked(launchImageLibrary).mockResolvedValue(response);
+
+  expect(await nativePhotoLibrary.pickPhotos()).toEqual(expected);
+});
