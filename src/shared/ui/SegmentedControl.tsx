@@ -66,6 +66,6 @@ const useStyles = createThemedStyles(({ colours }) => ({
     borderWidth: 1,
     borderColor: 'transparent',
   },
-  fittedSegment: { flexBasis: 'auto', paddingHorizontal: spacing.sm },
+  fittedSegment: { flexBasis: 'auto', paddingHorizontal: spacing.xs },
   selected: { backgroundColor: colours.surfaceRaised, borderColor: colours.divider },
 }));
