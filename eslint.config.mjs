@@ -54,6 +54,10 @@ export default defineConfig([
     rules: {
       '@typescript-eslint/explicit-module-boundary-types': 'error',
       '@typescript-eslint/no-floating-promises': 'error',
+      'no-restricted-globals': [
+        'error',
+        { name: 'Intl', message: 'Hermes has only part of Intl; use @/shared/format.' },
+      ],
     },
   },
   ...LAYERS.map(createLayerConfig),
