@@ -3,7 +3,10 @@ import { expect, pushRecords, test } from '../support';
 import { pressButton } from '../support/client-steps';
 import { getTimelineRows, openHorse } from '../support/visit-steps';
 
-test('deleting a visit on one device removes it and recomputes the dates on another', async ({ account, openDevice }) => {
+test('deleting a visit on one device removes it and recomputes the dates on another', async ({
+  account,
+  openDevice,
+}) => {
   const client = buildClient();
   const horse = buildHorse(client.id);
   const visits = ['2026-03-01', '2026-04-14'].map((date) => buildVisit(horse.id, { date }));

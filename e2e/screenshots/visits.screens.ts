@@ -1,7 +1,15 @@
 import { fromWallClock } from '@/domain/time-zones';
 import { buildAppointment, buildClient, buildHorse, buildShoeConfig, buildVisit } from '../../test/support/factories';
 import { buildShoeSet, buildWork } from '../../test/support/shoe-factories';
-import { expect, expireEntitlement, pushRecords, seedPractice, setAirplaneMode, takeScreenshots, test } from '../support';
+import {
+  expect,
+  expireEntitlement,
+  pushRecords,
+  seedPractice,
+  setAirplaneMode,
+  takeScreenshots,
+  test,
+} from '../support';
 import { fillField, pressButton } from '../support/client-steps';
 import { getDateFromToday, getTimelineRows, openHorse, takeHoofPhoto } from '../support/visit-steps';
 
@@ -16,12 +24,12 @@ test('horse with a history', async ({ account, openDevice }) => {
 
   await page.getByRole('checkbox', { name: 'Search and filter' }).click();
   await page.getByRole('radio', { name: 'Crack' }).click();
-  await takeScreenshots(page, 'horse-filtered', { height: 1100 });
+  await takeScreenshots(page, 'horse-filtered');
   await page.getByRole('searchbox', { name: 'Search notes' }).fill('laminitis');
-  await takeScreenshots(page, 'horse-no-results', { height: 1100 });
+  await takeScreenshots(page, 'horse-no-results');
   await pressButton(page, 'Show all visits');
 
-  await getTimelineRows(page).nth(1).click();
+  await getTimelineRows(page).filter({ hasText: 'Crack' }).filter({ hasText: 'Watch' }).first().click();
   await takeScreenshots(page, 'visit', { height: 1100 });
   await pressButton(page, 'Left fore over time');
   await takeScreenshots(page, 'hoof-gallery');
@@ -50,8 +58,16 @@ test('logging an appointment offline', async ({ account, openDevice }) => {
     client: [client],
     horse: horses,
     shoeConfig: shoesUsed.map((shoe) => buildShoeConfig(horseId, shoe)),
-    visit: [buildVisit(horseId, { date: getDateFromToday(-42), shoesUsed, workPerHoof: buildWork('newShoe', 'reset') })],
-    appointment: [buildAppointment(client.id, horses.map(({ id }) => id), { start })],
+    visit: [
+      buildVisit(horseId, { date: getDateFromToday(-42), shoesUsed, workPerHoof: buildWork('newShoe', 'reset') }),
+    ],
+    appointment: [
+      buildAppointment(
+        client.id,
+        horses.map(({ id }) => id),
+        { start },
+      ),
+    ],
   });
   const page = await openDevice();
   await setAirplaneMode(page, true);
@@ -89,7 +105,7 @@ test('logging an appointment offline', async ({ account, openDevice }) => {
   await page.getByRole('radio', { name: 'Bramble, logged' }).waitFor();
   await pressButton(page, 'Close');
   await takeScreenshots(page, 'horse-offline');
-  await getTimelineRows(page).first().click();
+  await getTimelineRows(page).filter({ hasText: 'Pending' }).click();
   await pressButton(page, 'Delete visit');
   await takeScreenshots(page, 'visit-delete');
 });
@@ -106,14 +122,22 @@ test('long text, lapsed and archived', async ({ account, openDevice }) => {
     handlingWarning: 'Kicks with the left hind and pulls back when tied up',
     notes,
   });
-  const shoesUsed = buildShoeSet({ type: 'therapeutic', size: '5 1/4"', pads: true, studs: 2, clips: 2, notes: 'Heart bar' }, { type: 'trimOnly' });
+  const shoesUsed = buildShoeSet(
+    { type: 'therapeutic', size: '5 1/4"', pads: true, studs: 2, clips: 2, notes: 'Heart bar' },
+    { type: 'trimOnly' },
+  );
   await pushRecords(account, {
     client: [owner],
     horse: [horse, buildHorse(owner.id, { name: 'Old Tom', archived: true })],
     shoeConfig: shoesUsed.map((shoe) => buildShoeConfig(horse.id, shoe)),
     visit: [
       buildVisit(horse.id, { date: getDateFromToday(-94), shoesUsed: buildShoeSet() }),
-      buildVisit(horse.id, { date: getDateFromToday(-52), shoesUsed, notes, workPerHoof: buildWork('newShoe', 'removed') }),
+      buildVisit(horse.id, {
+        date: getDateFromToday(-52),
+        shoesUsed,
+        notes,
+        workPerHoof: buildWork('newShoe', 'removed'),
+      }),
     ],
   });
   const page = await openDevice();

@@ -12,7 +12,7 @@ export async function openHorse(page: Page, clientName: string, horseName: strin
   await page.getByRole('button', { name: new RegExp(`^${horseName}`) }).click();
 }
 
-/** Finds the timeline rows of Horse detail, newest first. */
+/** Finds the timeline rows of Horse detail. The list recycles rows, so their DOM order is not their display order. */
 export function getTimelineRows(page: Page): Locator {
   return page.getByRole('button', { name: /^\d+ \w+ \d{4} (after|first|same)/ });
 }

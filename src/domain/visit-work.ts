@@ -21,6 +21,10 @@ function mapHooves(getWork: (hoof: Hoof) => HoofWork): WorkPerHoof {
   return { LF: getWork('LF'), RF: getWork('RF'), LH: getWork('LH'), RH: getWork('RH') };
 }
 
+function isShoeingWork(work: HoofWork): boolean {
+  return work === 'newShoe' || work === 'reset';
+}
+
 export function setWork(workPerHoof: WorkPerHoof, hooves: readonly Hoof[], work: HoofWork): WorkPerHoof {
   return mapHooves((hoof) => (hooves.includes(hoof) ? work : workPerHoof[hoof]));
 }
@@ -45,7 +49,7 @@ export function suggestWork(lastWork: WorkPerHoof | null, shoes: readonly Shoe[]
   });
 }
 
-/** Returns the work that an edit from `previousShoes` to `shoes` implies. An unchanged hoof keeps its work. */
+/** Returns the work that an edit from `previousShoes` to `shoes` implies. */
 export function adjustWorkToShoes(
   workPerHoof: WorkPerHoof,
   previousShoes: readonly Shoe[],
@@ -55,8 +59,14 @@ export function adjustWorkToShoes(
     const before = findShoe(previousShoes, hoof) ?? createBareHoof(hoof);
     const after = findShoe(shoes, hoof) ?? before;
     if (isShod(after.type)) return isSameShoeModel(before, after) ? workPerHoof[hoof] : 'newShoe';
-    return isShod(before.type) ? 'removed' : workPerHoof[hoof];
+    if (isShod(before.type)) return 'removed';
+    return isShoeingWork(workPerHoof[hoof]) ? 'trim' : workPerHoof[hoof];
   });
+}
+
+/** Returns the first hoof whose work puts a shoe on although `shoes` has it unshod. */
+export function findHoofMissingShoe(workPerHoof: WorkPerHoof, shoes: readonly Shoe[]): Hoof | null {
+  return shoes.find(({ hoof, type }) => !isShod(type) && isShoeingWork(workPerHoof[hoof]))?.hoof ?? null;
 }
 
 /** Returns what the horse wears after the visit: a hoof whose shoe was removed is barefoot. */

@@ -30,6 +30,11 @@ describe('adjustWorkToShoes', () => {
     expect(work).toEqual(buildWork('newShoe', 'reset'));
   });
 
+  it('turns shoeing work into a trim on a hoof that is left unshod', () => {
+    const work = adjustWorkToShoes(buildWork('newShoe'), [], buildShoeSet({}, { type: 'barefoot' }));
+    expect(work).toEqual(buildWork('newShoe', 'trim'));
+  });
+
   it('records a removal where a shod hoof became barefoot', () => {
     const work = adjustWorkToShoes(buildWork('reset'), buildShoeSet(), buildShoeSet({}, { type: 'barefoot' }));
     expect(work).toEqual(buildWork('reset', 'removed'));

@@ -18,7 +18,9 @@ it('replaces only the hooves that are saved', async () => {
 it('lists distinct recent sizes, newest first', async () => {
   const clock = createFakeClock();
   const store = await openTestStore({ client: [client], horse: [horse] }, { clock });
-  await store.write((transaction) => saveHorseShoes(transaction, horse.id, buildShoeSet({ size: '0' }, { type: 'barefoot' })));
+  await store.write((transaction) =>
+    saveHorseShoes(transaction, horse.id, buildShoeSet({ size: '0' }, { type: 'barefoot' })),
+  );
   clock.advanceTime(1000);
   await store.write((transaction) => saveHorseShoes(transaction, horse.id, [buildShoe({ hoof: 'LH', size: '00' })]));
   expect(await store.read(listRecentShoeSizes)).toEqual(['00', '0']);

@@ -79,7 +79,11 @@ describe('draft photos', () => {
 
   it('keep their view when attached to a hoof', async () => {
     const store = await openStore({ photo: [photo] });
-    await store.write((transaction) => attachTrayPhotos(transaction, { draftKey, photoIds: [photo.id], section: 'RH' }));
-    expect(await store.read((db) => listDraftPhotos(db, draftKey))).toMatchObject([{ section: 'RH', hoofView: 'sole' }]);
+    await store.write((transaction) =>
+      attachTrayPhotos(transaction, { draftKey, photoIds: [photo.id], section: 'RH' }),
+    );
+    expect(await store.read((db) => listDraftPhotos(db, draftKey))).toMatchObject([
+      { section: 'RH', hoofView: 'sole' },
+    ]);
   });
 });

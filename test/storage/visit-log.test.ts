@@ -8,7 +8,14 @@ import { addDraftPhotos, findDraftValues, getVisitDraftKey, saveDraftValues } fr
 import { findVisitFormContext } from '@/storage/visit-form-context';
 import { saveVisit } from '@/storage/visit-log';
 import { listVisitsOnDate } from '@/storage/visits';
-import { buildAppointment, buildClient, buildHorse, buildPhoto, buildShoeConfig, buildVisit } from '../support/factories';
+import {
+  buildAppointment,
+  buildClient,
+  buildHorse,
+  buildPhoto,
+  buildShoeConfig,
+  buildVisit,
+} from '../support/factories';
 import { buildShoeSet, buildWork } from '../support/shoe-factories';
 import { openTestStore } from '../support/store';
 
@@ -86,7 +93,12 @@ describe('saveVisit', () => {
   });
 
   it('completes the visit that a photo assignment made that day', async () => {
-    const photoVisit = buildVisit(horse.id, { date: DAY.today, origin: 'photos', workPerHoof: NO_WORK, keepsDueDate: true });
+    const photoVisit = buildVisit(horse.id, {
+      date: DAY.today,
+      origin: 'photos',
+      workPerHoof: NO_WORK,
+      keepsDueDate: true,
+    });
     const store = await openStore({ visit: [photoVisit], appointment: [appointment] });
     await logVisit(store);
     expect(await listTodaysVisits(store)).toMatchObject([

@@ -11,9 +11,17 @@ import { openTestStore } from '../support/store';
 const client = buildClient();
 const horse = buildHorse(client.id);
 const otherHorse = buildHorse(client.id);
-const september = buildVisit(horse.id, { date: '2026-09-01', shoesUsed: buildShoeSet({ size: '1' }), notes: 'Zoë: 50% better' });
+const september = buildVisit(horse.id, {
+  date: '2026-09-01',
+  shoesUsed: buildShoeSet({ size: '1' }),
+  notes: 'Zoë: 50% better',
+});
 const october = buildVisit(horse.id, { date: '2026-10-20', workPerHoof: NO_WORK, origin: 'photos' });
-const november = buildVisit(horse.id, { date: '2026-11-03', workPerHoof: { ...NO_WORK, RH: 'newShoe' }, chargeNote: 'Cash' });
+const november = buildVisit(horse.id, {
+  date: '2026-11-03',
+  workPerHoof: { ...NO_WORK, RH: 'newShoe' },
+  chargeNote: 'Cash',
+});
 const december = buildVisit(horse.id, { date: '2026-12-01', shoesUsed: buildShoeSet() });
 
 const buildVisitPhoto = (visit, overrides) =>

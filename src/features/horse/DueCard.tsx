@@ -20,7 +20,9 @@ export function DueCard({ due }: { due: DueHorse }): ReactElement {
   const formatDay = (date: string) => (date === formatter.today ? 'Today' : formatter.formatShortDate(date));
   const overdueDayCount = status === 'overdue' && nextDueDate ? countDaysBetween(nextDueDate, formatter.today) : 0;
   const overdueText = overdueDayCount > 0 && `${formatCount(overdueDayCount, 'day')} overdue`;
-  const bookingText = nextBookingDate && `Booked: ${formatter.formatRelativeDate(nextBookingDate)}`;
+  const bookingText =
+    nextBookingDate &&
+    `Booked for ${nextBookingDate === formatter.today ? 'today' : formatter.formatShortWeekdayDate(nextBookingDate)}`;
   return (
     <Card style={styles.card}>
       <View style={styles.facts}>

@@ -8,7 +8,7 @@ import type { Horse, Photo } from '@/domain/records';
 import { recordQueries } from '@/queries/records';
 import { useStoreQuery } from '@/queries/store-query';
 import { visitQueries } from '@/queries/visits';
-import { useFormatter } from '@/shared/format';
+import { joinDetails, useFormatter } from '@/shared/format';
 import type { ScreenProps } from '@/shared/navigation/routes';
 import { sizes, spacing } from '@/shared/theme';
 import { ChipGroup, EmptyState, Header, ListRow, QueryView, Screen, SegmentedControl, Text } from '@/shared/ui';
@@ -56,7 +56,7 @@ function HoofGallery({ horse, hoof, onSelectHoof }: HoofGalleryProps): ReactElem
   return (
     <Screen
       isScrollable={false}
-      header={<Header title={`${horse.name}'s ${hoofName}`} action={{ label: 'Compare', onPress: openCompare }} />}
+      header={<Header title={joinDetails([horse.name, hoof])} action={{ label: 'Compare', onPress: openCompare }} />}
     >
       <View style={styles.controls}>
         <ChipGroup
@@ -116,7 +116,7 @@ function HoofHistoryRow({ entry: { visit, photos }, hoof, viewerPhotos }: HoofHi
           </Text>
         )}
       </ListRow>
-      <PhotoGrid photos={photos} viewerPhotos={viewerPhotos} columnCount={2} />
+      <PhotoGrid photos={photos} viewerPhotos={viewerPhotos} columnCount={photos.length > 2 ? 3 : 2} />
     </View>
   );
 }

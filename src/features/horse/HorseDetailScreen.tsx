@@ -1,10 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Horse } from '@/domain/records';
-import { isTimelineFiltered, NO_TIMELINE_FILTER, type TimelineFilter } from '@/domain/visit-timeline';
+import {
+  isTimelineFiltered,
+  NO_TIMELINE_FILTER,
+  type TimelineEntry,
+  type TimelineFilter,
+} from '@/domain/visit-timeline';
 import { useLocalDay } from '@/queries/account-context';
 import { recordQueries } from '@/queries/records';
 import { useStoreQuery } from '@/queries/store-query';
@@ -22,6 +27,7 @@ import { TimelineRow } from './TimelineRow';
 /** The first read fills the screen and no more, so that opening costs the same for any length of history. */
 const INITIAL_ENTRY_COUNT = 8;
 const PAGE_ENTRY_COUNT = 24;
+const NAME_HEIGHT = 36;
 
 export function HorseDetailScreen({ route }: ScreenProps<'HorseDetail'>): ReactElement {
   return <HorseDetail key={route.params.horseId} horseId={route.params.horseId} />;
@@ -31,6 +37,9 @@ function HorseDetail({ horseId }: { horseId: string }): ReactElement {
   const navigation = useNavigation();
   const guardWrite = useWriteGuard();
   const [filter, setFilter] = useState(NO_TIMELINE_FILTER);
+  const [isFilterOpen, setIsFilterOpen] = useState(false);
+  const [isNameScrolledAway, setIsNameScrolledAway] = useState(false);
+  const listRef = useRef<FlashListRef<TimelineEntry>>(null);
   const [entryCount, setEntryCount] = useState(INITIAL_ENTRY_COUNT);
   const profileQuery = useStoreQuery(visitQueries.horseProfile(horseId, useLocalDay()), { keepsPreviousValue: true });
   const timelineQuery = useStoreQuery(visitQueries.timeline(horseId, filter, entryCount), { keepsPreviousValue: true });
@@ -42,6 +51,13 @@ function HorseDetail({ horseId }: { horseId: string }): ReactElement {
   function changeFilter(nextFilter: TimelineFilter): void {
     setFilter(nextFilter);
     setEntryCount(INITIAL_ENTRY_COUNT);
+  }
+
+  // The filter replaces the summary, which keeps its field and its results above the keyboard.
+  function toggleFilter(): void {
+    setIsFilterOpen(!isFilterOpen);
+    changeFilter(NO_TIMELINE_FILTER);
+    listRef.current?.scrollToTop();
   }
 
   const renderEmptyTimeline = (horse: Horse) =>
@@ -70,10 +86,16 @@ function HorseDetail({ horseId }: { horseId: string }): ReactElement {
         return (
           <Screen
             isScrollable={false}
-            header={<Header action={{ label: 'Edit', onPress: editHorse }} />}
+            header={
+              <Header
+                title={isFilterOpen || isNameScrolledAway ? horse.name : undefined}
+                action={{ label: 'Edit', onPress: editHorse }}
+              />
+            }
             footer={!horse.archived && <HorseActions horse={horse} />}
           >
             <FlashList
+              ref={listRef}
               data={entries}
               keyExtractor={({ visit }) => visit.id}
               renderItem={({ item }) => (
@@ -81,11 +103,13 @@ function HorseDetail({ horseId }: { horseId: string }): ReactElement {
               )}
               ListHeaderComponent={
                 <>
-                  <HorseSummary profile={profile} />
+                  {!isFilterOpen && <HorseSummary profile={profile} />}
                   <TimelineHeader
                     horseId={horseId}
-                    hasVisits={isFiltered || entries.length > 0}
+                    hasVisits={isFilterOpen || isFiltered || entries.length > 0}
                     filter={filter}
+                    isFilterOpen={isFilterOpen}
+                    onToggleFilter={toggleFilter}
                     onChangeFilter={changeFilter}
                   />
                 </>
@@ -97,6 +121,7 @@ function HorseDetail({ horseId }: { horseId: string }): ReactElement {
               }
               onEndReached={() => hasMore && setEntryCount(entries.length + PAGE_ENTRY_COUNT)}
               onEndReachedThreshold={0.5}
+              onScroll={({ nativeEvent }) => setIsNameScrolledAway(nativeEvent.contentOffset.y > NAME_HEIGHT)}
               maintainVisibleContentPosition={{ disabled: true }}
               automaticallyAdjustKeyboardInsets
               keyboardDismissMode="on-drag"

@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import Images from 'lucide-react-native/icons/images';
 import Search from 'lucide-react-native/icons/search';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { HOOVES } from '@/domain/hooves';
 import { PHOTO_TAG_NAMES, PHOTO_TAGS } from '@/domain/photo-tags';
-import { NO_TIMELINE_FILTER, type TimelineFilter } from '@/domain/visit-timeline';
+import type { TimelineFilter } from '@/domain/visit-timeline';
 import { spacing } from '@/shared/theme';
 import { Button, ChipGroup, IconButton, SearchField, Text } from '@/shared/ui';
 
@@ -16,17 +16,20 @@ interface TimelineHeaderProps {
   horseId: string;
   hasVisits: boolean;
   filter: TimelineFilter;
+  isFilterOpen: boolean;
+  onToggleFilter(): void;
   onChangeFilter(filter: TimelineFilter): void;
 }
 
-export function TimelineHeader({ horseId, hasVisits, filter, onChangeFilter }: TimelineHeaderProps): ReactElement {
+export function TimelineHeader({
+  horseId,
+  hasVisits,
+  filter,
+  isFilterOpen,
+  onToggleFilter,
+  onChangeFilter,
+}: TimelineHeaderProps): ReactElement {
   const navigation = useNavigation();
-  const [isFilterOpen, setIsFilterOpen] = useState(false);
-
-  function toggleFilter(): void {
-    setIsFilterOpen(!isFilterOpen);
-    onChangeFilter(NO_TIMELINE_FILTER);
-  }
 
   return (
     <View>
@@ -36,7 +39,7 @@ export function TimelineHeader({ horseId, hasVisits, filter, onChangeFilter }: T
         </Text>
         {hasVisits && (
           <View style={styles.actions}>
-            <IconButton label="Search and filter" icon={Search} isSelected={isFilterOpen} onPress={toggleFilter} />
+            <IconButton label="Search and filter" icon={Search} isSelected={isFilterOpen} onPress={onToggleFilter} />
             <IconButton
               label="Hoof gallery"
               icon={Images}
@@ -83,7 +86,14 @@ export function TimelineHeader({ horseId, hasVisits, filter, onChangeFilter }: T
 }
 
 const styles = StyleSheet.create({
-  titleRow: { minHeight: 48, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', marginVertical: spacing.xs },
+  titleRow: {
+    minHeight: 48,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    marginTop: spacing.xs,
+    marginBottom: 6,
+  },
   title: { flexGrow: 1 },
   actions: { flexDirection: 'row', alignItems: 'center' },
   compare: { marginLeft: spacing.sm },

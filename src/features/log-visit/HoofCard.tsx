@@ -16,25 +16,15 @@ interface HoofCardProps {
   work: HoofWork;
   shoe: Shoe | null;
   onChooseWork(): void;
-  onChangeShoe(): void;
   onTakePhoto(): void;
   /** The hoof's thumbnails. */
   children: ReactNode;
 }
 
-export function HoofCard({
-  hoof,
-  work,
-  shoe,
-  onChooseWork,
-  onChangeShoe,
-  onTakePhoto,
-  children,
-}: HoofCardProps): ReactElement {
+export function HoofCard({ hoof, work, shoe, onChooseWork, onTakePhoto, children }: HoofCardProps): ReactElement {
   const styles = useStyles();
   const { colours } = useTheme();
   const hoofName = HOOF_NAMES[hoof];
-  const shoeText = shoe ? formatShoe(shoe) : 'No shoe set';
   return (
     <Card aria-label={hoofName} style={styles.card}>
       <View style={styles.titleRow}>
@@ -53,11 +43,9 @@ export function HoofCard({
           </View>
         </Touchable>
       </View>
-      <Touchable aria-label={`${hoofName} shoe, ${shoeText}`} onPress={onChangeShoe} style={styles.shoe}>
-        <Text variant="secondary" tone="secondary">
-          {shoeText}
-        </Text>
-      </Touchable>
+      <Text variant="secondary" tone="secondary" style={styles.shoe}>
+        {shoe ? formatShoe(shoe) : 'No shoe set'}
+      </Text>
       <View style={styles.photos}>
         {children}
         <Touchable
@@ -87,7 +75,7 @@ const useStyles = createThemedStyles(({ colours }) => ({
     borderRadius: radius.round,
     backgroundColor: colours.background,
   },
-  shoe: { flexGrow: 1, minHeight: 30, paddingBottom: spacing.sm },
+  shoe: { paddingBottom: spacing.sm },
   photos: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   camera: {
     width: HOOF_THUMBNAIL_SIZE,

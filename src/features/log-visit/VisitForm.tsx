@@ -1,12 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import Paperclip from 'lucide-react-native/icons/paperclip';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { MAX_NOTES_LENGTH, MAX_SHORT_TEXT_LENGTH } from '@/domain/records';
-import { areShoesEqual } from '@/domain/shoes';
 import { getWorkAfterLostShoeSwitch, previewNextDueDate, shouldUpdateUsualShoes } from '@/domain/visit-form';
 import { findNextUnloggedHorse, toStopTarget, type VisitTarget } from '@/domain/visit-target';
-import { getShoesAfterWork } from '@/domain/visit-work';
 import { useStoreQuery, useStoreWrite } from '@/queries/store-query';
 import { visitQueries } from '@/queries/visits';
 import { useFormatter } from '@/shared/format';
@@ -24,6 +22,8 @@ import { useVisitThumbnails } from './use-visit-thumbnails';
 import { VisitNotices } from './VisitNotices';
 import { WorkSection, type WorkValues } from './WorkSection';
 
+const MIN_WIDTH_FOR_INLINE_DUE_DATE = 360;
+
 export interface VisitFormProps {
   target: VisitTarget;
   context: VisitFormContext;
@@ -33,11 +33,16 @@ export interface VisitFormProps {
 }
 
 export function VisitForm({ target, context, onSelectTarget, onFinish }: VisitFormProps): ReactElement {
-  const { horse, usualShoes, otherLastVisitDate, initialValues } = context;
+  const { horse, otherLastVisitDate, initialValues } = context;
   const navigation = useNavigation();
   const toast = useToast();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < MIN_WIDTH_FOR_INLINE_DUE_DATE;
   const { today, formatShortDate } = useFormatter();
-  const { form, values, draftKey, draftPhotos, hasDraft, isSaving, submit } = useVisitForm(target, context);
+  const { form, values, draftKey, draftPhotos, hasDraft, hasUnusualShoes, isSaving, submit } = useVisitForm(
+    target,
+    context,
+  );
   const { data: existing } = useStoreQuery(visitQueries.existingVisit(target, values.date), { enabled: !isSaving });
   const { renderThumbnails, menu } = useVisitThumbnails(draftKey, existing?.photos ?? [], draftPhotos);
   const [restoredDraftDate, setRestoredDraftDate] = useState(context.draftValues?.date ?? null);
@@ -54,8 +59,7 @@ export function VisitForm({ target, context, onSelectTarget, onFinish }: VisitFo
   const tabbedStop = stop && stop.horses.length > 1 ? stop : null;
   const nextHorse = stop && findNextUnloggedHorse(stop, horse.id);
   const nextDueDate = horse.archived ? null : previewNextDueDate(values, otherLastVisitDate, horse.intervalWeeks);
-  const hasUnusualShoes = !areShoesEqual(getShoesAfterWork(values.workPerHoof, values.shoesUsed), usualShoes);
-  const title = target.editedVisitId ? 'Edit visit' : 'Log visit';
+  const dueText = nextDueDate ? `Next due ${formatShortDate(nextDueDate)}` : 'No due date';
 
   function changeWork({ workPerHoof, shoesUsed }: WorkValues): void {
     form.setValue('workPerHoof', workPerHoof);
@@ -85,7 +89,7 @@ export function VisitForm({ target, context, onSelectTarget, onFinish }: VisitFo
       header={
         <Header
           leading="close"
-          title={tabbedStop ? title : `${title}: ${horse.name}`}
+          title={`${target.editedVisitId ? 'Edit visit' : 'Log visit'}: ${horse.name}`}
           onLeave={close}
           trailing={
             <DiscardDraftAction
@@ -124,7 +128,7 @@ export function VisitForm({ target, context, onSelectTarget, onFinish }: VisitFo
         name="date"
         label="Date"
         maximumDate={today}
-        detail={nextDueDate ? `Next due ${formatShortDate(nextDueDate)}` : 'No due date'}
+        {...(isNarrow ? { hint: dueText } : { detail: dueText })}
       />
       <SwitchRow label="Lost shoe: keep the due date" value={values.keepsDueDate} onChange={switchLostShoe} />
       <WorkSection
@@ -138,7 +142,7 @@ export function VisitForm({ target, context, onSelectTarget, onFinish }: VisitFo
         {renderThumbnails(null)}
         <Button label="Attach photos" variant="text" icon={Paperclip} isCompact onPress={() => setIsAttaching(true)} />
       </View>
-      {hasUnusualShoes && values.shoesUsed.length > 0 && (
+      {hasUnusualShoes && (
         <SwitchRow
           label={`Save as ${horse.name}'s usual shoes`}
           value={shouldUpdateUsualShoes(values, otherLastVisitDate)}

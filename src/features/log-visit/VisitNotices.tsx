@@ -24,7 +24,8 @@ export function VisitNotices({
   restoredDraftDate,
   isAlreadyLogged,
 }: VisitNoticesProps): ReactElement {
-  const { formatLongDate } = useFormatter();
+  const { today, formatLongDate } = useFormatter();
+  const isTodaysDraft = restoredDraftDate === today;
   const recordName = editedVisitId ? 'visit' : 'horse';
   const { data: record } = useStoreQuery(recordQueries.byId(recordName, editedVisitId ?? horse.id));
   return (
@@ -32,7 +33,15 @@ export function VisitNotices({
       {record === null && <DeletedRecordBanner recordName={recordName} />}
       {!!horse.handlingWarning && <Banner icon={TriangleAlert} message={horse.handlingWarning} />}
       {restoredDraftDate && (
-        <Banner tone="accent" icon={History} message={`Your unsaved draft for ${formatLongDate(restoredDraftDate)}.`} />
+        <Banner
+          tone={isTodaysDraft ? 'accent' : 'warning'}
+          icon={History}
+          message={
+            isTodaysDraft
+              ? 'Your draft, not saved yet.'
+              : `Your draft for ${formatLongDate(restoredDraftDate)}, not saved yet.`
+          }
+        />
       )}
       {isAlreadyLogged && (
         <Banner tone="neutral" icon={Info} message={`${horse.name} already has a visit on this date.`} />

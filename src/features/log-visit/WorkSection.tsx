@@ -5,7 +5,7 @@ import { HOOVES, type Hoof } from '@/domain/hooves';
 import type { Shoe } from '@/domain/records';
 import { findShoe } from '@/domain/shoes';
 import type { VisitFormValues } from '@/domain/visit-form';
-import { adjustWorkToShoes, getShoesAfterWork } from '@/domain/visit-work';
+import { adjustWorkToShoes, findHoofMissingShoe, getShoesAfterWork, type WorkPerHoof } from '@/domain/visit-work';
 import { ShoeEditor } from '@/features/shoe-picker';
 import { useStoreQuery } from '@/queries/store-query';
 import { visitQueries } from '@/queries/visits';
@@ -34,8 +34,11 @@ export function WorkSection({ horseId, draftKey, values, onChange, renderThumbna
   const [shoeEdit, setShoeEdit] = useState<{ hoof: Hoof; baseValues: WorkValues } | null>(null);
   const wornShoes = getShoesAfterWork(workPerHoof, shoesUsed);
 
-  function openShoeEditor(hoof: Hoof): void {
-    setShoeEdit({ hoof, baseValues: values });
+  function changeWork(changedWork: WorkPerHoof): void {
+    const changedValues = { shoesUsed, workPerHoof: changedWork };
+    onChange(changedValues);
+    const hoof = findHoofMissingShoe(changedWork, shoesUsed);
+    if (hoof) setShoeEdit({ hoof, baseValues: changedValues });
   }
 
   function changeShoes(shoes: Shoe[]): void {
@@ -47,7 +50,7 @@ export function WorkSection({ horseId, draftKey, values, onChange, renderThumbna
     <View>
       <SectionHeader
         title="Work done"
-        action={{ label: 'Change shoes', onPress: () => openShoeEditor('LF') }}
+        action={{ label: 'Change shoes', onPress: () => setShoeEdit({ hoof: 'LF', baseValues: values }) }}
         style={styles.header}
       />
       <View style={styles.grid}>
@@ -58,7 +61,6 @@ export function WorkSection({ horseId, draftKey, values, onChange, renderThumbna
               work={workPerHoof[hoof]}
               shoe={findShoe(wornShoes, hoof)}
               onChooseWork={() => setWorkHoof(hoof)}
-              onChangeShoe={() => openShoeEditor(hoof)}
               onTakePhoto={() =>
                 navigation.navigate('Capture', { section: hoof, draftKey, guidePhotoId: latestPhotoIds?.[hoof] })
               }
@@ -68,12 +70,7 @@ export function WorkSection({ horseId, draftKey, values, onChange, renderThumbna
           </View>
         ))}
       </View>
-      <WorkSheet
-        hoof={workHoof}
-        workPerHoof={workPerHoof}
-        onChange={(work) => onChange({ shoesUsed, workPerHoof: work })}
-        onClose={() => setWorkHoof(null)}
-      />
+      <WorkSheet hoof={workHoof} workPerHoof={workPerHoof} onChange={changeWork} onClose={() => setWorkHoof(null)} />
       <Sheet
         isOpen={shoeEdit !== null}
         title="Shoes used"

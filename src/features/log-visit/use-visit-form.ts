@@ -1,8 +1,10 @@
 import { useMemo } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import type { Photo } from '@/domain/records';
+import { areShoesEqual } from '@/domain/shoes';
 import { isSameVisitContent, type VisitFormValues } from '@/domain/visit-form';
 import type { VisitTarget } from '@/domain/visit-target';
+import { getShoesAfterWork } from '@/domain/visit-work';
 import { useStoreQuery, useStoreWrite } from '@/queries/store-query';
 import { visitQueries } from '@/queries/visits';
 import { useFormatter } from '@/shared/format';
@@ -21,13 +23,15 @@ interface VisitFormState {
   draftPhotos: Photo[];
   /** True when there is something that closing keeps as a draft. */
   hasDraft: boolean;
+  /** True when the visit leaves the horse in shoes that differ from its configuration. */
+  hasUnusualShoes: boolean;
   isSaving: boolean;
   submit(onSaved: (savedVisit: SavedVisit) => void): void;
 }
 
 export function useVisitForm(
   target: VisitTarget,
-  { horse, initialValues, draftValues }: VisitFormContext,
+  { horse, usualShoes, initialValues, draftValues }: VisitFormContext,
 ): VisitFormState {
   const toast = useToast();
   const { today, formatLongDate } = useFormatter();
@@ -41,6 +45,9 @@ export function useVisitForm(
   const hasDraft = draftPhotos.length > 0 || !isSameVisitContent(values, initialValues);
   const autosave = useDraftAutosave(draftKey, hasDraft ? values : null);
 
+  const wornShoes = getShoesAfterWork(values.workPerHoof, values.shoesUsed);
+  const hasUnusualShoes = wornShoes.length > 0 && !areShoesEqual(wornShoes, usualShoes);
+
   const save = useStoreWrite(saveVisit, {
     onSuccess: ({ nextDueDate }) => {
       const outcome = target.editedVisitId ? 'Visit saved' : `${horse.name} logged`;
@@ -51,10 +58,11 @@ export function useVisitForm(
   function submit(onSaved: (savedVisit: SavedVisit) => void): void {
     void form.handleSubmit((validValues) => {
       autosave.flush();
-      save.mutate({ ...target, initialValues, values: validValues }, { onSuccess: onSaved });
+      const updatesUsualShoes = hasUnusualShoes && validValues.updatesUsualShoes;
+      save.mutate({ ...target, initialValues, values: { ...validValues, updatesUsualShoes } }, { onSuccess: onSaved });
     })();
   }
 
   const isSaving = save.isPending || save.isSuccess;
-  return { form, values, draftKey, draftPhotos, hasDraft, isSaving, submit };
+  return { form, values, draftKey, draftPhotos, hasDraft, hasUnusualShoes, isSaving, submit };
 }

@@ -52,6 +52,9 @@ export function ShoeCard({ shoe, recentSizes, onChange, onCopy }: ShoeCardProps)
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.sizes}
         >
+          <Text aria-hidden variant="caption" tone="secondary" style={styles.sizesLabel}>
+            Recent sizes
+          </Text>
           {recentSizes.map((size) => (
             <Chip
               key={size}
@@ -107,6 +110,7 @@ const styles = StyleSheet.create({
   card: { marginVertical: spacing.xs, paddingBottom: spacing.xs },
   title: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   name: { flex: 1 },
-  sizes: { gap: 6, paddingVertical: spacing.xs },
+  sizes: { alignItems: 'center', gap: 6, paddingVertical: spacing.xs },
+  sizesLabel: { marginRight: spacing.xs },
   copyActions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.lg },
 });

@@ -26,7 +26,7 @@ export function ShoeTypeField({ value, onChange, children }: ShoeTypeFieldProps)
 
   const picker = (
     <Picker
-      aria-label={LABEL}
+      accessibilityLabel={LABEL}
       prompt={LABEL}
       selectedValue={value}
       onValueChange={(type) => onChange(type)}
