@@ -12,7 +12,8 @@ export async function renderHorseDetail(options: Parameters<typeof renderApp>[0]
   const device = await renderApp(options);
   await pressButton(/^Clients/);
   await pressButton(/Hannah Price/);
-  await pressButton(/Bramble.*(Due|overdue|Archived|Never visited)/);
+  await screen.findByText('Horses');
+  await userEvent.press(await screen.findByText('Bramble'));
   await screen.findByText('Visit history');
   return device;
 }
