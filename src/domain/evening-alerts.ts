@@ -5,7 +5,7 @@ import type { Reminder } from './reminders';
 import { fromWallClock, toLocalDate } from './time-zones';
 
 /** Alerts are scheduled this far ahead, because the app may not be opened on the day. */
-export const EVENING_ALERT_DAY_COUNT = 14;
+export const EVENING_ALERT_DAY_COUNT = 7;
 
 export interface EveningAlert {
   firesAt: Instant;

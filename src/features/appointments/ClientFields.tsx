@@ -46,7 +46,7 @@ export function ClientFields({ form, draft, clients }: ClientFieldsProps): React
     <View>
       <SelectField
         label="Client"
-        placeholder="Choose a client"
+        placeholder="Who is it for?"
         searchPlaceholder="Search by name or town"
         options={clients.map(({ id, name, town }) => ({ value: id, label: name, description: town }))}
         value={field.value}

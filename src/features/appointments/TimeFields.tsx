@@ -95,6 +95,7 @@ function TownDays({ form, town, nearDate }: TownDaysProps): ReactElement | null 
           <Chip
             key={start}
             role="radio"
+            style={styles.chip}
             label={formatter.formatDateTime(start)}
             isSelected={slot.date === date && slot.time === time}
             onPress={() => {
@@ -110,5 +111,6 @@ function TownDays({ form, town, nearDate }: TownDaysProps): ReactElement | null 
 
 const styles = StyleSheet.create({
   suggestions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  chip: { flexGrow: 1 },
   title: { width: '100%' },
 });

@@ -49,6 +49,7 @@ export function TemplateEditor({ control }: { control: Control<TemplateValues> }
         ref={field.ref}
         label="Message"
         value={template}
+        hint="Tap a detail below to add it. It is filled in for each client."
         multiline
         maxLength={MAX_TEMPLATE_LENGTH}
         selection={insertedSelection}

@@ -30,6 +30,13 @@ describe('the appointment form', () => {
     expect(await screen.findByText('Booked · Tomorrow, 08:00')).toBeOnTheScreen();
   });
 
+  test("choosing another client selects that client's horses", async () => {
+    await press(/^Client, /);
+    await press(/Tom Aldous/, 'radio');
+
+    expect(await screen.findByRole('checkbox', { name: /Bramble/, checked: true })).toBeOnTheScreen();
+  });
+
   test('lengthens the appointment for another horse', async () => {
     await press(/Pip/, 'checkbox');
 
