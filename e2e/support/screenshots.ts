@@ -13,6 +13,8 @@ interface ScreenshotOptions {
   widths?: (keyof typeof PHONE_VIEWPORTS)[];
   /** Overrides the phone's height, to show the whole of a screen that scrolls. */
   height?: number;
+  /** Leaves the pointer where it is, to show a drag in progress. */
+  keepsPointer?: boolean;
 }
 
 async function saveContactSheet(page: Page, name: string, images: Buffer[]): Promise<void> {
@@ -31,11 +33,11 @@ async function saveContactSheet(page: Page, name: string, images: Buffer[]): Pro
 export async function takeScreenshots(
   page: Page,
   name: string,
-  { themes = ['light', 'dark'], widths = [390, 320], height }: ScreenshotOptions = {},
+  { themes = ['light', 'dark'], widths = [390, 320], height, keepsPointer = false }: ScreenshotOptions = {},
 ): Promise<void> {
   const originalViewport = page.viewportSize()!;
   const images: Buffer[] = [];
-  await page.mouse.move(0, 0);
+  if (!keepsPointer) await page.mouse.move(0, 0);
   for (const width of widths) {
     await page.setViewportSize({ width, height: height ?? PHONE_VIEWPORTS[width].height });
     for (const theme of themes) {

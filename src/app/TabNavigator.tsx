@@ -1,10 +1,12 @@
 import { createBottomTabNavigator, type BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import House from 'lucide-react-native/icons/house';
 import Settings from 'lucide-react-native/icons/settings';
 import Truck from 'lucide-react-native/icons/truck';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CalendarScreen } from '@/features/calendar';
 import { CameraButton } from '@/features/capture';
 import { ClientsScreen } from '@/features/clients';
 import { HubScreen } from '@/features/hub';
@@ -43,6 +45,7 @@ export function TabNavigator(): ReactElement {
       }}
     >
       <Tab.Screen name="Hub" component={HubScreen} options={createTabOptions(House)} />
+      <Tab.Screen name="Calendar" getComponent={() => CalendarScreen} options={createTabOptions(CalendarDays)} />
       <Tab.Screen name="Clients" getComponent={() => ClientsScreen} options={createTabOptions(Users)} />
       <Tab.Screen name="Loadout" getComponent={() => LoadoutScreen} options={createTabOptions(Truck)} />
       <Tab.Screen name="Settings" getComponent={() => SettingsScreen} options={createTabOptions(Settings)} />

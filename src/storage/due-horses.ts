@@ -138,3 +138,17 @@ export async function countDueHorses(db: Database, day: LocalDay): Promise<DueCo
     dueThisWeekCount: selectUnbookedHorses(states, range).length,
   };
 }
+
+/** Counts the horses of `listHorsesFallingDue` by due date, reading only the columns that the rule needs. */
+export async function countHorsesFallingDue(
+  db: Database,
+  day: LocalDay,
+  range: DateRange,
+): Promise<Map<CalendarDate, number>> {
+  const condition = between(nextDueDate, range.firstDate, range.lastDate);
+  const states = await selectWithDueState(db, day, aggregateJsonArray(factsRow), condition);
+  const counts = new Map<CalendarDate, number>();
+  for (const { nextDueDate: date } of selectUnbookedHorses(states, range))
+    counts.set(date, (counts.get(date) ?? 0) + 1);
+  return counts;
+}

@@ -43,8 +43,8 @@ export interface DateFormatter {
   formatWeekday(date: CalendarDate, length?: NameLength): string;
   /** "Fri 15". Never adds the year. */
   formatWeekdayAndDay(date: CalendarDate): string;
-  /** "January" */
-  formatMonth(date: CalendarDate): string;
+  /** "January", or "Jan" when `length` is short */
+  formatMonth(date: CalendarDate, length?: NameLength): string;
   /** "18–24 January" or "25 Jan – 7 Feb" */
   formatRange(range: DateRange): string;
 }
@@ -95,7 +95,7 @@ export function createDateFormatter(today: CalendarDate, isMonthFirst: boolean):
     },
     formatWeekday,
     formatWeekdayAndDay: (date) => `${formatWeekday(date)} ${getDay(date)}`,
-    formatMonth: (date) => getMonthName(date, 'long') + (isOtherYear(date) ? ` ${getYear(date)}` : ''),
+    formatMonth: (date, length = 'long') => getMonthName(date, length) + (isOtherYear(date) ? ` ${getYear(date)}` : ''),
     formatRange({ firstDate, lastDate }) {
       if (firstDate === lastDate) return formatDate(firstDate, 'long');
       if (firstDate.slice(0, 7) === lastDate.slice(0, 7)) {

@@ -1,0 +1,56 @@
+import { APPOINTMENT_STATUS_NAMES } from '@/domain/appointments';
+import type { Block } from '@/domain/calendar-layout';
+import { getClientShortName } from '@/domain/client-short-name';
+import { formatAddress, type Stop } from '@/domain/stops';
+import { formatCount, joinDetails, type Formatter } from '@/shared/format';
+
+/** The first line is the title. */
+export type BlockLines = [title: string, ...details: string[]];
+
+function getStatusName({ appointment: { status } }: Stop): string | null {
+  return status === 'booked' ? null : APPOINTMENT_STATUS_NAMES[status];
+}
+
+function formatHorseNames({ horses }: Stop): string {
+  return horses.length === 0 ? 'No horses' : horses.map(({ name }) => name).join(', ');
+}
+
+function listWarnings({ horses }: Stop): string[] {
+  return horses.filter((horse) => horse.handlingWarning).map((horse) => `${horse.name}: ${horse.handlingWarning}`);
+}
+
+/** Returns the block's name for screen readers. */
+export function describeBlock({ stop, date, isContinuation }: Block, formatter: Formatter): string {
+  const { start, durationMin } = stop.appointment;
+  return [
+    stop.client.name,
+    formatter.formatLongWeekdayDate(date),
+    formatter.formatTimeRange(start, durationMin),
+    isContinuation && 'from the day before',
+    formatHorseNames(stop),
+    getStatusName(stop),
+    ...listWarnings(stop),
+  ]
+    .filter(Boolean)
+    .join(', ');
+}
+
+/** For a week's column: the surname, then a horse on each line, or their count when they exceed `lineCount`. */
+export function listNarrowLines({ client, horses }: Stop, lineCount: number): BlockLines {
+  const details = horses.length < lineCount ? horses.map(({ name }) => name) : [formatCount(horses.length, 'horse')];
+  return [getClientShortName(client.name), ...details.slice(0, lineCount - 1)];
+}
+
+/** For the day view: as many details as fit in `lineCount` lines, most important first. */
+export function listWideLines(stop: Stop, lineCount: number, formatter: Formatter): BlockLines {
+  const { appointment, client } = stop;
+  const horseNames = formatHorseNames(stop);
+  if (lineCount === 1) return [joinDetails([client.name, formatter.formatTime(appointment.start), horseNames])];
+  const time = joinDetails([
+    getStatusName(stop),
+    formatter.formatTimeRange(appointment.start, appointment.durationMin),
+  ]);
+  if (lineCount === 2) return [client.name, joinDetails([time, horseNames])];
+  const details = [time, horseNames, formatAddress(client), ...listWarnings(stop)].filter(Boolean);
+  return [client.name, ...details.slice(0, lineCount - 1)];
+}
