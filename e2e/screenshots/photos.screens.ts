@@ -35,13 +35,13 @@ test('camera with the last photo as a guide', async ({ account, openDevice }) =>
   const visit = visits[0]!;
   const photo = buildPhoto({ horseId: visit.horseId, visitId: visit.id, section: 'LF' });
   await pushRecords(account, { client: [client], horse: horses, visit: [visit], photo: [photo] });
-  await uploadPhoto(account, photo.id, await readSamplePhoto('chestnut-dorsal.jpg'));
+  await uploadPhoto(account, photo.id, await readSamplePhoto('grey-lateral.jpg'));
   const page = await openDevice();
   await page.getByRole('tab', { name: 'Clients' }).click();
   await pressButton(page, /Hannah Price/);
   await pressButton(page, /^Bramble/);
   await pressButton(page, 'Log visit');
-  await pressButton(page, /photo.*left fore|left fore.*photo/i);
+  await pressButton(page, 'Take a photo of the left fore');
   await pressButton(page, 'Take photo');
   await expect(page.getByText('1 saved to this visit.')).toBeVisible();
   await page.getByRole('img', { name: 'Viewfinder' }).click();

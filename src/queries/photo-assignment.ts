@@ -1,7 +1,11 @@
 import type { Instant } from '@/domain/dates';
-import type { VisitSummary } from '@/domain/photo-assignment';
-import type { LocalDay } from '@/storage/due-horses';
-import { getHorseSuggestions, listVisitSummaries, type HorseSuggestions } from '@/storage/photo-assignment';
+import { listDueHorses, type DueHorse, type LocalDay } from '@/storage/due-horses';
+import {
+  findHorseWithVisits,
+  getHorseSuggestions,
+  type HorseSuggestions,
+  type HorseWithVisits,
+} from '@/storage/photo-assignment';
 import type { StoreQuery } from './store-query';
 
 export const assignmentQueries = {
@@ -9,8 +13,12 @@ export const assignmentQueries = {
     key: ['assignment', 'horseSuggestions', day, takenAt],
     read: (db) => getHorseSuggestions(db, day, takenAt),
   }),
-  visits: (horseId: string): StoreQuery<VisitSummary[]> => ({
-    key: ['assignment', 'visits', horseId],
-    read: (db) => listVisitSummaries(db, horseId),
+  horseWithVisits: (day: LocalDay, horseId: string): StoreQuery<HorseWithVisits | null> => ({
+    key: ['assignment', 'horseWithVisits', day, horseId],
+    read: (db) => findHorseWithVisits(db, day, horseId),
+  }),
+  allHorses: (day: LocalDay): StoreQuery<DueHorse[]> => ({
+    key: ['assignment', 'allHorses', day],
+    read: (db) => listDueHorses(db, day),
   }),
 };

@@ -1,4 +1,4 @@
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, sql } from 'drizzle-orm';
 import { indexById } from '@/domain/collections';
 import { addMinutes, type CalendarDate, type Instant } from '@/domain/dates';
 import { createId } from '@/domain/ids';
@@ -21,7 +21,7 @@ import { findDeviceValue, saveDeviceValue } from './device-values';
 import { listDueHorses, type DueHorse, type LocalDay } from './due-horses';
 import { listStoredRecords } from './records/find';
 import { deleteRecords, saveRecords, updateRecords } from './records/write';
-import { photos, visits } from './schema/records';
+import { horses, photos, visits } from './schema/records';
 import type { Transaction } from './store';
 
 const RECENT_HORSE_IDS_KEY = 'photoAssignment/recentHorseIds';
@@ -32,7 +32,11 @@ export interface HorseSuggestions {
   stop: Stop | null;
   /** The horses of `stop`, then the horses that were last given photos or visited. */
   suggestedHorses: DueHorse[];
-  allHorses: DueHorse[];
+}
+
+export interface HorseWithVisits {
+  horse: DueHorse;
+  visits: VisitSummary[];
 }
 
 export interface Assignment {
@@ -53,7 +57,7 @@ export interface AssignmentResult {
 async function findStopAt(db: Database, takenAt: Instant): Promise<Stop | null> {
   const slot = { start: addMinutes(takenAt, -OVERRUN_MARGIN_MIN), durationMin: OVERRUN_MARGIN_MIN + EARLY_MARGIN_MIN };
   const stops = await listOverlappingStops(db, slot);
-  const attendedStops = stops.filter(({ appointment, horses }) => appointment.status !== 'noShow' && horses.length > 0);
+  const attendedStops = stops.filter((stop) => stop.appointment.status !== 'noShow' && stop.horses.length > 0);
   return findNearestStop(attendedStops, takenAt);
 }
 
@@ -61,25 +65,28 @@ async function listRecentHorseIds(db: Database): Promise<string[]> {
   return (await findDeviceValue<string[]>(db, RECENT_HORSE_IDS_KEY)) ?? [];
 }
 
+async function listLastVisitedHorseIds(db: Database): Promise<string[]> {
+  const lastVisitDate = sql`(select max(${visits.date}) from ${visits} where ${visits.horseId} = ${horses.id} and ${isLive(visits)})`;
+  const rows = await db
+    .select({ id: horses.id })
+    .from(horses)
+    .where(and(isLive(horses), eq(horses.archived, false)))
+    .orderBy(desc(sql`coalesce(${lastVisitDate}, ${horses.addedOn})`), horses.name)
+    .limit(RECENT_HORSE_COUNT);
+  return rows.map(({ id }) => id);
+}
+
 export async function getHorseSuggestions(db: Database, day: LocalDay, takenAt: Instant): Promise<HorseSuggestions> {
   const stop = await findStopAt(db, takenAt);
-  const allHorses = await listDueHorses(db, day);
-  const horsesById = indexById(allHorses);
-  const getLastDate = (horse: DueHorse) => horse.lastVisitDate ?? horse.addedOn;
-  const lastVisitedIds = allHorses
-    .filter(({ archived }) => !archived)
-    .sort(
-      (first, second) =>
-        Number(getLastDate(first) < getLastDate(second)) - Number(getLastDate(first) > getLastDate(second)),
-    )
-    .map(({ id }) => id);
-
   const stopHorseIds = stop?.horses.map(({ id }) => id) ?? [];
-  const orderedIds = new Set([...stopHorseIds, ...(await listRecentHorseIds(db)), ...lastVisitedIds]);
-  const suggestedHorses = [...orderedIds]
+  const horseIds = [
+    ...new Set([...stopHorseIds, ...(await listRecentHorseIds(db)), ...(await listLastVisitedHorseIds(db))]),
+  ];
+  const horsesById = indexById(await listDueHorses(db, day, { horseIds }));
+  const suggestedHorses = horseIds
     .flatMap((id) => horsesById.get(id) ?? [])
     .slice(0, Math.max(stopHorseIds.length, RECENT_HORSE_COUNT));
-  return { stop, suggestedHorses, allHorses };
+  return { stop, suggestedHorses };
 }
 
 /** Newest first. */
@@ -89,6 +96,15 @@ export function listVisitSummaries(db: Database, horseId: string): Promise<Visit
     .from(visits)
     .where(and(eq(visits.horseId, horseId), isLive(visits)))
     .orderBy(desc(visits.date));
+}
+
+export async function findHorseWithVisits(
+  db: Database,
+  day: LocalDay,
+  horseId: string,
+): Promise<HorseWithVisits | null> {
+  const [horse] = await listDueHorses(db, day, { horseIds: [horseId] });
+  return horse ? { horse, visits: await listVisitSummaries(db, horseId) } : null;
 }
 
 async function createPhotoVisit(

@@ -50,12 +50,12 @@ export function AssignSheet({ photos, isOpen, onClose, onAssigned }: AssignSheet
   const footer = (
     <Button
       label={horse ? `Assign to ${horse.name}` : 'Choose a horse'}
-      isDisabled={!visit || form.isLoadingVisits}
+      isDisabled={!visit || form.isLoadingHorse}
       isLoading={assign.isPending}
       onPress={submitAssignment}
     />
   );
-  const hasNoHorses = suggestions?.allHorses.length === 0;
+  const hasNoHorses = suggestions?.suggestedHorses.length === 0 && !horse;
   return (
     <Sheet
       isOpen={isOpen && photos.length > 0}

@@ -1,6 +1,8 @@
 import Search from 'lucide-react-native/icons/search';
 import { useMemo, useState, type ReactElement } from 'react';
-import { sortByName } from '@/domain/search';
+import { useLocalDay } from '@/queries/account-context';
+import { assignmentQueries } from '@/queries/photo-assignment';
+import { useStoreQuery } from '@/queries/store-query';
 import { joinDetails } from '@/shared/format';
 import { ChipGroup, OptionSheet, type SheetOption } from '@/shared/ui';
 import type { DueHorse } from '@/storage/due-horses';
@@ -13,20 +15,18 @@ interface HorseFieldProps {
   onSelect(horseId: string): void;
 }
 
-function toSearchOptions(horses: readonly DueHorse[]): SheetOption<string>[] {
-  return sortByName(horses).map(({ id, name, clientName, town, archived }) => ({
-    value: id,
-    label: name,
-    description: joinDetails([clientName, town, archived && 'Archived']),
-  }));
+function toSearchOption({ id, name, clientName, town, archived }: DueHorse): SheetOption<string> {
+  return { value: id, label: name, description: joinDetails([clientName, town, archived && 'Archived']) };
 }
 
 export function HorseField({ suggestions, horse, onSelect }: HorseFieldProps): ReactElement {
-  const { stop, suggestedHorses, allHorses } = suggestions;
+  const { stop, suggestedHorses } = suggestions;
   const [isSearching, setSearching] = useState(false);
-  const searchOptions = useMemo(() => (isSearching ? toSearchOptions(allHorses) : []), [allHorses, isSearching]);
+  const { data: allHorses } = useStoreQuery(assignmentQueries.allHorses(useLocalDay()), { enabled: isSearching });
+  const searchOptions = useMemo(() => allHorses?.map(toSearchOption), [allHorses]);
 
-  const chipHorses = horse && !suggestedHorses.includes(horse) ? [...suggestedHorses, horse] : suggestedHorses;
+  const isChosenBySearch = horse && !suggestedHorses.some(({ id }) => id === horse.id);
+  const chipHorses = isChosenBySearch ? [...suggestedHorses, horse] : suggestedHorses;
   const options = chipHorses.map(({ id, name, clientId, clientName }) => {
     const isAmbiguous = chipHorses.some((other) => other.id !== id && other.name === name);
     const isFromAnotherYard = stop !== null && clientId !== stop.client.id;
@@ -44,10 +44,10 @@ export function HorseField({ suggestions, horse, onSelect }: HorseFieldProps): R
         <IconChip label="Search horses" icon={Search} onPress={() => setSearching(true)} />
       </ChipGroup>
       <OptionSheet
-        isOpen={isSearching}
+        isOpen={isSearching && searchOptions !== undefined}
         title="Choose a horse"
         searchPlaceholder="Horse, client or town"
-        options={searchOptions}
+        options={searchOptions ?? []}
         value={horse?.id ?? null}
         onSelect={onSelect}
         onClose={() => setSearching(false)}

@@ -31,8 +31,8 @@ export interface AssignmentForm {
   visits: VisitSummary[];
   /** Null until a horse is chosen and its visits have loaded. */
   visit: VisitChoice | null;
-  /** True while `visits` still belongs to the previous horse, which keeps the sheet's height steady. */
-  isLoadingVisits: boolean;
+  /** True while `horse` and `visits` are still the previous choice, which keeps the sheet's height steady. */
+  isLoadingHorse: boolean;
   keepsDueDate: boolean;
   section: SectionChoice;
   edit(edits: AssignmentEdits): void;
@@ -51,10 +51,9 @@ export function useAssignmentForm(photos: readonly Photo[], isOpen: boolean): As
   // With several horses at the appointment, a guess would move the wrong horse's due date.
   const onlyStopHorse = suggestions?.stop?.horses.length === 1 ? suggestions.stop.horses[0] : undefined;
   const horseId = edits.horseId ?? firstPhoto?.horseId ?? onlyStopHorse?.id;
-  const horse = suggestions?.allHorses.find(({ id }) => id === horseId) ?? null;
-  const { data: visits, isPlaceholderData } = useStoreQuery(assignmentQueries.visits(horse?.id ?? ''), {
-    enabled: isOpen && !!horse,
-    keepsPreviousValue: horse !== null,
+  const { data: chosen, isPlaceholderData } = useStoreQuery(assignmentQueries.horseWithVisits(day, horseId ?? ''), {
+    enabled: isOpen && horseId !== undefined,
+    keepsPreviousValue: horseId !== undefined,
   });
 
   const localDate = firstPhoto ? toLocalDate(firstPhoto.takenAt, day.timeZone) : day.today;
@@ -62,10 +61,12 @@ export function useAssignmentForm(photos: readonly Photo[], isOpen: boolean): As
   return {
     suggestions,
     takenDate,
-    horse,
-    visits: visits ?? [],
-    visit: visits ? (edits.visit ?? getDefaultVisitChoice(visits, takenDate, firstPhoto?.visitId ?? null)) : null,
-    isLoadingVisits: isPlaceholderData,
+    horse: chosen?.horse ?? null,
+    visits: chosen?.visits ?? [],
+    visit: chosen
+      ? (edits.visit ?? getDefaultVisitChoice(chosen.visits, takenDate, firstPhoto?.visitId ?? null))
+      : null,
+    isLoadingHorse: isPlaceholderData,
     keepsDueDate: edits.keepsDueDate ?? false,
     section: edits.section ?? getInitialSectionChoice(photos),
     edit: (newEdits) => setEdits((previousEdits) => ({ ...previousEdits, ...newEdits })),
