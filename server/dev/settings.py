@@ -11,6 +11,7 @@ from pritchel.settings import Settings
 SERVER_DIRECTORY = Path(__file__).resolve().parent.parent
 DEFAULT_DATABASE_URL = "postgresql://127.0.0.1/pritchel_dev"
 DEV_SECRET_KEY = "pritchel-development-secret-never-for-production"
+DEV_BCRYPT_ROUNDS = 4
 DEV_RATE_LIMIT = 1_000_000
 
 
@@ -28,7 +29,7 @@ def create_dev_settings(database_url: str, data_directory: Path) -> Settings:
         database_url=PostgresDsn(database_url),
         secret_key=SecretStr(DEV_SECRET_KEY),
         photo_directory=data_directory / "photos",
-        bcrypt_rounds=4,
+        bcrypt_rounds=int(os.environ.get("PRITCHEL_BCRYPT_ROUNDS") or DEV_BCRYPT_ROUNDS),
         sign_in_limit_per_email=DEV_RATE_LIMIT,
         sign_in_limit_per_ip=DEV_RATE_LIMIT,
         code_request_limit_per_email=DEV_RATE_LIMIT,

@@ -7,6 +7,7 @@ import {
   type QueryKey,
   type UseMutationOptions,
   type UseMutationResult,
+  type UseQueryOptions,
   type UseQueryResult,
 } from '@tanstack/react-query';
 import type { Database } from '@/storage/database';
@@ -31,14 +32,23 @@ function selectValue<Value>(result: TrackedResult<Value>): Value {
   return result.value;
 }
 
-/** Runs `query`, and runs it again after any commit to a table that it read. */
-export function useStoreQuery<Value>(query: StoreQuery<Value>, options: StoreQueryOptions = {}): UseQueryResult<Value> {
-  const { store } = useAccount();
-  return useQuery({
+export function createStoreQueryOptions<Value>(
+  store: Store,
+  query: StoreQuery<Value>,
+): UseQueryOptions<TrackedResult<Value>, Error, Value> {
+  return {
     queryKey: [STORE_KEY_PREFIX, ...query.key],
     queryFn: () => store.readTracked(query.read),
     select: selectValue<Value>,
     staleTime: Infinity,
+  };
+}
+
+/** Runs `query`, and runs it again after any commit to a table that it read. */
+export function useStoreQuery<Value>(query: StoreQuery<Value>, options: StoreQueryOptions = {}): UseQueryResult<Value> {
+  const { store } = useAccount();
+  return useQuery({
+    ...createStoreQueryOptions(store, query),
     enabled: options.enabled,
     placeholderData: options.keepsPreviousValue ? keepPreviousData : undefined,
   });

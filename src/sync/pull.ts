@@ -30,19 +30,20 @@ async function fetchPage(store: Store, api: Api, cursor: string | null): Promise
   return response;
 }
 
-async function storePage(store: Store, response: PullResponse, onProgress: ProgressListener): Promise<void> {
-  await store.write((transaction) => applyPulledPage(transaction, toPulledPage(response)));
-  onProgress(response.progress);
+export function storePage(store: Store, response: PullResponse): Promise<void> {
+  return store.write((transaction) => applyPulledPage(transaction, toPulledPage(response)));
 }
 
 async function pullPages(store: Store, api: Api, onProgress: ProgressListener): Promise<void> {
   const { cursor } = await store.read(getPullState);
   let response = await fetchPage(store, api, cursor);
   while (response.hasMore) {
+    onProgress(response.progress);
     // The next page downloads while this one is stored.
-    [response] = await Promise.all([fetchPage(store, api, response.cursor), storePage(store, response, onProgress)]);
+    [response] = await Promise.all([fetchPage(store, api, response.cursor), storePage(store, response)]);
   }
-  await storePage(store, response, onProgress);
+  await storePage(store, response);
+  onProgress(response.progress);
 }
 
 /** Stores every change after the saved cursor, starting again from the first page if the cursor has expired. */

@@ -9,16 +9,29 @@ export interface ApiServer {
   apiUrl: string;
   databaseUrl: string;
   port: number;
+  processId: number;
   stop(signal?: NodeJS.Signals): Promise<void>;
 }
 
-/** Starts the development API on a migrated database. `requestedPort` 0 picks a free port. */
-export async function spawnApiProcess(databaseUrl: string, requestedPort = 0): Promise<ApiServer> {
-  const port = await probePort(requestedPort);
+interface ApiProcessOptions {
+  /** The default is a free port. */
+  port?: number;
+  workerCount?: number;
+  bcryptRounds?: number;
+}
+
+/** Starts the development API on a migrated database. */
+export async function spawnApiProcess(databaseUrl: string, options: ApiProcessOptions = {}): Promise<ApiServer> {
+  const port = await probePort(options.port ?? 0);
   const apiUrl = toLocalUrl(port);
-  const apiProcess = spawn(PYTHON_PATH, ['-m', 'dev.api'], {
+  const apiProcess = spawn(PYTHON_PATH, ['-m', 'dev.api', '--workers', String(options.workerCount ?? 1)], {
     cwd: SERVER_DIRECTORY,
-    env: { ...process.env, DATABASE_URL: databaseUrl, PRITCHEL_API_PORT: String(port) },
+    env: {
+      ...process.env,
+      DATABASE_URL: databaseUrl,
+      PRITCHEL_API_PORT: String(port),
+      PRITCHEL_BCRYPT_ROUNDS: options.bcryptRounds?.toString(),
+    },
     stdio: ['ignore', 'ignore', 'inherit'],
   });
   const exitController = new AbortController();
@@ -29,6 +42,7 @@ export async function spawnApiProcess(databaseUrl: string, requestedPort = 0): P
     apiUrl,
     databaseUrl,
     port,
+    processId: apiProcess.pid!,
     async stop(signal) {
       apiProcess.kill(signal);
       await exitPromise;

@@ -28,7 +28,7 @@ afterAll(async () => {
 async function restartApiProcesses() {
   await Promise.all([writerApi.stop('SIGKILL'), readerApi.stop('SIGKILL')]);
   [writerApi, readerApi] = await Promise.all(
-    [writerApi, readerApi].map(({ port }) => spawnApiProcess(postgres.databaseUrl, port)),
+    [writerApi, readerApi].map(({ port }) => spawnApiProcess(postgres.databaseUrl, { port })),
   );
 }
 
