@@ -17,8 +17,14 @@ export function parsePhone(text: string, regionCode: string): string | null {
   return phone?.isPossible() && !phone.ext ? phone.number : null;
 }
 
+const possibilityCache = new Map<string, boolean>();
+
+/** Results are cached, because parsing is slow and the reminder lists check the same numbers after every write. */
 export function isPossiblePhone(phone: string | null): phone is string {
-  return phone !== null && isPossiblePhoneNumber(phone);
+  if (phone === null) return false;
+  const isPossible = possibilityCache.get(phone) ?? isPossiblePhoneNumber(phone);
+  possibilityCache.set(phone, isPossible);
+  return isPossible;
 }
 
 /** Formats an E.164 number as it is dialled from `regionCode`, so that `parsePhone` reads it back unchanged. */
