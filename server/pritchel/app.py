@@ -15,6 +15,8 @@ from pritchel.body_limit import BodyLimitMiddleware
 from pritchel.context import Adapters, create_context
 from pritchel.dependencies import MAX_REQUEST_TRANSACTIONS
 from pritchel.errors import ErrorResponse, install_error_handlers
+from pritchel.exports.router import router as exports_router
+from pritchel.imports.router import router as imports_router
 from pritchel.logs import RequestLogMiddleware
 from pritchel.photos.router import router as photos_router
 from pritchel.reminders.router import router as reminders_router
@@ -31,6 +33,8 @@ ROUTERS = [
     sync_router,
     photos_router,
     reminders_router,
+    imports_router,
+    exports_router,
     live_router,
 ]
 

@@ -19,6 +19,8 @@ PUBLIC_ROUTES = {
     "POST /billing/app-store/notifications",
 }
 ROUTES_ALLOWED_WHEN_LAPSED = {
+    "GET /exports/archive",
+    "GET /exports/summary",
     "GET /photos/{photo_id}",
     "GET /sync/pull",
     "POST /account/delete",

@@ -22,7 +22,9 @@ _NON_XML_CHARACTERS = re.compile("[\x00-\x1f\ufffe\uffff]")
 def draw_markup(photo: Record, image_name: str) -> str:
     width, height, rotation = photo.width, photo.height, photo.rotation_degrees
     frame_width, frame_height = (height, width) if rotation % 180 else (width, height)
-    transform = f"translate({frame_width / 2} {frame_height / 2}) rotate({rotation}) translate({-width / 2} {-height / 2})"
+    transform = (
+        f"translate({frame_width / 2} {frame_height / 2}) rotate({rotation}) translate({-width / 2} {-height / 2})"
+    )
     shapes = "".join(_draw_stroke(stroke, width, height, rotation) for stroke in photo.markup if stroke["points"])
     return (
         f'<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 {frame_width} {frame_height}">'
@@ -61,7 +63,8 @@ def _draw_stroke(stroke: Mapping[str, Any], width: int, height: int, rotation: i
             return (
                 f'<text transform="translate({start_x:.1f} {start_y:.1f}) rotate({-rotation})" fill="{colour}"'
                 f' stroke="#000" paint-order="stroke" font-family="sans-serif" font-weight="bold"'
-                f' font-size="{long_edge * FONT_SIZE:.0f}" text-anchor="middle" dominant-baseline="central">{text}</text>'
+                f' font-size="{long_edge * FONT_SIZE:.0f}" text-anchor="middle" dominant-baseline="central">'
+                f"{text}</text>"
             )
         case _:
             # Repeating the last point makes a stroke of one point visible as a dot.

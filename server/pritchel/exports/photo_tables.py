@@ -27,7 +27,9 @@ def iterate_photo_paths(source: ExportSource) -> Iterator[tuple[Record, str]]:
     visit_date = select(Visit.date).where(Visit.owner_id == Photo.owner_id, Visit.id == Photo.visit_id)
     for photo in source.stream(Photo, Photo.taken_at, extra_columns=[visit_date.label("visit_date")]):
         taken_at = photo.taken_at.astimezone(source.time_zone)
-        directory = f"{horse_directories.get(photo.horse_id, unassigned_directory)}/{photo.visit_date or taken_at.date()}"
+        directory = (
+            f"{horse_directories.get(photo.horse_id, unassigned_directory)}/{photo.visit_date or taken_at.date()}"
+        )
         name = " ".join(filter(None, [f"{taken_at:%H%M%S}", photo.section, photo.hoof_view]))
         yield photo, paths.allocate(directory, name)
 

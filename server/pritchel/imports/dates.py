@@ -73,7 +73,9 @@ class DateParser:
         is_day_first = self.order == "dayFirst" and not re.match(r"(?:19|20)\d\d(?:\D|\d{4})", date_text)
         # A component that `text` omits differs between the results for two defaults.
         first, second = (
-            parser.parse(date_text, default=dt.datetime.combine(default, dt.time()), dayfirst=is_day_first, ignoretz=True)
+            parser.parse(
+                date_text, default=dt.datetime.combine(default, dt.time()), dayfirst=is_day_first, ignoretz=True
+            )
             for default in (dt.date(2000, 1, 1), dt.date(2004, 3, 3))
         )
         if (first.month, first.day) != (second.month, second.day):

@@ -85,7 +85,9 @@ class Row:
 
     def report(self, code: ProblemCode, cell: Cell | None = None) -> None:
         field, text = (cell.field, cell.text) if cell else (None, self.summary)
-        self._problems.append(ImportProblem(row_number=self.number, code=code, field=field, value=abbreviate_text(text)))
+        self._problems.append(
+            ImportProblem(row_number=self.number, code=code, field=field, value=abbreviate_text(text))
+        )
 
     def reject(self, code: ProblemCode, cell: Cell, notes: list[str]) -> None:
         """Report `cell` and keep its text in `notes`."""

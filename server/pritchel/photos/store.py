@@ -16,6 +16,9 @@ class PhotoStore(Protocol):
     def read(self, owner_id: UUID, photo_id: UUID, size: PhotoSize) -> bytes | None:
         """Return None if the file does not exist."""
 
+    def measure_originals(self, owner_id: UUID, photo_ids: Iterable[UUID]) -> int:
+        """Return the total size of the originals in bytes. Missing files count as 0."""
+
     def create(self, owner_id: UUID, photo_id: UUID, size: PhotoSize, content: bytes) -> None:
         """Store `content` durably and atomically. An existing file is left unchanged."""
 
@@ -35,6 +38,13 @@ class DirectoryPhotoStore:
             return self._get_path(owner_id, photo_id, size).read_bytes()
         except FileNotFoundError:
             return None
+
+    def measure_originals(self, owner_id: UUID, photo_ids: Iterable[UUID]) -> int:
+        byte_count = 0
+        for photo_id in photo_ids:
+            with suppress(FileNotFoundError):
+                byte_count += self._get_path(owner_id, photo_id, "original").stat().st_size
+        return byte_count
 
     def create(self, owner_id: UUID, photo_id: UUID, size: PhotoSize, content: bytes) -> None:
         path = self._get_path(owner_id, photo_id, size)
