@@ -71,7 +71,15 @@ function HorseDetail({ horseId }: { horseId: string }): ReactElement {
         action={{ label: 'Show all visits', onPress: () => changeFilter(NO_TIMELINE_FILTER) }}
       />
     ) : (
-      <EmptyState isCompact title="No visits yet" message={`Log a visit to start ${horse.name}'s history.`} />
+      <EmptyState
+        isCompact
+        title="No visits yet"
+        message={
+          horse.archived
+            ? `Bring ${horse.name} back from the archive, under Edit, to log one.`
+            : `Log a visit to start ${horse.name}'s history.`
+        }
+      />
     );
 
   return (

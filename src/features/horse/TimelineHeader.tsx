@@ -1,12 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import Images from 'lucide-react-native/icons/images';
 import Search from 'lucide-react-native/icons/search';
+import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { HOOVES } from '@/domain/hooves';
 import { PHOTO_TAG_NAMES, PHOTO_TAGS } from '@/domain/photo-tags';
 import type { TimelineFilter } from '@/domain/visit-timeline';
-import { spacing } from '@/shared/theme';
+import { sizes, spacing } from '@/shared/theme';
 import { Button, ChipGroup, IconButton, SearchField, Text } from '@/shared/ui';
 
 const HOOF_OPTIONS = HOOVES.map((hoof) => ({ value: hoof, label: hoof }));
@@ -39,7 +40,12 @@ export function TimelineHeader({
         </Text>
         {hasVisits && (
           <View style={styles.actions}>
-            <IconButton label="Search and filter" icon={Search} isSelected={isFilterOpen} onPress={onToggleFilter} />
+            <IconButton
+              label="Search and filter"
+              icon={isFilterOpen ? X : Search}
+              isSelected={isFilterOpen}
+              onPress={onToggleFilter}
+            />
             <IconButton
               label="Hoof gallery"
               icon={Images}
@@ -87,7 +93,8 @@ export function TimelineHeader({
 
 const styles = StyleSheet.create({
   titleRow: {
-    minHeight: 48,
+    minHeight: sizes.touchTarget,
+    alignContent: 'center',
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
