@@ -1,0 +1,36 @@
+import CalendarDays from 'lucide-react-native/icons/calendar-days';
+import ClipboardList from 'lucide-react-native/icons/clipboard-list';
+import Users from 'lucide-react-native/icons/users';
+import type { ReactElement } from 'react';
+import type { ExportSummary } from '@/queries/exports';
+import { formatCount } from '@/shared/format';
+import { Horseshoe, ListRow, SwitchRow } from '@/shared/ui';
+import { formatByteCount } from './export-text';
+
+interface ExportContentsProps {
+  summary: ExportSummary;
+  includesPhotos: boolean;
+  isDisabled: boolean;
+  onChangeIncludesPhotos(includesPhotos: boolean): void;
+}
+
+export function ExportContents({ summary, includesPhotos, isDisabled, onChangeIncludesPhotos }: ExportContentsProps): ReactElement {
+  const { clientCount, horseCount, visitCount, appointmentCount, photoCount, photoByteCount } = summary;
+  return (
+    <>
+      <ListRow icon={Users} title={formatCount(clientCount, 'client')} subtitle="Contact details and notes" />
+      <ListRow icon={Horseshoe} title={formatCount(horseCount, 'horse')} subtitle="Shoes, intervals and due dates" />
+      <ListRow icon={ClipboardList} title={formatCount(visitCount, 'visit')} subtitle="Work on each hoof, and charges" />
+      <ListRow icon={CalendarDays} title={formatCount(appointmentCount, 'appointment')} subtitle="With your loadout and settings" />
+      {photoCount > 0 && (
+        <SwitchRow
+          label="Include photos"
+          hint={`${formatCount(photoCount, 'original')} with markup, by client, horse and date. About ${formatByteCount(photoByteCount)}.`}
+          value={includesPhotos}
+          isDisabled={isDisabled}
+          onChange={onChangeIncludesPhotos}
+        />
+      )}
+    </>
+  );
+}
