@@ -8,6 +8,7 @@ import { createStoreKitBilling } from './src/platform/native/billing';
 import { nativeCamera } from './src/platform/native/camera';
 import { createConnectivity } from './src/platform/native/connectivity';
 import { keychainCredentialStore } from './src/platform/native/credentials';
+import { nativeDocumentPicker } from './src/platform/native/document-picker';
 import { nativeFileSystem } from './src/platform/native/file-system';
 import { nativeHaptics } from './src/platform/native/haptics';
 import { createImageCodec } from './src/platform/native/image-codec';
@@ -29,6 +30,7 @@ const device = {
   clock: systemClock,
   connectivity: createConnectivity(),
   credentials: keychainCredentialStore,
+  documentPicker: nativeDocumentPicker,
   files: nativeFileSystem,
   haptics: nativeHaptics,
   imageCodec: createImageCodec(nativeFileSystem),

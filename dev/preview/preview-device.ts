@@ -9,6 +9,7 @@ import { createPreviewCamera } from '../stand-ins/camera';
 import { createPreviewConnectivity } from '../stand-ins/connectivity';
 import { createPreviewCredentialStore } from '../stand-ins/credentials';
 import type { DeviceStorage } from '../stand-ins/device-storage';
+import { createPreviewDocumentPicker } from '../stand-ins/document-picker';
 import { createSimulatedFileSystem } from '../stand-ins/file-system';
 import { createIndexedDbFileBackend } from '../stand-ins/indexed-db-files';
 import { createPreviewLinks } from '../stand-ins/links';
@@ -33,6 +34,7 @@ export function createPreviewDevice(storage: DeviceStorage, apiUrl: string) {
     clock: systemClock,
     connectivity,
     credentials: createPreviewCredentialStore(storage),
+    documentPicker: createPreviewDocumentPicker(),
     files,
     haptics: createFakeHaptics(),
     imageCodec: createSkiaImageCodec(files),

@@ -33,6 +33,18 @@ function toBase64(bytes: Uint8Array): string {
   return btoa(binaryText);
 }
 
+async function readBody({ body }: Response, onProgress?: (byteCount: number) => void): Promise<StoredFile['bytes']> {
+  let byteCount = 0;
+  const counter = new TransformStream<Uint8Array, Uint8Array>({
+    transform(chunk, controller) {
+      byteCount += chunk.length;
+      onProgress?.(byteCount);
+      controller.enqueue(chunk);
+    },
+  });
+  return new Uint8Array(await new Response(body?.pipeThrough(counter)).arrayBuffer());
+}
+
 /** Keeps files in `backend` and transfers them over `network`. */
 export function createSimulatedFileSystem(backend: FileBackend, network: Network, root = ''): SimulatedFileSystem {
   let isDiskFull = false;
@@ -101,7 +113,7 @@ export function createSimulatedFileSystem(backend: FileBackend, network: Network
     },
     async download(request) {
       const response = await sendRequest(request);
-      if (response.status === 200) await writeBytes(request.path, new Uint8Array(await response.arrayBuffer()));
+      if (response.status === 200) await writeBytes(request.path, await readBody(response, request.onProgress));
       return response.status;
     },
   };

@@ -1,19 +1,11 @@
 import { toInstant } from '@/domain/dates';
 import { createId } from '@/domain/ids';
 import type { PhotoLibrary } from '@/platform/photo-library';
+import { openFileDialog } from './file-dialog';
 import type { SimulatedFileSystem } from './file-system';
 
 export interface PreviewPhotoLibrary extends PhotoLibrary {
   isBlocked: boolean;
-}
-
-function openFileDialog(): Promise<File[]> {
-  const input = Object.assign(document.createElement('input'), { type: 'file', accept: 'image/*', multiple: true });
-  return new Promise((resolve) => {
-    input.addEventListener('change', () => resolve([...(input.files ?? [])]));
-    input.addEventListener('cancel', () => resolve([]));
-    input.click();
-  });
 }
 
 /** Picks with the browser's file dialog. A file's modification time stands in for the date taken. */
@@ -26,7 +18,10 @@ export function createPreviewPhotoLibrary(files: SimulatedFileSystem): PreviewPh
 
   const library: PreviewPhotoLibrary = {
     isBlocked: false,
-    pickPhotos: async () => (library.isBlocked ? 'blocked' : Promise.all((await openFileDialog()).map(copyFile))),
+    pickPhotos: async () =>
+      library.isBlocked
+        ? 'blocked'
+        : Promise.all((await openFileDialog({ accept: 'image/*', multiple: true })).map(copyFile)),
   };
   return library;
 }

@@ -3,8 +3,10 @@ import type { ReactElement } from 'react';
 import { AppointmentDetailScreen, AppointmentFormScreen, NextAppointmentScreen } from '@/features/appointments';
 import { CaptureScreen } from '@/features/capture';
 import { ClientDetailScreen, ClientFormScreen } from '@/features/clients';
+import { ExportScreen } from '@/features/export';
 import { HoofGalleryScreen, HorseDetailScreen, VisitDetailScreen } from '@/features/horse';
 import { HorseFormScreen } from '@/features/horse-form';
+import { ImportScreen } from '@/features/import';
 import { LogVisitScreen } from '@/features/log-visit';
 import { OverdueScreen } from '@/features/overdue';
 import { RecentlyDeletedScreen } from '@/features/recently-deleted';
@@ -41,6 +43,7 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="Tray" getComponent={() => TrayScreen} />
       <Stack.Screen name="Sync" getComponent={() => SyncScreen} />
       <Stack.Screen name="RecentlyDeleted" getComponent={() => RecentlyDeletedScreen} />
+      <Stack.Screen name="Export" getComponent={() => ExportScreen} />
       <Stack.Screen name="Subscription" getComponent={() => SubscriptionScreen} />
       <Stack.Screen name="Equipment" getComponent={() => EquipmentScreen} />
       <Stack.Screen name="ChangePassword" getComponent={() => ChangePasswordScreen} />
@@ -59,6 +62,7 @@ export function StackNavigator(): ReactElement {
         <Stack.Screen name="Capture" getComponent={() => CaptureScreen} />
         <Stack.Screen name="AppointmentForm" getComponent={() => AppointmentFormScreen} />
         <Stack.Screen name="ReminderTemplate" getComponent={() => ReminderTemplateScreen} />
+        <Stack.Screen name="Import" getComponent={() => ImportScreen} />
       </Stack.Group>
     </Stack.Navigator>
   );

@@ -42,7 +42,12 @@ export function getMatchKey(text: string): string {
 function buildProfile<Client extends ComparableClient>(client: Client): Profile<Client> {
   const horseKeys = client.horses.map(({ name }) => getMatchKey(name));
   const details = [client.email, client.addressLine1, client.postcode].flatMap((text) => text || []);
-  return { client, nameKey: getMatchKey(client.name), detailKeys: [...details.map(getMatchKey), ...horseKeys], horseKeys };
+  return {
+    client,
+    nameKey: getMatchKey(client.name),
+    detailKeys: [...details.map(getMatchKey), ...horseKeys],
+    horseKeys,
+  };
 }
 
 function countSharedKeys(firstKeys: string[], secondKeys: string[]): number {

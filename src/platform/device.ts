@@ -4,6 +4,7 @@ import type { Clock } from './clock';
 import type { Connectivity } from './connectivity';
 import type { CredentialStore } from './credentials';
 import type { DateTimePickers } from './date-time-picker';
+import type { DocumentPicker } from './document-picker';
 import type { FileSystem } from './file-system';
 import type { Haptics } from './haptics';
 import type { ImageCodec } from './image-codec';
@@ -26,6 +27,7 @@ export interface Device {
   clock: Clock;
   connectivity: Connectivity;
   credentials: CredentialStore;
+  documentPicker: DocumentPicker;
   files: FileSystem;
   haptics: Haptics;
   imageCodec: ImageCodec;

@@ -12,6 +12,11 @@ export interface TransferRequest {
   signal: AbortSignal;
 }
 
+export interface DownloadRequest extends TransferRequest {
+  /** Receives the count of bytes saved so far. */
+  onProgress?(byteCount: number): void;
+}
+
 export interface UploadResponse {
   status: number;
   body: string;
@@ -41,5 +46,5 @@ export interface FileSystem {
   /** Sends the JPEG at `path` with PUT, as the multipart field `file`. May reject instead of returning a 4xx or 5xx. */
   upload(request: TransferRequest): Promise<UploadResponse>;
   /** Saves the response body at `path` and returns the HTTP status. The file is only meaningful when that is 200. */
-  download(request: TransferRequest): Promise<number>;
+  download(request: DownloadRequest): Promise<number>;
 }

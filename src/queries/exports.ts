@@ -3,12 +3,9 @@ import { useEffect, useRef, useState } from 'react';
 import type { Schemas } from '@/api/client';
 import { ApiError, ConnectionError } from '@/api/errors';
 import type { Device } from '@/platform/device';
-import { listRefusedChanges } from '@/storage/sync-report';
-import { getSyncSummary } from '@/storage/sync-summary';
 import type { Account } from '@/sync/account';
 import { useAccount, useLocalDay } from './account-context';
 import { useDevice } from './device-context';
-import type { StoreQuery } from './store-query';
 
 export type ExportSummary = Schemas['ExportSummary'];
 
@@ -18,7 +15,8 @@ export interface ExportedFile {
   byteCount: number;
 }
 
-export type ExportProgress = { stage: 'syncing' } | { stage: 'downloading'; byteCount: number; expectedByteCount: number };
+export type ExportProgress =
+  { stage: 'syncing' } | { stage: 'downloading'; byteCount: number; expectedByteCount: number };
 
 export interface ExportTask {
   /** Null while no export is running. */
@@ -71,22 +69,20 @@ async function downloadExport(account: Account, { files }: Device, options: Down
       throw new ConnectionError('export download did not complete', { cause });
     });
   const [entry] = await files.listFiles(directory);
-  if (status !== 200 || !entry) throw new ApiError(status, 'export_failed', `export download returned status ${status}`);
+  if (status !== 200 || !entry)
+    throw new ApiError(status, 'export_failed', `export download returned status ${status}`);
   return { path, name, byteCount: entry.byteCount };
 }
-
-export const exportQueries = {
-  /** Counts this device's changes that the server does not have: those still queued, and those that it refused. */
-  waitingCount: (): StoreQuery<number> => ({
-    key: ['export', 'waitingCount'],
-    read: async (db) => (await getSyncSummary(db)).pendingCount + (await listRefusedChanges(db)).length,
-  }),
-};
 
 /** Syncs first, so that the counts include this device's latest work, and again when `isUploaded` changes. */
 export function useExportSummary(isUploaded: boolean): UseQueryResult<ExportSummary> {
   const account = useAccount();
-  return useQuery({ queryKey: ['export', 'summary', isUploaded], placeholderData: keepPreviousData, queryFn: () => syncAndSummarize(account), gcTime: 0 });
+  return useQuery({
+    queryKey: ['export', 'summary', isUploaded],
+    placeholderData: keepPreviousData,
+    queryFn: () => syncAndSummarize(account),
+    gcTime: 0,
+  });
 }
 
 /** Downloads the archive to the cache directory. Unmounting cancels it. */
@@ -108,7 +104,10 @@ export function useExportTask(onSuccess: (file: ExportedFile) => void): ExportTa
       controllerRef.current = new AbortController();
       setProgress({ stage: 'syncing' });
       const { signal } = controllerRef.current;
-      mutation.mutate({ name: `Pritchel ${today}.zip`, includesPhotos, signal, onProgress: setProgress }, { onSuccess });
+      mutation.mutate(
+        { name: `Pritchel ${today}.zip`, includesPhotos, signal, onProgress: setProgress },
+        { onSuccess },
+      );
     },
     reset() {
       controllerRef.current?.abort();

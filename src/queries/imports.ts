@@ -16,7 +16,10 @@ export const MAX_IMPORT_BYTE_COUNT = 5 * 1024 * 1024;
 const PREVIEW_TIMEOUT_MS = 120_000;
 
 export const importQueries = {
-  existingClients: (): StoreQuery<ExistingClient[]> => ({ key: ['import', 'existingClients'], read: listExistingClients }),
+  existingClients: (): StoreQuery<ExistingClient[]> => ({
+    key: ['import', 'existingClients'],
+    read: listExistingClients,
+  }),
 };
 
 /** Also syncs, so that matching sees the clients that other devices added. */

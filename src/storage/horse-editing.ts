@@ -6,7 +6,14 @@ import { NO_WORK } from '@/domain/visit-work';
 import { isLive } from './conditions';
 import type { Database } from './database';
 import { findRecord } from './records/find';
-import { deleteRecords, restoreRecords, saveRecords, updateRecords, type RecordChange } from './records/write';
+import {
+  deleteRecords,
+  restoreRecords,
+  saveRecords,
+  updateRecords,
+  type RecordChange,
+  type RecordInput,
+} from './records/write';
 import { visits } from './schema/records';
 import type { Transaction } from './store';
 
@@ -41,24 +48,26 @@ export async function findEditableHorse(db: Database, horseId: string): Promise<
   return horse && { horse, lastVisit: await findLastVisit(db, horseId) };
 }
 
+export function buildLastShodVisit(horseId: string, date: CalendarDate): RecordInput<'visit'> {
+  return {
+    id: createId(),
+    horseId,
+    appointmentId: null,
+    date,
+    workPerHoof: NO_WORK,
+    shoesUsed: [],
+    notes: '',
+    chargeNote: '',
+    keepsDueDate: false,
+    origin: 'lastShod',
+  };
+}
+
 /** Corrects the date of an earlier last-shod visit, or adds one. It never changes a logged visit. */
 async function saveLastShodDate(transaction: Transaction, horseId: string, date: CalendarDate): Promise<void> {
   const lastVisit = await findLastVisit(transaction.db, horseId);
   if (lastVisit?.origin === 'lastShod') return updateRecords(transaction, 'visit', [{ id: lastVisit.id, date }]);
-  return saveRecords(transaction, 'visit', [
-    {
-      id: createId(),
-      horseId,
-      appointmentId: null,
-      date,
-      workPerHoof: NO_WORK,
-      shoesUsed: [],
-      notes: '',
-      chargeNote: '',
-      keepsDueDate: false,
-      origin: 'lastShod',
-    },
-  ]);
+  return saveRecords(transaction, 'visit', [buildLastShodVisit(horseId, date)]);
 }
 
 export async function saveHorse(transaction: Transaction, { change, lastShodDate }: HorseEdit): Promise<void> {

@@ -33,7 +33,12 @@ export async function listExistingClients(db: Database): Promise<ExistingClient[
     .from(visits)
     .where(and(eq(visits.horseId, horses.id), isLive(visits), eq(visits.keepsDueDate, false)));
   const horseRows = await db
-    .select({ id: horses.id, clientId: horses.clientId, name: horses.name, hasVisit: exists(countedVisits).mapWith(Boolean) })
+    .select({
+      id: horses.id,
+      clientId: horses.clientId,
+      name: horses.name,
+      hasVisit: exists(countedVisits).mapWith(Boolean),
+    })
     .from(horses)
     .where(isLive(horses))
     .orderBy(horses.id);

@@ -6,6 +6,7 @@ import { createFakeBilling } from './billing';
 import { createFakeClock } from './clock';
 import { createFakeConnectivity } from './connectivity';
 import { createFakeCredentialStore } from './credentials';
+import { createFakeDocumentPicker } from './document-picker';
 import { createFakeHaptics } from './haptics';
 import { createFakeLinks } from './links';
 import { createFakeLocale } from './locale';
@@ -25,6 +26,7 @@ function createDefaultFakes() {
     clock,
     connectivity: createFakeConnectivity(),
     credentials: createFakeCredentialStore(),
+    documentPicker: createFakeDocumentPicker(),
     haptics: createFakeHaptics(),
     links: createFakeLinks(),
     localAlerts: createFakeLocalAlerts(),

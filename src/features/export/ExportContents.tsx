@@ -14,14 +14,27 @@ interface ExportContentsProps {
   onChangeIncludesPhotos(includesPhotos: boolean): void;
 }
 
-export function ExportContents({ summary, includesPhotos, isDisabled, onChangeIncludesPhotos }: ExportContentsProps): ReactElement {
+export function ExportContents({
+  summary,
+  includesPhotos,
+  isDisabled,
+  onChangeIncludesPhotos,
+}: ExportContentsProps): ReactElement {
   const { clientCount, horseCount, visitCount, appointmentCount, photoCount, photoByteCount } = summary;
   return (
     <>
       <ListRow icon={Users} title={formatCount(clientCount, 'client')} subtitle="Contact details and notes" />
       <ListRow icon={Horseshoe} title={formatCount(horseCount, 'horse')} subtitle="Shoes, intervals and due dates" />
-      <ListRow icon={ClipboardList} title={formatCount(visitCount, 'visit')} subtitle="Work on each hoof, and charges" />
-      <ListRow icon={CalendarDays} title={formatCount(appointmentCount, 'appointment')} subtitle="With your loadout and settings" />
+      <ListRow
+        icon={ClipboardList}
+        title={formatCount(visitCount, 'visit')}
+        subtitle="Work on each hoof, and charges"
+      />
+      <ListRow
+        icon={CalendarDays}
+        title={formatCount(appointmentCount, 'appointment')}
+        subtitle="With your loadout and settings"
+      />
       {photoCount > 0 && (
         <SwitchRow
           label="Include photos"

@@ -30,7 +30,11 @@ export function ExportFooter({ task, onStart, onShare }: ExportFooterProps): Rea
   if (file) {
     return (
       <>
-        <Banner tone="accent" icon={CircleCheck} message={`${file.name} is ready (${formatByteCount(file.byteCount)})`} />
+        <Banner
+          tone="accent"
+          icon={CircleCheck}
+          message={`${file.name} is ready (${formatByteCount(file.byteCount)})`}
+        />
         <Button label="Save or send" icon={Share} onPress={() => onShare(file)} />
       </>
     );
@@ -54,7 +58,8 @@ function ProgressSummary({ progress }: { progress: ExportProgress }): ReactEleme
         </Text>
         {isDownloading && (
           <Text variant="secondary" tone="secondary" isTabular>
-            {formatByteCount(progress.byteCount)} of {formatByteCount(Math.max(progress.byteCount, progress.expectedByteCount))}
+            {formatByteCount(progress.byteCount)} of{' '}
+            {formatByteCount(Math.max(progress.byteCount, progress.expectedByteCount))}
           </Text>
         )}
       </View>

@@ -5,8 +5,9 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ConnectionError } from '@/api/errors';
 import { useDevice } from '@/queries/device-context';
-import { exportQueries, useExportSummary, useExportTask, type ExportedFile } from '@/queries/exports';
+import { useExportSummary, useExportTask, type ExportedFile } from '@/queries/exports';
 import { useStoreQuery } from '@/queries/store-query';
+import { syncQueries } from '@/queries/sync';
 import { spacing } from '@/shared/theme';
 import { Banner, EmptyState, ErrorState, Header, Screen, Skeleton, Text, useToast } from '@/shared/ui';
 import { describeWaitingWork } from './export-text';
@@ -20,12 +21,14 @@ export function ExportScreen(): ReactElement {
   const { share } = useDevice();
   const toast = useToast();
   const [includesPhotos, setIncludesPhotos] = useState(false);
-  const { data: waitingCount } = useStoreQuery(exportQueries.waitingCount());
+  const waitingCount = useStoreQuery(syncQueries.summary()).data?.pendingCount ?? 0;
   const { data: summary, error, isFetching, refetch } = useExportSummary(waitingCount === 0);
   const task = useExportTask(shareFile);
 
   function shareFile({ path }: ExportedFile): void {
-    share.shareFile({ path, mimeType: 'application/zip' }).catch(() => toast.show({ message: "Couldn't open sharing" }));
+    share
+      .shareFile({ path, mimeType: 'application/zip' })
+      .catch(() => toast.show({ message: "Couldn't open sharing" }));
   }
 
   function changeIncludesPhotos(value: boolean): void {
@@ -52,7 +55,7 @@ export function ExportScreen(): ReactElement {
     );
   }
 
-  const waitingMessage = summary && describeWaitingWork(waitingCount ?? 0, isFetching ? 0 : summary.missingPhotoCount);
+  const waitingMessage = summary && describeWaitingWork(waitingCount, isFetching ? 0 : summary.missingPhotoCount);
   return (
     <Screen
       header={header}

@@ -14,7 +14,9 @@ export function FileRow({ name, detail, onChange }: FileRowProps): ReactElement 
       icon={FileSpreadsheet}
       title={name}
       subtitle={detail}
-      action={onChange && <Button label="Change" aria-label="Change file" variant="text" isCompact onPress={onChange} />}
+      action={
+        onChange && <Button label="Change" aria-label="Change file" variant="text" isCompact onPress={onChange} />
+      }
       hasDivider={false}
     />
   );

@@ -34,14 +34,22 @@ export function ImportResult({ receipt, onUndone }: ImportResultProps): ReactEle
   const nextAction =
     receipt.counts.visitCount > 0
       ? { label: 'See who is due', onPress: () => navigation.dispatch(StackActions.replace('Overdue')) }
-      : { label: 'See your clients', onPress: () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Clients' })) };
+      : {
+          label: 'See your clients',
+          onPress: () => navigation.dispatch(StackActions.popTo('Tabs', { screen: 'Clients' })),
+        };
   return (
     <Screen
       header={<Header title="Import" leading="close" />}
       footer={
         <>
           <Button {...nextAction} isDisabled={undo.isPending} />
-          <Button label="Undo import" variant="secondary" isLoading={undo.isPending} onPress={() => undo.mutate(receipt)} />
+          <Button
+            label="Undo import"
+            variant="secondary"
+            isLoading={undo.isPending}
+            onPress={() => undo.mutate(receipt)}
+          />
         </>
       }
     >

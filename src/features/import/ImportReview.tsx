@@ -64,7 +64,9 @@ export function ImportReview({ header, file, preview, existingClients, onSaved }
   const saveLabel = getSaveLabel(counts);
 
   function changeField(field: ImportField | null): void {
-    file.change({ fields: preview.columns.map((column, index) => (index === fieldSheet.columnIndex ? field : column.field)) });
+    file.change({
+      fields: preview.columns.map((column, index) => (index === fieldSheet.columnIndex ? field : column.field)),
+    });
   }
 
   function renderItem({ item }: { item: ReviewItem }): ReactElement {
@@ -86,7 +88,9 @@ export function ImportReview({ header, file, preview, existingClients, onSaved }
         />
       )}
       <View style={styles.controls}>
-        {!hasNameColumn && <Banner icon={TriangleAlert} message="Tap the column with your clients' names, and choose Client." />}
+        {!hasNameColumn && (
+          <Banner icon={TriangleAlert} message="Tap the column with your clients' names, and choose Client." />
+        )}
         {problemRowCount > 0 && (
           <Banner
             icon={TriangleAlert}

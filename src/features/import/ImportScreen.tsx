@@ -28,7 +28,13 @@ export function ImportScreen(): ReactElement {
     return (
       <QueryView query={existingClientsQuery} renderFallback={(state) => <Screen header={header}>{state}</Screen>}>
         {(existingClients) => (
-          <ImportReview header={header} file={file} preview={preview} existingClients={existingClients} onSaved={setReceipt} />
+          <ImportReview
+            header={header}
+            file={file}
+            preview={preview}
+            existingClients={existingClients}
+            onSaved={setReceipt}
+          />
         )}
       </QueryView>
     );

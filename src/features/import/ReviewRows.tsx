@@ -93,7 +93,9 @@ function HorseLine({ planned: { horse, existing, addsVisit } }: { planned: Plann
   const { formatShortDate } = useFormatter();
   const { lastShodDate, intervalWeeks } = horse;
   const shodText = lastShodDate && addsVisit && `shod ${formatShortDate(lastShodDate)}`;
-  const dueText = lastShodDate ? `due ${formatShortDate(getNextDueDate(lastShodDate, intervalWeeks))}` : 'no due date yet';
+  const dueText = lastShodDate
+    ? `due ${formatShortDate(getNextDueDate(lastShodDate, intervalWeeks))}`
+    : 'no due date yet';
   return (
     <Text variant="secondary" tone="secondary">
       <Text tone="primary" weight="medium">

@@ -18,11 +18,16 @@ interface ReviewSummaryProps {
 export function ReviewSummary({ file, preview, counts }: ReviewSummaryProps): ReactElement {
   const { formatLongDateWithYear } = useFormatter();
   const { sheetNames, headerRowNumber, ambiguousDate } = preview;
-  const headerDetail = headerRowNumber === null ? 'no headings found' : headerRowNumber > 1 && `headings on row ${headerRowNumber}`;
+  const headerDetail =
+    headerRowNumber === null ? 'no headings found' : headerRowNumber > 1 && `headings on row ${headerRowNumber}`;
   const isDayFirst = ambiguousDate?.order === 'dayFirst';
   return (
     <>
-      <FileRow name={file.name} detail={joinDetails([formatCount(preview.rowCount, 'row'), headerDetail])} onChange={file.choose} />
+      <FileRow
+        name={file.name}
+        detail={joinDetails([formatCount(preview.rowCount, 'row'), headerDetail])}
+        onChange={file.choose}
+      />
       {sheetNames.length > 1 && (
         <SelectField
           label="Sheet"
@@ -59,7 +64,15 @@ export function ReviewSummary({ file, preview, counts }: ReviewSummaryProps): Re
   );
 }
 
-function CountTile({ noun, newCount, matchedCount }: { noun: string; newCount: number; matchedCount: number }): ReactElement {
+function CountTile({
+  noun,
+  newCount,
+  matchedCount,
+}: {
+  noun: string;
+  newCount: number;
+  matchedCount: number;
+}): ReactElement {
   const tone = newCount > 0 ? 'accent' : 'secondary';
   const [countText, ...nounWords] = formatCount(newCount, `new ${noun}`).split(' ');
   const matchedText = matchedCount > 0 ? formatCount(matchedCount, 'already here', 'already here') : null;

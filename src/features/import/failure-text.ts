@@ -37,9 +37,15 @@ const REFUSALS: Record<string, FailureText> = {
   pdf_file: { title: "That's a PDF", message: 'Choose the spreadsheet it was made from, saved as .xlsx or CSV.' },
   image_file: { title: "That's a picture", message: 'Choose a spreadsheet saved as .xlsx or CSV.' },
   vcard_file: { title: "That's a vCard file", message: 'Export your contacts again, and choose CSV as the format.' },
-  unsupported_file: { title: "That isn't a CSV or .xlsx file", message: `If it's a spreadsheet, ${SAVE_AGAIN.replace('Open', 'open')}` },
+  unsupported_file: {
+    title: "That isn't a CSV or .xlsx file",
+    message: `If it's a spreadsheet, ${SAVE_AGAIN.replace('Open', 'open')}`,
+  },
   damaged_file: { title: 'That file is damaged', message: SAVE_AGAIN },
-  empty_file: { title: 'That file has no rows', message: 'Add a row for each horse under the headings, then try again.' },
+  empty_file: {
+    title: 'That file has no rows',
+    message: 'Add a row for each horse under the headings, then try again.',
+  },
 };
 
 export function describeFailure(error: Error): FailureText {
@@ -48,8 +54,18 @@ export function describeFailure(error: Error): FailureText {
     return { title: "Couldn't open that file", message: 'Save a copy to this phone, then choose the copy.' };
   }
   if (error instanceof ConnectionError) {
-    return { title: 'Needs connection', message: 'Reading a file needs signal. Nothing has been saved.', isRetryable: true };
+    return {
+      title: 'Needs connection',
+      message: 'Reading a file needs signal. Nothing has been saved.',
+      isRetryable: true,
+    };
   }
   const refusal = error instanceof ApiError ? REFUSALS[error.code] : undefined;
-  return refusal ?? { title: "Couldn't read that file", message: 'Nothing has been saved. Try again in a moment.', isRetryable: true };
+  return (
+    refusal ?? {
+      title: "Couldn't read that file",
+      message: 'Nothing has been saved. Try again in a moment.',
+      isRetryable: true,
+    }
+  );
 }

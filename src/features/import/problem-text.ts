@@ -50,7 +50,9 @@ export function describeProblem({ code, field, value }: ImportProblem): ProblemT
         detail: `${quotedValue} is kept in their notes.`,
       };
     case 'invalid_value': {
-      const [expectation, outcome = "It's kept in the notes."] = (field && INVALID_VALUE_TEXTS[field]) || ['a full date'];
+      const [expectation, outcome = "It's kept in the notes."] = (field && INVALID_VALUE_TEXTS[field]) || [
+        'a full date',
+      ];
       return { title: `${quotedValue} isn't ${expectation}`, detail: outcome };
     }
     case 'rounded_phone':

@@ -60,6 +60,8 @@ export function useImportFile(): ImportFile {
     retry: () => previewImport.variables && requestPreview(previewImport.variables),
     change: (change) =>
       parsed &&
-      requestPreview({ ...parsed.request, ...change }, (error) => toast.show({ message: describeFailure(error).title })),
+      requestPreview({ ...parsed.request, ...change }, (error) =>
+        toast.show({ message: describeFailure(error).title }),
+      ),
   };
 }

@@ -1,6 +1,10 @@
 import RNFS from 'react-native-fs';
 import type { FileSystem } from '@/platform/file-system';
 
+const PROGRESS_INTERVAL_MS = 200;
+/** The library's defaults, 15 seconds of silence and an hour in all, are too short for a large export. */
+const DOWNLOAD_TIMEOUTS_MS = { readTimeout: 60_000, backgroundTimeout: 86_400_000 };
+
 /** Photos are kept by the server, so they stay out of iCloud backups. */
 function createParentDirectory(path: string): Promise<void> {
   return RNFS.mkdir(path.slice(0, path.lastIndexOf('/')), { NSURLIsExcludedFromBackupKey: true });
@@ -61,9 +65,18 @@ export const nativeFileSystem: FileSystem = {
     const { statusCode, body } = await awaitJob(job, RNFS.stopUpload, signal);
     return { status: statusCode, body };
   },
-  async download({ url, headers, path, signal }) {
+  async download({ url, headers, path, signal, onProgress }) {
     await createParentDirectory(path);
-    const job = RNFS.downloadFile({ fromUrl: url, toFile: path, headers });
+    const job = RNFS.downloadFile({
+      fromUrl: url,
+      toFile: path,
+      headers,
+      ...DOWNLOAD_TIMEOUTS_MS,
+      // iOS reports progress only to a job that also has a `begin` callback.
+      begin: onProgress && (() => onProgress(0)),
+      progress: onProgress && (({ bytesWritten }) => onProgress(bytesWritten)),
+      progressInterval: PROGRESS_INTERVAL_MS,
+    });
     return (await awaitJob(job, RNFS.stopDownload, signal)).statusCode;
   },
 };

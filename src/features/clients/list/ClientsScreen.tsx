@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import FileDown from 'lucide-react-native/icons/file-down';
 import Plus from 'lucide-react-native/icons/plus';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
@@ -7,7 +8,7 @@ import { useLocalDay } from '@/queries/account-context';
 import { clientQueries } from '@/queries/clients';
 import { useStoreQuery } from '@/queries/store-query';
 import { syncQueries } from '@/queries/sync';
-import { EmptyState, QueryView, Screen, TabHeader } from '@/shared/ui';
+import { EmptyState, HeaderAction, QueryView, Screen, TabHeader } from '@/shared/ui';
 import { ClientList } from './ClientList';
 
 export function ClientsScreen(): ReactElement {
@@ -15,8 +16,14 @@ export function ClientsScreen(): ReactElement {
   const query = useStoreQuery(clientQueries.summaries(useLocalDay()), { keepsPreviousValue: true });
   const hasClients = (query.data?.length ?? 0) > 0;
   const addAction = { label: 'Add client', icon: Plus, onPress: () => navigation.navigate('ClientForm') };
+  const importAction = (
+    <HeaderAction label="Import clients" icon={FileDown} onPress={() => navigation.navigate('Import')} />
+  );
   return (
-    <Screen header={<TabHeader title="Clients" action={addAction} />} isScrollable={!hasClients}>
+    <Screen
+      header={<TabHeader title="Clients" trailing={importAction} action={addAction} />}
+      isScrollable={!hasClients}
+    >
       <QueryView query={query}>
         {(clients) => (hasClients ? <ClientList clients={clients} /> : <NoClients />)}
       </QueryView>
