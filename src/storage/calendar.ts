@@ -3,7 +3,6 @@ import { MAX_DURATION_MIN, type TimeSlot } from '@/domain/appointments';
 import { layOutBlocks, type Block } from '@/domain/calendar-layout';
 import { groupBy } from '@/domain/collections';
 import { addMinutes, getDayRange, type CalendarDate, type DateRange } from '@/domain/dates';
-import type { Appointment } from '@/domain/records';
 import type { Stop } from '@/domain/stops';
 import { toInstantRange, toLocalDate } from '@/domain/time-zones';
 import { listOverlappingStops, rescheduleAppointment } from './appointments';
@@ -15,11 +14,9 @@ import { appointments } from './schema/records';
 import { listStops, listStopsWhere, startsInRange } from './stops';
 import type { Transaction } from './store';
 
-export type BookedSlot = Pick<Appointment, 'id' | 'clientId' | 'start' | 'durationMin'>;
-
 export interface MonthLoad {
-  /** Booked and done appointments by their start date, in order. */
-  slotsByDate: Map<CalendarDate, BookedSlot[]>;
+  /** Booked and done appointments by their start date. */
+  slotsByDate: Map<CalendarDate, TimeSlot[]>;
   /** Horses that have no booking, by their due date. */
   dueCountsByDate: Map<CalendarDate, number>;
 }
@@ -35,12 +32,7 @@ export interface AppointmentMove extends TimeSlot {
   isOverlapAllowed: boolean;
 }
 
-const slotObject = buildJsonObject({
-  id: appointments.id,
-  clientId: appointments.clientId,
-  start: appointments.start,
-  durationMin: appointments.durationMin,
-});
+const slotObject = buildJsonObject({ start: appointments.start, durationMin: appointments.durationMin });
 
 /** Includes the end of an appointment that started the evening before `range`. */
 export async function listBlocks(db: Database, range: DateRange, timeZone: string): Promise<Block[]> {
@@ -51,7 +43,7 @@ export async function listBlocks(db: Database, range: DateRange, timeZone: strin
 
 export async function getMonthLoad(db: Database, day: LocalDay, range: DateRange): Promise<MonthLoad> {
   const [result] = await db
-    .select({ slots: aggregateJsonArray(slotObject, appointments.start) })
+    .select({ slots: aggregateJsonArray(slotObject) })
     .from(appointments)
     .where(
       and(startsInRange(range, day.timeZone), isLive(appointments), inArray(appointments.status, ['booked', 'done'])),

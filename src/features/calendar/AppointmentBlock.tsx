@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import type { Block } from '@/domain/calendar-layout';
 import { useFormatter } from '@/shared/format';
-import { getClientColour, sizes } from '@/shared/theme';
+import { sizes, useTheme } from '@/shared/theme';
 import { Touchable } from '@/shared/ui';
 import { BLOCK_RADIUS } from './block-appearance';
 import { describeBlock } from './block-text';
@@ -21,7 +21,8 @@ interface AppointmentBlockProps {
 /** A block on the grid. While it is dragged, a dashed outline marks where it was. */
 export function AppointmentBlock({ block, metrics, dragStore, onPress }: AppointmentBlockProps): ReactElement {
   const formatter = useFormatter();
-  const { id, start, clientId } = block.stop.appointment;
+  const { colours } = useTheme();
+  const { id, start } = block.stop.appointment;
   const isLifted = useStore(dragStore, (state) => {
     const lifted = state.block?.stop.appointment;
     return lifted?.id === id && lifted.start === start;
@@ -39,9 +40,7 @@ export function AppointmentBlock({ block, metrics, dragStore, onPress }: Appoint
       <View collapsable={false} style={isLifted && styles.hidden}>
         <BlockFace stop={block.stop} width={frame.width} height={frame.height} fontScale={metrics.fontScale} />
       </View>
-      {isLifted && (
-        <View style={[StyleSheet.absoluteFill, styles.outline, { borderColor: getClientColour(clientId) }]} />
-      )}
+      {isLifted && <View style={[StyleSheet.absoluteFill, styles.outline, { borderColor: colours.border }]} />}
     </Touchable>
   );
 }

@@ -16,8 +16,8 @@ const MIN_WIDE_WIDTH = 100;
 /** A narrower block shows only an initial. */
 const MIN_NAME_WIDTH = 22;
 const LAYOUTS = {
-  narrow: { fontSize: 11, titleFontSize: 11.5, lineHeight: 13, paddingLeft: 2, paddingVertical: 2, iconSize: 11 },
-  wide: { fontSize: 13, titleFontSize: 14, lineHeight: 17, paddingLeft: 8, paddingVertical: 1.5, iconSize: 14 },
+  narrow: { fontSize: 11, titleFontSize: 11.5, lineHeight: 13, paddingLeft: 2, paddingTop: 2, iconSize: 11 },
+  wide: { fontSize: 13, titleFontSize: 14, lineHeight: 17, paddingLeft: 8, paddingTop: 3, iconSize: 14 },
 };
 
 interface BlockFaceProps {
@@ -25,6 +25,8 @@ interface BlockFaceProps {
   width: number;
   height: number;
   fontScale: number;
+  /** Puts the start time above the name in a narrow block, as a wide one always shows it. */
+  hasStartTime?: boolean;
 }
 
 function getIcon({ appointment: { status }, horses }: Stop): Icon | null {
@@ -33,45 +35,56 @@ function getIcon({ appointment: { status }, horses }: Stop): Icon | null {
 }
 
 /** Draws an appointment with as much text as fits in `width` and `height`. */
-export function BlockFace({ stop, width, height, fontScale }: BlockFaceProps): ReactElement {
+export function BlockFace({ stop, width, height, fontScale, hasStartTime }: BlockFaceProps): ReactElement {
   const formatter = useFormatter();
   const { status } = stop.appointment;
   const colours = getBlockColours(status, getClientColour(stop.client.id), useTheme().colours);
+  const isInitialOnly = width < MIN_NAME_WIDTH;
   const isWide = width >= MIN_WIDE_WIDTH;
-  const { fontSize, titleFontSize, lineHeight, paddingLeft, paddingVertical, iconSize } =
+  const { fontSize, titleFontSize, lineHeight, paddingLeft, paddingTop, iconSize } =
     LAYOUTS[isWide ? 'wide' : 'narrow'];
-  const lineCount = Math.max(Math.floor((height - 2 * paddingVertical - 2) / (lineHeight * fontScale)), 1);
+  const lineCount = Math.max(Math.floor((height - paddingTop - 2) / (lineHeight * fontScale)), 1);
   const BlockIcon = getIcon(stop);
   const icon = BlockIcon && <BlockIcon size={iconSize * fontScale} color={colours.text} strokeWidth={2.5} />;
   const hasIconLine = !!icon && !isWide && lineCount > 1;
+  const isIconOnly = !!icon && isInitialOnly && lineCount === 1;
 
   function listLines(): BlockLines {
     if (isWide) return listWideLines(stop, lineCount, formatter);
     const lines = listNarrowLines(stop, lineCount - Number(hasIconLine));
-    return width < MIN_NAME_WIDTH ? [getInitials(lines[0], 1)] : lines;
+    if (hasStartTime) {
+      const time = formatter.formatTime(stop.appointment.start);
+      return lineCount === 1 ? [time] : [time, lines[0]];
+    }
+    return isInitialOnly ? [getInitials(lines[0], 1)] : lines;
   }
 
   const [title, ...details] = listLines();
-  const textProps = { numberOfLines: 1, maxFontSizeMultiplier: fontScale };
-  const textStyle = [{ color: colours.text, lineHeight }, !isWide && styles.clippedText];
+  const linesPerText = isWide ? Math.floor(lineCount / (details.length + 1)) : 1;
+  const textProps = { numberOfLines: linesPerText, maxFontSizeMultiplier: fontScale };
+  const textStyle = [{ color: colours.text, lineHeight }, !isWide && !isInitialOnly && styles.clippedText];
   return (
     <View
       style={[
         styles.face,
         { width, height, paddingLeft, backgroundColor: colours.background, borderColor: colours.border },
         isWide && styles.wideFace,
-        lineCount === 1 ? styles.singleLine : { paddingVertical },
+        isInitialOnly && styles.initialFace,
+        status === 'noShow' && styles.noShowFace,
+        lineCount === 1 ? styles.singleLine : { paddingTop },
       ]}
     >
       <View style={styles.titleRow}>
-        {!hasIconLine && icon && <View>{icon}</View>}
-        <Text
-          {...textProps}
-          weight="semibold"
-          style={[styles.title, textStyle, { fontSize: titleFontSize }, status === 'cancelled' && styles.cancelled]}
-        >
-          {title}
-        </Text>
+        {!hasIconLine && icon && <View style={[styles.inlineIcon, { height: lineHeight * fontScale }]}>{icon}</View>}
+        {!isIconOnly && (
+          <Text
+            {...textProps}
+            weight="semibold"
+            style={[styles.title, textStyle, { fontSize: titleFontSize }, status === 'cancelled' && styles.cancelled]}
+          >
+            {title}
+          </Text>
+        )}
       </View>
       {details.map((detail, index) => (
         <Text {...textProps} key={index} style={[textStyle, { fontSize }]}>
@@ -86,11 +99,14 @@ export function BlockFace({ stop, width, height, fontScale }: BlockFaceProps): R
 const styles = StyleSheet.create({
   face: { borderRadius: BLOCK_RADIUS, borderWidth: 1, overflow: 'hidden' },
   wideFace: { paddingRight: spacing.sm },
+  initialFace: { alignItems: 'center', paddingLeft: 0 },
+  noShowFace: { borderStyle: 'dashed' },
   singleLine: { justifyContent: 'center' },
-  titleRow: { flexDirection: 'row', alignItems: 'center', gap: 3 },
+  titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: 3 },
+  inlineIcon: { justifyContent: 'center' },
   title: { flexShrink: 1 },
   // An ellipsis would take a third of a week's column, so the text overflows and the face clips it.
   clippedText: { minWidth: 2 * MIN_WIDE_WIDTH, letterSpacing: -0.2 },
   cancelled: { textDecorationLine: 'line-through' },
-  iconLine: { marginTop: 'auto' },
+  iconLine: { marginTop: 'auto', paddingBottom: spacing.xxs },
 });

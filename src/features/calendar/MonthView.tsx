@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { useRef, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
+import { useReducedMotion } from 'react-native-reanimated';
 import { getPeriodRange } from '@/domain/calendar-periods';
 import { getWeekRange, listDates, type CalendarDate } from '@/domain/dates';
 import { useFormatter } from '@/shared/format';
@@ -13,7 +14,9 @@ import { MAX_COLUMN_FONT_SCALE, useScreenWidth } from './use-grid-metrics';
 import { usePager, type PagingProps } from './use-pager';
 
 /** The same for four, five or six weeks, so the list below does not move on paging. */
-const GRID_HEIGHT = 312;
+const GRID_HEIGHT = 306;
+/** Selecting a date scrolls a short screen until this much of the legend and the list is in view. */
+const MIN_VISIBLE_LIST_HEIGHT = 200;
 
 interface MonthViewProps extends PagingProps {
   date: CalendarDate;
@@ -26,9 +29,24 @@ export function MonthView({ date, onSelectDate, ...paging }: MonthViewProps): Re
   const { formatWeekday } = useFormatter();
   const { fontScale } = useWindowDimensions();
   const pager = usePager(paging, useScreenWidth());
+  const scrollRef = useRef<ScrollView>(null);
+  const viewportHeight = useRef(0);
+  const gridHeight = GRID_HEIGHT * Math.min(Math.max(fontScale, 1), MAX_COLUMN_FONT_SCALE);
+  const isMotionReduced = useReducedMotion();
+
+  function selectDate(nextDate: CalendarDate): void {
+    if (pager.isMoving()) return;
+    onSelectDate(nextDate);
+    const y = gridHeight + MIN_VISIBLE_LIST_HEIGHT - viewportHeight.current;
+    if (y > 0) scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
+  }
 
   return (
-    <ScrollView contentContainerStyle={styles.content}>
+    <ScrollView
+      ref={scrollRef}
+      onLayout={({ nativeEvent }) => (viewportHeight.current = nativeEvent.layout.height)}
+      contentContainerStyle={styles.content}
+    >
       <GestureDetector gesture={pager.swipeGesture} touchAction="pan-y">
         <View collapsable={false}>
           <View aria-hidden style={styles.weekdays}>
@@ -47,13 +65,9 @@ export function MonthView({ date, onSelectDate, ...paging }: MonthViewProps): Re
           </View>
           <Pages
             pager={pager}
-            style={{ height: GRID_HEIGHT * Math.min(Math.max(fontScale, 1), MAX_COLUMN_FONT_SCALE) }}
+            style={{ height: gridHeight }}
             renderPage={(periodIndex) => (
-              <MonthGrid
-                range={getPeriodRange('month', periodIndex)}
-                selectedDate={date}
-                onSelectDate={(nextDate) => !pager.isMoving() && onSelectDate(nextDate)}
-              />
+              <MonthGrid range={getPeriodRange('month', periodIndex)} selectedDate={date} onSelectDate={selectDate} />
             )}
           />
         </View>
@@ -62,7 +76,7 @@ export function MonthView({ date, onSelectDate, ...paging }: MonthViewProps): Re
         <View style={styles.legendEntry}>
           <View style={styles.legendBar} />
           <Text variant="caption" tone="secondary">
-            Time booked
+            Booked
           </Text>
         </View>
         <View style={styles.legendEntry}>
@@ -84,8 +98,7 @@ const useStyles = createThemedStyles(({ colours }) => ({
   legend: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'center',
-    columnGap: spacing.lg,
+    columnGap: spacing.md,
     paddingHorizontal: sizes.screenMargin,
     paddingVertical: 6,
     backgroundColor: colours.surface,

@@ -33,9 +33,9 @@ export function NowLine({ dayIndex, metrics }: { dayIndex: number; metrics: Grid
 const useStyles = createThemedStyles(({ colours }) => ({
   marker: { position: 'absolute', height: DOT_SIZE, justifyContent: 'center', pointerEvents: 'none' },
   line: {
-    height: 3,
-    borderTopWidth: 0.5,
-    borderBottomWidth: 0.5,
+    height: 4,
+    borderTopWidth: 1,
+    borderBottomWidth: 1,
     borderColor: colours.background,
     backgroundColor: colours.danger,
   },

@@ -2,9 +2,9 @@ import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
-import { getHourRange, getInitialMinute, getMovedStart, type Block } from '@/domain/calendar-layout';
+import { getHourRange, getInitialMinute, type Block } from '@/domain/calendar-layout';
 import { getPeriodRange } from '@/domain/calendar-periods';
-import { addDays, toInstant, type CalendarDate } from '@/domain/dates';
+import { toInstant, type CalendarDate } from '@/domain/dates';
 import { toWallClock } from '@/domain/time-zones';
 import { useSettings } from '@/queries/account-context';
 import { calendarQueries } from '@/queries/calendar';
@@ -12,8 +12,8 @@ import { useDevice } from '@/queries/device-context';
 import { useStoreQuery } from '@/queries/store-query';
 import { durationsMs } from '@/shared/theme';
 import { ErrorState, FLOATING_BUTTON_CLEARANCE } from '@/shared/ui';
-import { createDragStore, IDLE_DRAG_STATE } from './drag-store';
-import { DraggedBlock } from './DraggedBlock';
+import { createDragStore, getDropStart, IDLE_DRAG_STATE } from './drag-store';
+import { DraggedBlock, DropTimeLabel } from './DraggedBlock';
 import { toGridY, type DropTarget } from './grid-geometry';
 import { HourLines } from './HourLines';
 import { MoveConfirmation, type MoveConfirmationHandle } from './MoveConfirmation';
@@ -63,8 +63,7 @@ export function TimelineView({ view, scrollResetKey, onSelectDate, ...paging }: 
     const { block } = dragStore.getState();
     if (!block || !target) return finishDrag();
     const { appointment } = block.stop;
-    const date = addDays(range.firstDate, target.dayIndex);
-    const start = getMovedStart(block, { date, startMinute: target.startMinute }, timeZone);
+    const start = getDropStart(block, target, range.firstDate, timeZone);
     if (start === appointment.start) finishDrag();
     else confirmationRef.current?.requestMove(appointment, start);
   }
@@ -118,6 +117,7 @@ export function TimelineView({ view, scrollResetKey, onSelectDate, ...paging }: 
                 />
                 <DraggedBlock store={dragStore} target={drag.target} firstDate={range.firstDate} metrics={metrics} />
               </Animated.ScrollView>
+              <DropTimeLabel store={dragStore} firstDate={range.firstDate} />
             </View>
           </GestureDetector>
         </View>

@@ -32,6 +32,6 @@ export function getBlockColours(status: AppointmentStatus, clientColour: string,
     case 'cancelled':
       return { background: colours.background, border: colours.border, text: colours.textSecondary };
     case 'noShow':
-      return { background: colours.dangerSurface, border: colours.danger, text: colours.danger };
+      return { background: colours.background, border: colours.danger, text: colours.danger };
   }
 }

@@ -1,14 +1,15 @@
-import { APPOINTMENT_STATUS_NAMES } from '@/domain/appointments';
 import type { Block } from '@/domain/calendar-layout';
 import { getClientShortName } from '@/domain/client-short-name';
 import { formatAddress, type Stop } from '@/domain/stops';
 import { formatCount, joinDetails, type Formatter } from '@/shared/format';
+import { formatStopStatus } from '@/shared/planning';
 
 /** The first line is the title. */
 export type BlockLines = [title: string, ...details: string[]];
 
-function getStatusName({ appointment: { status } }: Stop): string | null {
-  return status === 'booked' ? null : APPOINTMENT_STATUS_NAMES[status];
+function getStatusName(stop: Stop): string | null {
+  const { status } = stop.appointment;
+  return status === 'booked' ? null : formatStopStatus(stop);
 }
 
 function formatHorseNames({ horses }: Stop): string {
@@ -51,6 +52,6 @@ export function listWideLines(stop: Stop, lineCount: number, formatter: Formatte
     formatter.formatTimeRange(appointment.start, appointment.durationMin),
   ]);
   if (lineCount === 2) return [client.name, joinDetails([time, horseNames])];
-  const details = [time, horseNames, formatAddress(client), ...listWarnings(stop)].filter(Boolean);
+  const details = [time, horseNames, ...listWarnings(stop), formatAddress(client)].filter(Boolean);
   return [client.name, ...details.slice(0, lineCount - 1)];
 }

@@ -94,5 +94,5 @@ export function getEdgeScrollVelocity(y: number, viewportHeight: number): number
 /** Leaves a gap between a block and the grid lines or blocks beside it. */
 export function insetFrame({ left, top, width, height }: Frame, metrics: GridMetrics): Frame {
   const gap = metrics.dayCount === 1 ? 3 : 1;
-  return { left: left + gap, top, width: Math.max(width - gap - (gap - 1), 1), height: Math.max(height - 1, 1) };
+  return { left: left + gap, top, width: Math.max(width - (2 * gap - 1), 1), height: Math.max(height - 1, 1) };
 }

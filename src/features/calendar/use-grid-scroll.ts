@@ -34,27 +34,33 @@ export function useGridScroll({ metrics, getInitialMinute, resetKey }: GridScrol
   const scrollRef = useAnimatedRef<Animated.ScrollView>();
   const offset = useSharedValue(0);
   const [viewportHeight, setViewportHeight] = useState(0);
-  const laidOutMetrics = useRef(metrics);
-  const appliedResetKey = useRef<number | null>(null);
+  const applied = useRef<{ metrics: GridMetrics; resetKey: number } | null>(null);
+  const requestedMinute = useRef(0);
   const onScroll = useAnimatedScrollHandler(({ contentOffset }) => offset.set(contentOffset.y));
   const maxOffset = Math.max(toGridY(metrics.endHour * 60, metrics) + FLOATING_BUTTON_CLEARANCE - viewportHeight, 0);
 
   function scrollToMinute(minute: number): void {
     const y = Math.min(Math.max(toGridY(minute, metrics), 0), maxOffset);
-    laidOutMetrics.current = metrics;
+    requestedMinute.current = minute;
     offset.set(y);
     scrollRef.current?.scrollTo({ y, animated: false });
   }
 
-  const scrollToInitialMinute = useEffectEvent(() => {
-    if (getInitialMinute) scrollToMinute(getInitialMinute((viewportHeight / metrics.hourHeight) * 60));
+  const updateScroll = useEffectEvent(() => {
+    if (!getInitialMinute) return;
+    const initialMinute = getInitialMinute((viewportHeight / metrics.hourHeight) * 60);
+    const previous = applied.current;
+    applied.current = { metrics, resetKey };
+    if (previous?.resetKey !== resetKey) return scrollToMinute(initialMinute);
+    if (previous.metrics === metrics) return;
+    const topMinute = toGridMinute(offset.get(), previous.metrics);
+    // A grid that was at its top reveals the earlier appointment that stretched it.
+    scrollToMinute(offset.get() < 1 ? Math.min(topMinute, initialMinute) : topMinute);
   });
   const isReady = getInitialMinute !== null && viewportHeight > 0;
   useEffect(() => {
-    if (!isReady || appliedResetKey.current === resetKey) return;
-    appliedResetKey.current = resetKey;
-    scrollToInitialMinute();
-  }, [isReady, resetKey]);
+    if (isReady) updateScroll();
+  }, [isReady, metrics, resetKey]);
 
   return {
     scrollRef,
@@ -63,6 +69,7 @@ export function useGridScroll({ metrics, getInitialMinute, resetKey }: GridScrol
     viewportHeight,
     onScroll,
     onLayout: ({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height),
-    onContentSizeChange: () => scrollToMinute(toGridMinute(offset.get(), laidOutMetrics.current)),
+    // A scroll that reaches the native view before its new content size is clamped, so it is repeated here.
+    onContentSizeChange: () => scrollToMinute(requestedMinute.current),
   };
 }
