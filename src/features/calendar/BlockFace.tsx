@@ -4,6 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { clamp } from 'react-native-reanimated';
 import type { Stop } from '@/domain/stops';
 import { getInitials, useFormatter } from '@/shared/format';
 import { getClientColour, spacing, useTheme } from '@/shared/theme';
@@ -15,6 +16,9 @@ const STATUS_ICONS = { done: Check, cancelled: Ban, noShow: UserX };
 const MIN_WIDE_WIDTH = 100;
 /** A narrower block shows only an initial. */
 const MIN_NAME_WIDTH = 22;
+const MIN_FONT_SIZE = 10;
+/** The average for Inter in a capitalised name. */
+const CHARACTER_WIDTH_EM = 0.61;
 const LAYOUTS = {
   narrow: { fontSize: 11, titleFontSize: 11.5, lineHeight: 13, paddingLeft: 2, paddingTop: 2, iconSize: 11 },
   wide: { fontSize: 13, titleFontSize: 14, lineHeight: 17, paddingLeft: 8, paddingTop: 3, iconSize: 14 },
@@ -32,6 +36,11 @@ interface BlockFaceProps {
 function getIcon({ appointment: { status }, horses }: Stop): Icon | null {
   if (status !== 'booked') return STATUS_ICONS[status];
   return horses.some(({ handlingWarning }) => handlingWarning) ? TriangleAlert : null;
+}
+
+/** Shrinks a long name a little before it is truncated. `width` is in unscaled points. */
+function fitFontSize(text: string, width: number, maxFontSize: number): number {
+  return clamp(width / (text.length * CHARACTER_WIDTH_EM), MIN_FONT_SIZE, maxFontSize);
 }
 
 /** Draws an appointment with as much text as fits in `width` and `height`. */
@@ -62,7 +71,10 @@ export function BlockFace({ stop, width, height, fontScale, hasStartTime }: Bloc
   const [title, ...details] = listLines();
   const linesPerText = isWide ? Math.floor(lineCount / (details.length + 1)) : 1;
   const textProps = { numberOfLines: linesPerText, maxFontSizeMultiplier: fontScale };
-  const textStyle = [{ color: colours.text, lineHeight }, !isWide && !isInitialOnly && styles.clippedText];
+  const textWidth = (width - paddingLeft - 2) / fontScale;
+  const getFontSize = (text: string, maxFontSize: number) =>
+    isWide ? maxFontSize : fitFontSize(text, textWidth, maxFontSize);
+  const textStyle = [{ color: colours.text, lineHeight }, !isWide && styles.narrowText];
   return (
     <View
       style={[
@@ -80,14 +92,19 @@ export function BlockFace({ stop, width, height, fontScale, hasStartTime }: Bloc
           <Text
             {...textProps}
             weight="semibold"
-            style={[styles.title, textStyle, { fontSize: titleFontSize }, status === 'cancelled' && styles.cancelled]}
+            style={[
+              styles.title,
+              textStyle,
+              { fontSize: getFontSize(title, titleFontSize) },
+              status === 'cancelled' && styles.cancelled,
+            ]}
           >
             {title}
           </Text>
         )}
       </View>
       {details.map((detail, index) => (
-        <Text {...textProps} key={index} style={[textStyle, { fontSize }]}>
+        <Text {...textProps} key={index} style={[textStyle, { fontSize: getFontSize(detail, fontSize) }]}>
           {detail}
         </Text>
       ))}
@@ -105,8 +122,7 @@ const styles = StyleSheet.create({
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: 3 },
   inlineIcon: { justifyContent: 'center' },
   title: { flexShrink: 1 },
-  // An ellipsis would take a third of a week's column, so the text overflows and the face clips it.
-  clippedText: { minWidth: 2 * MIN_WIDE_WIDTH, letterSpacing: -0.2 },
+  narrowText: { letterSpacing: -0.25 },
   cancelled: { textDecorationLine: 'line-through' },
   iconLine: { marginTop: 'auto', paddingBottom: spacing.xxs },
 });

@@ -26,7 +26,7 @@ export function HourLines({ metrics }: { metrics: GridMetrics }): ReactElement {
             variant="caption"
             tone="secondary"
             align="center"
-            isTabular
+            numberOfLines={1}
             maxFontSizeMultiplier={MAX_COLUMN_FONT_SCALE}
             style={{ width: gutterWidth }}
           >

@@ -2,7 +2,7 @@ import type { AppointmentStatus } from '@/domain/records';
 import type { Colours } from '@/shared/theme';
 
 export const BLOCK_RADIUS = 5;
-const DONE_TINT_RATIO = 0.24;
+const DONE_TINT_RATIO = 0.3;
 
 export interface BlockColours {
   background: string;

@@ -12,7 +12,7 @@ const VIEW_METRICS = {
   day: { dayCount: 1, hourHeight: 80, maxFontScale: 2 },
   week: { dayCount: 7, hourHeight: 64, maxFontScale: MAX_COLUMN_FONT_SCALE },
 };
-const GUTTER_WIDTHS = { is24Hour: 28, is12Hour: 44 };
+const GUTTER_WIDTHS = { is24Hour: 28, is12Hour: 46 };
 
 export type TimelineViewName = keyof typeof VIEW_METRICS;
 
