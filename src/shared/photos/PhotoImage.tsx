@@ -1,38 +1,42 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
+import { fitRectangle, getUprightSize } from '@/domain/photo-geometry';
 import type { ImageSize } from '@/domain/photos';
 import type { Photo } from '@/domain/records';
+import { MarkupOverlay } from './MarkupOverlay';
 
 interface PhotoImageProps {
-  photo: Pick<Photo, 'width' | 'height' | 'rotationDegrees'>;
+  photo: Photo;
   uri: string;
   /** The size of the parent, which must clip its content. */
   frame: ImageSize;
-  /** Drawn over the image, in its unrotated coordinates. */
-  children?: ReactNode;
+  /** `cover` crops the photo to fill `frame`. `contain` shows all of it, decoded at full resolution for zooming. */
+  fit?: 'cover' | 'contain';
+  hasMarkup?: boolean;
 }
 
-/** Covers `frame` with the photo, centred and turned by `rotationDegrees`. */
-export function PhotoImage({ photo, uri, frame, children }: PhotoImageProps): ReactElement {
-  const [uprightWidth, uprightHeight] =
-    photo.rotationDegrees % 180 === 0 ? [photo.width, photo.height] : [photo.height, photo.width];
-  const scale = Math.max(frame.width / uprightWidth, frame.height / uprightHeight);
-  const width = photo.width * scale;
-  const height = photo.height * scale;
-  const layout = {
-    width,
-    height,
-    left: (frame.width - width) / 2,
-    top: (frame.height - height) / 2,
+/** Draws the photo centred in `frame` and rotated by `rotationDegrees`, with its markup. */
+export function PhotoImage({ photo, uri, frame, fit = 'cover', hasMarkup = true }: PhotoImageProps): ReactElement {
+  const { x, y, width, height } = fitRectangle(getUprightSize(photo), frame, fit);
+  const imageSize = getUprightSize({ width, height, rotationDegrees: photo.rotationDegrees });
+  const imageLayout = {
+    ...imageSize,
+    left: (width - imageSize.width) / 2,
+    top: (height - imageSize.height) / 2,
     transform: [{ rotate: `${photo.rotationDegrees}deg` }],
   };
   return (
-    <View aria-hidden style={[styles.layer, layout]}>
+    <View aria-hidden style={[styles.layer, { left: x, top: y, width, height }]}>
       {/* `resize` makes Android decode a raw photo at the size shown, not at the camera's resolution. */}
-      <Image source={{ uri }} resizeMethod="resize" fadeDuration={0} style={StyleSheet.absoluteFill} />
-      {children}
+      <Image
+        source={{ uri }}
+        resizeMethod={fit === 'cover' ? 'resize' : 'scale'}
+        fadeDuration={0}
+        style={[styles.layer, imageLayout]}
+      />
+      {hasMarkup && photo.markup.length > 0 && <MarkupOverlay photo={photo} width={width} height={height} />}
     </View>
   );
 }
 
-const styles = StyleSheet.create({ layer: { position: 'absolute' } });
+const styles = StyleSheet.create({ layer: { position: 'absolute', pointerEvents: 'none' } });

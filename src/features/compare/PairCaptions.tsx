@@ -1,0 +1,82 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { DatedPhoto, PhotoPair } from '@/domain/photo-comparison';
+import { formatTagNames } from '@/domain/photo-tags';
+import { describeSection } from '@/domain/photos';
+import { joinDetails, useFormatter } from '@/shared/format';
+import { spacing, useTheme } from '@/shared/theme';
+import { OptionSheet, Text, Touchable } from '@/shared/ui';
+import { PANE_GAP } from './pair-layout';
+
+const MAX_NOTE_LINE_COUNT = 4;
+const MIN_SEARCHABLE_COUNT = 12;
+
+export interface PairChoiceProps {
+  /** Oldest first. */
+  history: DatedPhoto[];
+  pair: PhotoPair;
+  onChoose(photoIds: string[]): void;
+}
+
+interface CaptionProps extends Omit<PairChoiceProps, 'pair'> {
+  sideName: string;
+  shown: DatedPhoto;
+  /** The photo on the other side, which stays. */
+  kept: DatedPhoto;
+}
+
+function Caption({ sideName, shown, kept, history, onChoose }: CaptionProps): ReactElement {
+  const navigation = useNavigation();
+  const { colours } = useTheme();
+  const { formatShortDateWithYear, formatLongDateWithYear, formatTime } = useFormatter();
+  const [isSheetOpen, setSheetOpen] = useState(false);
+  const dateText = formatShortDateWithYear(shown.date);
+  const { visitId } = shown.photo;
+  const choices = history.filter((entry) => entry !== kept).reverse();
+  return (
+    <View style={styles.caption}>
+      <Touchable aria-label={`${sideName}, ${dateText}`} hitSlop={spacing.md} onPress={() => setSheetOpen(true)} style={styles.date}>
+        <Text variant="bodyStrong" style={styles.dateText}>
+          {dateText}
+        </Text>
+        <ChevronDown size={18} color={colours.textPrimary} />
+      </Touchable>
+      <Touchable role="link" accessibilityHint="Opens the visit" onPress={() => visitId && navigation.navigate('VisitDetail', { visitId })}>
+        <Text variant="secondary" tone="secondary" numberOfLines={MAX_NOTE_LINE_COUNT}>
+          {shown.notes.trim() || 'No notes'}
+        </Text>
+      </Touchable>
+      <OptionSheet
+        isOpen={isSheetOpen}
+        title={sideName}
+        searchPlaceholder={choices.length >= MIN_SEARCHABLE_COUNT ? 'Search dates and tags' : undefined}
+        options={choices.map(({ photo, date }) => ({
+          value: photo.id,
+          label: formatLongDateWithYear(date),
+          description: joinDetails([describeSection(photo), formatTime(photo.takenAt), formatTagNames(photo.tags)]),
+        }))}
+        value={shown.photo.id}
+        onSelect={(photoId) => onChoose([photoId, kept.photo.id])}
+        onClose={() => setSheetOpen(false)}
+      />
+    </View>
+  );
+}
+
+export function PairCaptions({ pair: { earlier, later }, ...choiceProps }: PairChoiceProps): ReactElement {
+  return (
+    <View style={styles.row}>
+      <Caption {...choiceProps} sideName="Earlier date" shown={earlier} kept={later} />
+      <Caption {...choiceProps} sideName="Later date" shown={later} kept={earlier} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: PANE_GAP },
+  caption: { flex: 1, gap: spacing.xxs, paddingRight: spacing.sm },
+  date: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  dateText: { flexShrink: 1 },
+});

@@ -1,0 +1,88 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureDetector, useSimultaneousGestures } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { fitRectangle, getUprightSize } from '@/domain/photo-geometry';
+import type { ImageSize } from '@/domain/photos';
+import type { Photo } from '@/domain/records';
+import { photoViewerQueries } from '@/queries/photo-viewer';
+import { useStoreQuery } from '@/queries/store-query';
+import { spacing } from '@/shared/theme';
+import { OverlayButton, useZoom, useZoomDoubleTap, useZoomPinch, ZoomButton, ZoomedPhoto, type Zoom } from '@/shared/zoom';
+import { usePagerPan } from './use-pager-pan';
+
+interface PageProps {
+  photoId: string;
+  pageIndex: number;
+  position: SharedValue<number>;
+  pageWidth: number;
+  frame: ImageSize;
+  zoom: Zoom;
+  hasMarkup: boolean;
+  isActive: boolean;
+}
+
+function Page({ photoId, pageIndex, position, pageWidth, ...photoProps }: PageProps): ReactElement {
+  const details = useStoreQuery(photoViewerQueries.details(photoId)).data;
+  const offset = useAnimatedStyle(() => ({ transform: [{ translateX: (pageIndex - position.value) * pageWidth }] }));
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, offset]}>
+      {details && <ZoomedPhoto {...photoProps} photo={details.photo} label="Full photo" />}
+    </Animated.View>
+  );
+}
+
+interface PhotoPagerProps {
+  photoIds: string[];
+  index: number;
+  /** The photo at `index`. */
+  photo: Photo;
+  frame: ImageSize;
+  hasMarkup: boolean;
+  onIndexChange(index: number): void;
+}
+
+/** Mounts only the current photo and its two neighbours. */
+export function PhotoPager({ photoIds, index, photo, frame, hasMarkup, onIndexChange }: PhotoPagerProps): ReactElement {
+  const pageWidth = frame.width + spacing.lg;
+  const zoom = useZoom({ frame, content: fitRectangle(getUprightSize(photo), frame, 'contain') }, photoIds[index]);
+  const { position, panGesture } = usePagerPan({ index, pageCount: photoIds.length, pageWidth, zoom, onIndexChange });
+  const gesture = useSimultaneousGestures(panGesture, useZoomPinch(zoom), useZoomDoubleTap(zoom));
+  const firstIndex = Math.max(0, index - 1);
+  return (
+    <>
+      <GestureDetector gesture={gesture}>
+        <View collapsable={false} style={frame}>
+          {photoIds.slice(firstIndex, index + 2).map((photoId, offset) => (
+            <Page
+              key={photoId}
+              photoId={photoId}
+              pageIndex={firstIndex + offset}
+              position={position}
+              pageWidth={pageWidth}
+              frame={frame}
+              zoom={zoom}
+              hasMarkup={hasMarkup}
+              isActive={firstIndex + offset === index}
+            />
+          ))}
+        </View>
+      </GestureDetector>
+      <ZoomButton zoom={zoom} style={styles.zoom} />
+      {index > 0 && (
+        <OverlayButton label="Previous photo" icon={ChevronLeft} isLabelHidden onPress={() => onIndexChange(index - 1)} style={styles.previous} />
+      )}
+      {index < photoIds.length - 1 && (
+        <OverlayButton label="Next photo" icon={ChevronRight} isLabelHidden onPress={() => onIndexChange(index + 1)} style={styles.next} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  zoom: { top: spacing.md, right: spacing.md },
+  previous: { top: '50%', marginTop: -20, left: spacing.md },
+  next: { top: '50%', marginTop: -20, right: spacing.md },
+});

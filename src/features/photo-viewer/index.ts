@@ -1,0 +1,2 @@
+export { MarkupScreen } from './MarkupScreen';
+export { PhotoViewerScreen } from './PhotoViewerScreen';

@@ -1,0 +1,10 @@
+import { joinDetails } from '@/shared/format';
+import type { PhotoDetails } from '@/storage/photo-viewer';
+import { HOOF_VIEW_NAMES } from '@/domain/hooves';
+import { toHoofAndView } from '@/domain/photos';
+
+/** Returns "Bramble · LF", "Bramble · Sole" or "Unassigned". */
+export function formatPhotoTitle({ photo, horseName }: PhotoDetails): string {
+  const { hoof, view } = toHoofAndView(photo);
+  return joinDetails([horseName ?? 'Unassigned', hoof ?? (view && HOOF_VIEW_NAMES[view])]);
+}

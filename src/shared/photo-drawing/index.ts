@@ -1,0 +1,2 @@
+export { drawMarkup, drawUprightImage } from './draw-photo';
+export { useSharePhotos } from './use-share-photos';
