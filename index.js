@@ -10,6 +10,7 @@ import { createConnectivity } from './src/platform/native/connectivity';
 import { keychainCredentialStore } from './src/platform/native/credentials';
 import { nativeDocumentPicker } from './src/platform/native/document-picker';
 import { nativeFileSystem } from './src/platform/native/file-system';
+import { nativeFonts } from './src/platform/native/fonts';
 import { nativeHaptics } from './src/platform/native/haptics';
 import { createImageCodec } from './src/platform/native/image-codec';
 import { nativeLinks } from './src/platform/native/links';
@@ -32,6 +33,7 @@ const device = {
   credentials: keychainCredentialStore,
   documentPicker: nativeDocumentPicker,
   files: nativeFileSystem,
+  fonts: nativeFonts,
   haptics: nativeHaptics,
   imageCodec: createImageCodec(nativeFileSystem),
   links: nativeLinks,

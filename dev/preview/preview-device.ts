@@ -36,6 +36,7 @@ export function createPreviewDevice(storage: DeviceStorage, apiUrl: string) {
     credentials: createPreviewCredentialStore(storage),
     documentPicker: createPreviewDocumentPicker(),
     files,
+    fonts: { getSemiboldUri: () => '/fonts/Inter-SemiBold.ttf' },
     haptics: createFakeHaptics(),
     imageCodec: createSkiaImageCodec(files),
     links: createPreviewLinks(),

@@ -4,11 +4,13 @@ import { AppointmentDetailScreen, AppointmentFormScreen, NextAppointmentScreen }
 import { CaptureScreen } from '@/features/capture';
 import { ClientDetailScreen, ClientFormScreen } from '@/features/clients';
 import { ExportScreen } from '@/features/export';
+import { CompareScreen } from '@/features/compare';
 import { HoofGalleryScreen, HorseDetailScreen, VisitDetailScreen } from '@/features/horse';
 import { HorseFormScreen } from '@/features/horse-form';
 import { ImportScreen } from '@/features/import';
 import { LogVisitScreen } from '@/features/log-visit';
 import { OverdueScreen } from '@/features/overdue';
+import { MarkupScreen, PhotoViewerScreen } from '@/features/photo-viewer';
 import { RecentlyDeletedScreen } from '@/features/recently-deleted';
 import { RemindersScreen, ReminderTemplateScreen } from '@/features/reminders';
 import { RestOfWeekScreen } from '@/features/rest-of-week';
@@ -31,6 +33,13 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="HorseDetail" getComponent={() => HorseDetailScreen} />
       <Stack.Screen name="VisitDetail" getComponent={() => VisitDetailScreen} />
       <Stack.Screen name="HoofGallery" getComponent={() => HoofGalleryScreen} />
+      {/* These two drag horizontally, which iOS would otherwise take as a swipe back. */}
+      <Stack.Screen
+        name="PhotoViewer"
+        getComponent={() => PhotoViewerScreen}
+        options={{ animation: 'fade', gestureEnabled: false }}
+      />
+      <Stack.Screen name="Compare" getComponent={() => CompareScreen} options={{ fullScreenGestureEnabled: false }} />
       <Stack.Screen name="AppointmentDetail" getComponent={() => AppointmentDetailScreen} />
       <Stack.Screen
         name="NextAppointment"
@@ -60,6 +69,7 @@ export function StackNavigator(): ReactElement {
         <Stack.Screen name="ShoePicker" getComponent={() => ShoePickerScreen} />
         <Stack.Screen name="LogVisit" getComponent={() => LogVisitScreen} />
         <Stack.Screen name="Capture" getComponent={() => CaptureScreen} />
+        <Stack.Screen name="Markup" getComponent={() => MarkupScreen} />
         <Stack.Screen name="AppointmentForm" getComponent={() => AppointmentFormScreen} />
         <Stack.Screen name="ReminderTemplate" getComponent={() => ReminderTemplateScreen} />
         <Stack.Screen name="Import" getComponent={() => ImportScreen} />

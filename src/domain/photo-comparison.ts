@@ -56,7 +56,8 @@ function chooseLatestPair(history: readonly DatedPhoto[]): PhotoPair | null {
   const [later, ...others] = [...history].reverse();
   if (!later) return null;
   const olderPhotos = others.filter(({ date }) => date < later.date);
-  const earlier = olderPhotos.find(({ photo }) => photo.hoofView === later.photo.hoofView) ?? olderPhotos[0] ?? others[0];
+  const earlier =
+    olderPhotos.find(({ photo }) => photo.hoofView === later.photo.hoofView) ?? olderPhotos[0] ?? others[0];
   return earlier ? { earlier, later } : null;
 }
 

@@ -23,7 +23,12 @@ export function clampZoom({ scale, x, y }: ZoomTransform, { frame, content }: Zo
 }
 
 /** Changes the scale while the content under `focus`, a point of the frame, stays under it. */
-export function zoomAround(zoom: ZoomTransform, focus: Point, requestedScale: number, bounds: ZoomBounds): ZoomTransform {
+export function zoomAround(
+  zoom: ZoomTransform,
+  focus: Point,
+  requestedScale: number,
+  bounds: ZoomBounds,
+): ZoomTransform {
   'worklet';
   const scale = clampNumber(requestedScale, 1, MAX_ZOOM_SCALE);
   const ratio = scale / zoom.scale;

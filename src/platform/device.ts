@@ -6,6 +6,7 @@ import type { CredentialStore } from './credentials';
 import type { DateTimePickers } from './date-time-picker';
 import type { DocumentPicker } from './document-picker';
 import type { FileSystem } from './file-system';
+import type { Fonts } from './fonts';
 import type { Haptics } from './haptics';
 import type { ImageCodec } from './image-codec';
 import type { Links } from './links';
@@ -29,6 +30,7 @@ export interface Device {
   credentials: CredentialStore;
   documentPicker: DocumentPicker;
   files: FileSystem;
+  fonts: Fonts;
   haptics: Haptics;
   imageCodec: ImageCodec;
   links: Links;

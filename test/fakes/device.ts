@@ -7,6 +7,7 @@ import { createFakeClock } from './clock';
 import { createFakeConnectivity } from './connectivity';
 import { createFakeCredentialStore } from './credentials';
 import { createFakeDocumentPicker } from './document-picker';
+import { createFakeFonts } from './fonts';
 import { createFakeHaptics } from './haptics';
 import { createFakeLinks } from './links';
 import { createFakeLocale } from './locale';
@@ -27,6 +28,7 @@ function createDefaultFakes() {
     connectivity: createFakeConnectivity(),
     credentials: createFakeCredentialStore(),
     documentPicker: createFakeDocumentPicker(),
+    fonts: createFakeFonts(),
     haptics: createFakeHaptics(),
     links: createFakeLinks(),
     localAlerts: createFakeLocalAlerts(),

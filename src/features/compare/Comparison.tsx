@@ -44,7 +44,11 @@ export function Comparison({ horse, requestedSection }: ComparisonProps): ReactE
   function sharePair(sharedPair: PhotoPair): void {
     sharing.mutate({
       title: horse.name,
-      subtitle: joinDetails([describeSection(section), formatTimeApart(sharedPair), displayName && `Farrier: ${displayName}`]),
+      subtitle: joinDetails([
+        describeSection(section),
+        formatTimeApart(sharedPair),
+        displayName && `Farrier: ${displayName}`,
+      ]),
       panels: [sharedPair.earlier, sharedPair.later].map(({ photo, date }) => ({
         photo,
         caption: formatLongDateWithYear(date),
@@ -54,7 +58,12 @@ export function Comparison({ horse, requestedSection }: ComparisonProps): ReactE
     });
   }
 
-  const shareAction = pair && { label: 'Share', icon: Share, isDisabled: sharing.isPending, onPress: () => sharePair(pair) };
+  const shareAction = pair && {
+    label: 'Share',
+    icon: Share,
+    isDisabled: sharing.isPending,
+    onPress: () => sharePair(pair),
+  };
   return (
     <Screen header={<Header title="Compare" action={shareAction ?? undefined} />} contentStyle={styles.content}>
       <SectionChooser summaries={horse.summaries} value={section} onChange={setSection} />

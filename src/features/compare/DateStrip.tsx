@@ -31,7 +31,12 @@ export function DateStrip({ history, pair, onChoose }: PairChoiceProps): ReactEl
           overlay={isSelected && <View style={[StyleSheet.absoluteFill, styles.selection]} />}
           onPress={() => onChoose(selectFromStrip(history, pair, item.photo.id))}
         />
-        <Text aria-hidden variant={isSelected ? 'captionStrong' : 'caption'} tone={isSelected ? 'accent' : 'secondary'} align="center">
+        <Text
+          aria-hidden
+          variant={isSelected ? 'captionStrong' : 'caption'}
+          tone={isSelected ? 'accent' : 'secondary'}
+          align="center"
+        >
           {dateText}
         </Text>
       </View>

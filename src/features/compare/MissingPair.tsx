@@ -32,7 +32,10 @@ export function MissingPair({ horse, section, onlyPhoto, onSectionChange }: Miss
       action={{ label: 'Log visit with photos', onPress: () => navigation.navigate('LogVisit', { horseId: horse.id }) }}
       secondaryAction={
         otherSection
-          ? { label: `Compare ${describeSection(otherSection)?.toLowerCase()}`, onPress: () => onSectionChange(otherSection) }
+          ? {
+              label: `Compare ${describeSection(otherSection)?.toLowerCase()}`,
+              onPress: () => onSectionChange(otherSection),
+            }
           : undefined
       }
     />

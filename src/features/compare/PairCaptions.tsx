@@ -37,13 +37,22 @@ function Caption({ sideName, shown, kept, history, onChoose }: CaptionProps): Re
   const choices = history.filter((entry) => entry !== kept).reverse();
   return (
     <View style={styles.caption}>
-      <Touchable aria-label={`${sideName}, ${dateText}`} hitSlop={spacing.md} onPress={() => setSheetOpen(true)} style={styles.date}>
+      <Touchable
+        aria-label={`${sideName}, ${dateText}`}
+        hitSlop={spacing.md}
+        onPress={() => setSheetOpen(true)}
+        style={styles.date}
+      >
         <Text variant="bodyStrong" style={styles.dateText}>
           {dateText}
         </Text>
         <ChevronDown size={18} color={colours.textPrimary} />
       </Touchable>
-      <Touchable role="link" accessibilityHint="Opens the visit" onPress={() => visitId && navigation.navigate('VisitDetail', { visitId })}>
+      <Touchable
+        role="link"
+        accessibilityHint="Opens the visit"
+        onPress={() => visitId && navigation.navigate('VisitDetail', { visitId })}
+      >
         <Text variant="secondary" tone="secondary" numberOfLines={MAX_NOTE_LINE_COUNT}>
           {shown.notes.trim() || 'No notes'}
         </Text>

@@ -54,7 +54,13 @@ export function SectionChooser({ summaries, value, onChange }: SectionChooserPro
           />
         ))}
       </View>
-      <Chip label={getViewName(value)} aria-label={`View, ${getViewName(value)}`} hasChevron onPress={() => setSheetOpen(true)} style={styles.chip} />
+      <Chip
+        label={getViewName(value)}
+        aria-label={`View, ${getViewName(value)}`}
+        hasChevron
+        onPress={() => setSheetOpen(true)}
+        style={styles.chip}
+      />
       <OptionSheet
         isOpen={isSheetOpen}
         title="View"

@@ -90,8 +90,16 @@ export function SliderView({ pair, hasMarkup }: PairViewProps): ReactElement {
           </View>
         </GestureDetector>
       </Animated.View>
-      <OverlayButton label={formatShortDate(pair.earlier.date)} onPress={() => moveDivider(settledFraction === 1 ? 0.5 : 1)} style={styles.earlierDate} />
-      <OverlayButton label={formatShortDate(pair.later.date)} onPress={() => moveDivider(settledFraction === 0 ? 0.5 : 0)} style={styles.laterDate} />
+      <OverlayButton
+        label={formatShortDate(pair.earlier.date)}
+        onPress={() => moveDivider(settledFraction === 1 ? 0.5 : 1)}
+        style={styles.earlierDate}
+      />
+      <OverlayButton
+        label={formatShortDate(pair.later.date)}
+        onPress={() => moveDivider(settledFraction === 0 ? 0.5 : 0)}
+        style={styles.laterDate}
+      />
       <ZoomButton zoom={zoom} style={styles.zoom} />
     </View>
   );

@@ -1,5 +1,10 @@
 import { useWindowDimensions } from 'react-native';
-import { useCompetingGestures, usePanGesture, useSimultaneousGestures, type ComposedGesture } from 'react-native-gesture-handler';
+import {
+  useCompetingGestures,
+  usePanGesture,
+  useSimultaneousGestures,
+  type ComposedGesture,
+} from 'react-native-gesture-handler';
 import type { PhotoPair } from '@/domain/photo-comparison';
 import { fitRectangle, getUprightSize } from '@/domain/photo-geometry';
 import type { ZoomBounds } from '@/domain/zoom';

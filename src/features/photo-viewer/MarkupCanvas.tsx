@@ -56,11 +56,24 @@ export function MarkupCanvas({ photo, uri, frame, strokes, tool, colour, onDraw 
   return (
     <>
       <GestureDetector gesture={gesture}>
-        <View accessible role="img" aria-label={`Drawing area, ${formatCount(strokes.length, 'mark')}`} collapsable={false} style={frame}>
+        <View
+          accessible
+          role="img"
+          aria-label={`Drawing area, ${formatCount(strokes.length, 'mark')}`}
+          collapsable={false}
+          style={frame}
+        >
           <Canvas style={frame}>
             <Group transform={transform}>
               <Picture picture={picture} />
-              <Path path={livePathData} color={markupColours[colour]} style="stroke" strokeWidth={LINE_WIDTH} strokeCap="round" strokeJoin="round" />
+              <Path
+                path={livePathData}
+                color={markupColours[colour]}
+                style="stroke"
+                strokeWidth={LINE_WIDTH}
+                strokeCap="round"
+                strokeJoin="round"
+              />
             </Group>
           </Canvas>
         </View>

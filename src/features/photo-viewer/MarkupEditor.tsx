@@ -86,7 +86,9 @@ export function MarkupEditor({ details, isDeleted }: { details: PhotoDetails; is
                 />
               )}
             </MeasuredFrame>
-            {(draft.strokes.length > 0 || !hasMarkup) && <OriginalToggle hasMarkup={hasMarkup} onChange={setHasMarkup} />}
+            {(draft.strokes.length > 0 || !hasMarkup) && (
+              <OriginalToggle hasMarkup={hasMarkup} onChange={setHasMarkup} />
+            )}
             {isHintShown && <ToolHint tool={tool} />}
           </>
         ) : (

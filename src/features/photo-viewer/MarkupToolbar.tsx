@@ -37,7 +37,13 @@ export function MarkupToolbar({ draft, tool, colour, onToolChange, onColourChang
   const buttonProps = { variant: 'filled', tone: 'textPrimary', style: styles.tool } as const;
   return (
     <View style={styles.toolbar}>
-      <ScrollView horizontal role="group" aria-label="Tags" showsHorizontalScrollIndicator={false} contentContainerStyle={[styles.row, styles.tags]}>
+      <ScrollView
+        horizontal
+        role="group"
+        aria-label="Tags"
+        showsHorizontalScrollIndicator={false}
+        contentContainerStyle={[styles.row, styles.tags]}
+      >
         {PHOTO_TAGS.map((tag) => (
           <Chip
             key={tag}
@@ -51,10 +57,23 @@ export function MarkupToolbar({ draft, tool, colour, onToolChange, onColourChang
       </ScrollView>
       <View style={styles.row}>
         {TOOLS.map(({ value, label, icon }) => (
-          <IconButton {...buttonProps} key={value} label={label} icon={icon} isSelected={value === tool} onPress={() => onToolChange(value)} />
+          <IconButton
+            {...buttonProps}
+            key={value}
+            label={label}
+            icon={icon}
+            isSelected={value === tool}
+            onPress={() => onToolChange(value)}
+          />
         ))}
         <IconButton {...buttonProps} label="Undo" icon={Undo2} isDisabled={!draft.canUndo} onPress={draft.undoChange} />
-        <IconButton {...buttonProps} label="Clear" icon={Eraser} isDisabled={draft.strokes.length === 0} onPress={draft.clearStrokes} />
+        <IconButton
+          {...buttonProps}
+          label="Clear"
+          icon={Eraser}
+          isDisabled={draft.strokes.length === 0}
+          onPress={draft.clearStrokes}
+        />
       </View>
       <View role="radiogroup" aria-label="Colour" style={[styles.row, styles.colours]}>
         {COLOURS.map(({ value, label }) => (

@@ -16,9 +16,17 @@ import { rotatePhoto } from '@/storage/photo-viewer';
 function ActionButton({ label, icon: ActionIcon, isPrimary, onPress }: Action & { icon: Icon; isPrimary?: boolean }) {
   const { colours } = useTheme();
   return (
-    <Touchable onPress={onPress} style={[styles.button, { backgroundColor: isPrimary ? colours.accent : colours.surface }]}>
+    <Touchable
+      onPress={onPress}
+      style={[styles.button, { backgroundColor: isPrimary ? colours.accent : colours.surface }]}
+    >
       <ActionIcon size={sizes.icon} color={isPrimary ? colours.onAccent : colours.textPrimary} />
-      <Text variant="captionStrong" tone={isPrimary ? 'onAccent' : 'primary'} align="center" maxFontSizeMultiplier={1.3}>
+      <Text
+        variant="captionStrong"
+        tone={isPrimary ? 'onAccent' : 'primary'}
+        align="center"
+        maxFontSizeMultiplier={1.3}
+      >
         {label}
       </Text>
     </Touchable>
@@ -48,7 +56,11 @@ export function PhotoActions({ photo, onMarkUp, onDelete }: PhotoActionsProps): 
   return (
     <View style={styles.row}>
       <ActionButton label="Delete" icon={Trash2} onPress={guardWrite(deletePhoto)} />
-      <ActionButton label={photo.horseId ? 'Move' : 'Assign'} icon={FolderInput} onPress={guardWrite(() => setAssigning(true))} />
+      <ActionButton
+        label={photo.horseId ? 'Move' : 'Assign'}
+        icon={FolderInput}
+        onPress={guardWrite(() => setAssigning(true))}
+      />
       <ActionButton label="Rotate" icon={RotateCw} onPress={guardWrite(() => rotation.mutate(photo.id))} />
       <ActionButton label="Mark up" icon={PenLine} isPrimary onPress={guardWrite(onMarkUp)} />
       <AssignSheet photos={assignedPhotos} isOpen={isAssigning} onClose={() => setAssigning(false)} />
@@ -58,5 +70,11 @@ export function PhotoActions({ photo, onMarkUp, onDelete }: PhotoActionsProps): 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: spacing.sm },
-  button: { flex: 1, alignItems: 'center', gap: spacing.xxs, paddingVertical: spacing.sm, borderRadius: radius.control },
+  button: {
+    flex: 1,
+    alignItems: 'center',
+    gap: spacing.xxs,
+    paddingVertical: spacing.sm,
+    borderRadius: radius.control,
+  },
 });

@@ -10,7 +10,15 @@ import type { Photo } from '@/domain/records';
 import { photoViewerQueries } from '@/queries/photo-viewer';
 import { useStoreQuery } from '@/queries/store-query';
 import { spacing } from '@/shared/theme';
-import { OverlayButton, useZoom, useZoomDoubleTap, useZoomPinch, ZoomButton, ZoomedPhoto, type Zoom } from '@/shared/zoom';
+import {
+  OverlayButton,
+  useZoom,
+  useZoomDoubleTap,
+  useZoomPinch,
+  ZoomButton,
+  ZoomedPhoto,
+  type Zoom,
+} from '@/shared/zoom';
 import { usePagerPan } from './use-pager-pan';
 
 interface PageProps {
@@ -72,10 +80,22 @@ export function PhotoPager({ photoIds, index, photo, frame, hasMarkup, onIndexCh
       </GestureDetector>
       <ZoomButton zoom={zoom} style={styles.zoom} />
       {index > 0 && (
-        <OverlayButton label="Previous photo" icon={ChevronLeft} isLabelHidden onPress={() => onIndexChange(index - 1)} style={styles.previous} />
+        <OverlayButton
+          label="Previous photo"
+          icon={ChevronLeft}
+          isLabelHidden
+          onPress={() => onIndexChange(index - 1)}
+          style={styles.previous}
+        />
       )}
       {index < photoIds.length - 1 && (
-        <OverlayButton label="Next photo" icon={ChevronRight} isLabelHidden onPress={() => onIndexChange(index + 1)} style={styles.next} />
+        <OverlayButton
+          label="Next photo"
+          icon={ChevronRight}
+          isLabelHidden
+          onPress={() => onIndexChange(index + 1)}
+          style={styles.next}
+        />
       )}
     </>
   );

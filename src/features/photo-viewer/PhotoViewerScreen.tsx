@@ -46,7 +46,12 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
             header={
               <Header
                 title={formatPhotoTitle(details)}
-                action={{ label: 'Share', icon: Share, isDisabled: isSharing, onPress: () => sharePhoto(details, hasMarkup) }}
+                action={{
+                  label: 'Share',
+                  icon: Share,
+                  isDisabled: isSharing,
+                  onPress: () => sharePhoto(details, hasMarkup),
+                }}
               />
             }
             footer={

@@ -1,5 +1,11 @@
 import { useEffect, useState } from 'react';
-import { useCompetingGestures, usePanGesture, useSimultaneousGestures, useTapGesture, type ComposedGesture } from 'react-native-gesture-handler';
+import {
+  useCompetingGestures,
+  usePanGesture,
+  useSimultaneousGestures,
+  useTapGesture,
+  type ComposedGesture,
+} from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
 import { clampNumber, type Point } from '@/domain/photo-geometry';

@@ -19,7 +19,9 @@ export interface MarkupDraft {
 /** Reads `photo` once. Undo reverses Clear too, and goes on to remove the saved strokes one at a time. */
 export function useMarkupDraft(photo: Photo): MarkupDraft {
   const [{ id: photoId, markup: initialStrokes, tags: initialTags }] = useState(photo);
-  const [history, setHistory] = useState(() => initialStrokes.map((_stroke, index) => initialStrokes.slice(0, index + 1)));
+  const [history, setHistory] = useState(() =>
+    initialStrokes.map((_stroke, index) => initialStrokes.slice(0, index + 1)),
+  );
   const [tags, setTags] = useState(initialTags);
   const strokes = history.at(-1) ?? [];
 

@@ -73,8 +73,18 @@ export function renderCaptionedImage(content: CaptionedImage<LoadedPanel>, typef
 
   const canvas = surface.getCanvas();
   canvas.clear(Skia.Color(lightColours.background));
-  drawLine(canvas, typeface, { text: content.title, style: 'title', origin: { x: MARGIN, y: 104 }, maxWidth: contentWidth });
-  drawLine(canvas, typeface, { text: content.subtitle, style: 'subtitle', origin: { x: MARGIN, y: 168 }, maxWidth: contentWidth });
+  drawLine(canvas, typeface, {
+    text: content.title,
+    style: 'title',
+    origin: { x: MARGIN, y: 104 },
+    maxWidth: contentWidth,
+  });
+  drawLine(canvas, typeface, {
+    text: content.subtitle,
+    style: 'subtitle',
+    origin: { x: MARGIN, y: 168 },
+    maxWidth: contentWidth,
+  });
 
   panels.forEach(({ photo, image, caption, detail }, index) => {
     const x = MARGIN + index * (panelSize.width + PANEL_GAP);

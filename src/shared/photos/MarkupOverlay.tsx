@@ -20,7 +20,13 @@ export const MarkupOverlay = memo(function MarkupOverlay({ photo, width, height 
   const { size, lines, labels } = buildMarkupShapes(photo);
   const lineWidth = Math.max(LINE_WIDTH, (MIN_DISPLAYED_LINE_WIDTH * size.width) / width);
   return (
-    <Svg testID="markup-overlay" width={width} height={height} viewBox={`0 0 ${size.width} ${size.height}`} style={styles.overlay}>
+    <Svg
+      testID="markup-overlay"
+      width={width}
+      height={height}
+      viewBox={`0 0 ${size.width} ${size.height}`}
+      style={styles.overlay}
+    >
       <G fill="none" strokeLinecap="round" strokeLinejoin="round">
         {lines.map(({ pathData, colour }, index) => (
           <Fragment key={index}>
@@ -32,7 +38,13 @@ export const MarkupOverlay = memo(function MarkupOverlay({ photo, width, height 
       {labels.map(({ box, cornerRadius, anchor, fontSize, colour, text }, index) => (
         <Fragment key={index}>
           <Rect {...box} rx={cornerRadius} fill={MARKUP_LABEL_BACKGROUND} />
-          <Text {...anchor} fontFamily={fonts.semibold} fontSize={fontSize} textAnchor="middle" fill={markupColours[colour]}>
+          <Text
+            {...anchor}
+            fontFamily={fonts.semibold}
+            fontSize={fontSize}
+            textAnchor="middle"
+            fill={markupColours[colour]}
+          >
             {text}
           </Text>
         </Fragment>

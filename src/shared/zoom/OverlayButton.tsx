@@ -14,7 +14,13 @@ interface OverlayButtonProps extends Action {
 }
 
 /** A button that stays legible over any photo. */
-export function OverlayButton({ label, icon: ButtonIcon, isLabelHidden, style, onPress }: OverlayButtonProps): ReactElement {
+export function OverlayButton({
+  label,
+  icon: ButtonIcon,
+  isLabelHidden,
+  style,
+  onPress,
+}: OverlayButtonProps): ReactElement {
   const { colours } = useTheme();
   return (
     <Touchable

@@ -46,7 +46,10 @@ export function ZoomedPhoto({ photo, label, frame, zoom, hasMarkup, isActive = t
           <PhotoImage photo={photo} uri={source.uri} frame={frame} fit="contain" hasMarkup={hasMarkup} />
         </Animated.View>
       ) : (
-        <PhotoPlaceholder status={source.status} layout={frame.width < MIN_WIDTH_FOR_FULL_PLACEHOLDER ? 'compact' : 'full'} />
+        <PhotoPlaceholder
+          status={source.status}
+          layout={frame.width < MIN_WIDTH_FOR_FULL_PLACEHOLDER ? 'compact' : 'full'}
+        />
       )}
       {isPreviewOnly && <PhotoBadge label="Preview only" style={styles.previewBadge} />}
     </View>
