@@ -11,7 +11,17 @@ import { visitQueries } from '@/queries/visits';
 import { joinDetails, useFormatter } from '@/shared/format';
 import type { ScreenProps } from '@/shared/navigation/routes';
 import { sizes, spacing } from '@/shared/theme';
-import { ChipGroup, EmptyState, Header, ListRow, QueryView, Screen, SegmentedControl, Text } from '@/shared/ui';
+import {
+  ChipGroup,
+  EmptyState,
+  Header,
+  ListCell,
+  ListRow,
+  QueryView,
+  Screen,
+  SegmentedControl,
+  Text,
+} from '@/shared/ui';
 import type { HoofHistoryEntry } from '@/storage/hoof-history';
 import { PhotoGrid } from './PhotoGrid';
 import { describeHoofWork } from './visit-text';
@@ -85,6 +95,7 @@ function HoofGallery({ horse, hoof, onSelectHoof }: HoofGalleryProps): ReactElem
             )}
           </QueryView>
         }
+        CellRendererComponent={ListCell}
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
       />

@@ -18,7 +18,7 @@ import { visitQueries } from '@/queries/visits';
 import type { ScreenProps } from '@/shared/navigation/routes';
 import { useWriteGuard } from '@/shared/navigation/subscribe-prompt';
 import { sizes, spacing } from '@/shared/theme';
-import { Button, ButtonRow, EmptyState, Header, QueryView, Screen, Skeleton } from '@/shared/ui';
+import { Button, ButtonRow, EmptyState, Header, ListCell, QueryView, Screen, Skeleton } from '@/shared/ui';
 import { getVisitDraftKey } from '@/storage/visit-drafts';
 import { HorseSummary } from './HorseSummary';
 import { TimelineHeader } from './TimelineHeader';
@@ -130,6 +130,7 @@ function HorseDetail({ horseId }: { horseId: string }): ReactElement {
               onEndReached={() => hasMore && setEntryCount(entries.length + PAGE_ENTRY_COUNT)}
               onEndReachedThreshold={0.5}
               onScroll={({ nativeEvent }) => setIsNameScrolledAway(nativeEvent.contentOffset.y > NAME_HEIGHT)}
+              CellRendererComponent={ListCell}
               maintainVisibleContentPosition={{ disabled: true }}
               automaticallyAdjustKeyboardInsets
               keyboardDismissMode="on-drag"

@@ -9,7 +9,7 @@ import { useStoreQuery, useStoreWrite } from '@/queries/store-query';
 import { formatCount } from '@/shared/format';
 import { PhotoThumbnail, useLibraryImport } from '@/shared/photos';
 import { spacing } from '@/shared/theme';
-import { Button, CheckMark, ChipGroup, EmptyState, QueryView, Sheet, Text } from '@/shared/ui';
+import { Button, CheckMark, ChipGroup, EmptyState, ListCell, QueryView, Sheet, Text } from '@/shared/ui';
 import { attachTrayPhotos } from '@/storage/visit-drafts';
 
 const COLUMN_COUNT = 3;
@@ -117,6 +117,7 @@ export function AttachPhotosSheet({ isOpen, draftKey, draftPhotos, onClose }: At
             )}
           </QueryView>
         }
+        CellRendererComponent={ListCell}
         maintainVisibleContentPosition={{ disabled: true }}
       />
     </Sheet>

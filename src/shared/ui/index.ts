@@ -20,6 +20,7 @@ export * from './Header';
 export * from './HeaderAction';
 export * from './Horseshoe';
 export * from './IconButton';
+export * from './ListCell';
 export * from './ListRow';
 export * from './OptionSheet';
 export * from './PickerField';
