@@ -2,6 +2,7 @@
 
 from collections.abc import Iterable, Mapping, Sequence
 from datetime import datetime
+from functools import cache
 from typing import Any, ClassVar
 from uuid import UUID
 
@@ -22,6 +23,7 @@ from sqlalchemy import (
     Text,
     Uuid,
     any_,
+    bindparam,
     create_engine,
     func,
     literal,
@@ -29,7 +31,7 @@ from sqlalchemy import (
     make_url,
     select,
 )
-from sqlalchemy.dialects.postgresql import insert
+from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.orm import DeclarativeBase, Session
 
 POOL_SIZE = 5
@@ -85,13 +87,18 @@ def is_any_of(column: SQLColumnExpression[Any], ids: Iterable[UUID]) -> ColumnEl
 
 def upsert_rows(session: Session, table: Table, rows: Sequence[Mapping[str, object]]) -> None:
     """Insert or replace `rows`, which hold every column, in one statement with one JSON parameter."""
-    if not rows:
-        return
+    if rows:
+        session.execute(_build_upsert(table), {"rows": rows})
+
+
+@cache
+def _build_upsert(table: Table) -> Insert:
+    """Cached, because building the statement takes longer than running it for a few rows."""
     column_names = table.columns.keys()
-    source = func.json_populate_recordset(literal_column(f"NULL::{table.name}"), literal(rows, JSON))
+    source = func.json_populate_recordset(literal_column(f"NULL::{table.name}"), bindparam("rows", type_=JSON))
     statement = insert(table).from_select(column_names, select(source.table_valued(*column_names)))
     replaced_values = {column.name: statement.excluded[column.name] for column in table.c if not column.primary_key}
-    session.execute(statement.on_conflict_do_update(constraint=table.primary_key, set_=replaced_values))
+    return statement.on_conflict_do_update(constraint=table.primary_key, set_=replaced_values)
 
 
 def migrate_database(database_url: PostgresDsn | str) -> None:

@@ -36,9 +36,9 @@ class RecordCache:
             return
         table = entity.table
         query = select(table).where(table.c.owner_id == self._farrier.id, is_any_of(table.c[column], missing_values))
-        for row in self._session.execute(query).mappings():
-            if row["id"] not in self._rows[entity]:
-                self._cache_row(entity, dict(row))
+        for row in self._session.execute(query):
+            if row.id not in self._rows[entity]:
+                self._cache_row(entity, row._asdict())
         self._loaded_values[entity, column] |= missing_values
 
     def get_row(self, entity: Entity, record_id: UUID) -> Row | None:
