@@ -1,5 +1,5 @@
 import { and, between, eq, lte, sql, type SQL } from 'drizzle-orm';
-import type { CalendarDate, DateRange, Instant } from '@/domain/dates';
+import { getDayRange, type CalendarDate, type DateRange, type Instant } from '@/domain/dates';
 import {
   getDueThisWeekRange,
   groupDueHorses,
@@ -9,7 +9,7 @@ import {
 } from '@/domain/due-lists';
 import { getDueState, getLastComingUpDate, type DueFacts, type DueState } from '@/domain/due-dates';
 import { memoize } from '@/domain/memoize';
-import { toLocalDate } from '@/domain/time-zones';
+import { toInstantRange, toLocalDate } from '@/domain/time-zones';
 import { isLive, isOneOf } from './conditions';
 import type { Database } from './database';
 import { aggregateJsonArray, buildJsonObject, prerenderSql } from './json-rows';
@@ -52,10 +52,12 @@ const nextDueDate = prerenderSql(
 /** An appointment that the horse has no visit at. One that is not booked is done. */
 type OpenBooking = [start: Instant, isBooked: 0 | 1];
 
-const bookings = sql<OpenBooking[]>`json((
-  select json_group_array(json_array(${appointments.start}, ${appointments.status} = 'booked'))
+const fromOpenBookings = prerenderSql(sql`
   from ${unloggedHorses} cross join ${appointments} on ${appointments.id} = ${unloggedHorses.appointmentId}
-  where ${unloggedHorses.horseId} = ${horses.id} and ${appointments.clientId} = ${horses.clientId}))`;
+  where ${unloggedHorses.horseId} = ${horses.id} and ${appointments.clientId} = ${horses.clientId}`);
+
+const bookings = sql<OpenBooking[]>`json((
+  select json_group_array(json_array(${appointments.start}, ${appointments.status} = 'booked')) ${fromOpenBookings}))`;
 
 const factFields = { archived: horses.archived, intervalWeeks: horses.intervalWeeks, lastVisitDate };
 
@@ -145,7 +147,10 @@ export async function countHorsesFallingDue(
   day: LocalDay,
   range: DateRange,
 ): Promise<Map<CalendarDate, number>> {
-  const condition = between(nextDueDate, range.firstDate, range.lastDate);
+  // No visit is dated after today, so a later booking always counts. This only narrows the rows that are read.
+  const tomorrowStart = toInstantRange(getDayRange(day.today), day.timeZone).end;
+  const hasNoLaterBooking = sql`not exists (select 1 ${fromOpenBookings} and ${appointments.start} >= ${tomorrowStart})`;
+  const condition = and(hasNoLaterBooking, between(nextDueDate, range.firstDate, range.lastDate));
   const states = await selectWithDueState(db, day, aggregateJsonArray(factsRow), condition);
   const counts = new Map<CalendarDate, number>();
   for (const { nextDueDate: date } of selectUnbookedHorses(states, range))
