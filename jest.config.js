@@ -1,6 +1,5 @@
 /** Dependencies that ship untranspiled code or ES modules only. */
 const TRANSPILED_PACKAGE_PREFIXES = [
-  '@formatjs',
   '@notifee',
   '@react-native',
   '@react-navigation',

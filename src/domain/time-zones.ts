@@ -1,4 +1,4 @@
-import { tzOffset } from '@date-fns/tz';
+import { tz } from 'moment-timezone';
 import {
   addDays,
   DAY_MS,
@@ -21,24 +21,12 @@ export interface InstantRange {
   end: Instant;
 }
 
-const dayStartOffsetCache = new Map<string, number>();
-
-function lookUpOffsetMs(epochMs: number, timeZone: string): number {
-  return tzOffset(timeZone, new Date(epochMs)) * MINUTE_MS;
-}
-
-function getDayStartOffsetMs(epochDay: number, timeZone: string): number {
-  const cacheKey = `${timeZone} ${epochDay}`;
-  const offsetMs = dayStartOffsetCache.get(cacheKey) ?? lookUpOffsetMs(epochDay * DAY_MS, timeZone);
-  dayStartOffsetCache.set(cacheKey, offsetMs);
-  return offsetMs;
-}
-
-/** Each look-up runs Intl, which is slow on Hermes, so a UTC day with no clock change uses one cached offset. */
+/** Reads Moment Timezone's table. Hermes's Intl reports no offsets, and a polyfill for it is slow to initialise. */
 function getOffsetMs(epochMs: number, timeZone: string): number {
-  const epochDay = Math.floor(epochMs / DAY_MS);
-  const offsetMs = getDayStartOffsetMs(epochDay, timeZone);
-  return offsetMs === getDayStartOffsetMs(epochDay + 1, timeZone) ? offsetMs : lookUpOffsetMs(epochMs, timeZone);
+  const zone = tz.zone(timeZone);
+  if (!zone) throw new RangeError(`timeZone ${timeZone} is not in the time zone database`);
+  // The table's offsets are in minutes west of UTC.
+  return -zone.utcOffset(epochMs) * MINUTE_MS;
 }
 
 export function toWallClock(instant: Instant, timeZone: string): WallClock {

@@ -10,7 +10,7 @@ export const timeZoneArbitrary = fc.constantFrom(
   'America/New_York',
   'America/St_Johns',
   'America/Santiago',
-  'America/Havana',
+  'Atlantic/Azores',
   'Asia/Kathmandu',
   'Australia/Lord_Howe',
   'Pacific/Chatham',

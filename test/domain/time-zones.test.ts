@@ -82,3 +82,16 @@ test("a day's instant range holds exactly the instants of that local date", () =
   });
   fc.assert(property, PROPERTY_OPTIONS);
 });
+
+test.each([
+  ['America/St_Johns', '2027-01-11T12:00:00.000Z', '08:30'],
+  ['Australia/Adelaide', '2027-01-11T12:00:00.000Z', '22:30'],
+  ['Europe/Isle_of_Man', '2027-07-01T12:00:00.000Z', '13:00'],
+  ['UTC', '2027-07-01T12:00:00.000Z', '12:00'],
+])('the time in %s at %s is %s', (timeZone, instant, expectedTime) => {
+  expect(toWallClock(instant, timeZone).time).toBe(expectedTime);
+});
+
+test('an unknown time zone throws an error that names it', () => {
+  expect(() => toWallClock('2027-01-11T12:00:00.000Z', 'Europe/Atlantis')).toThrow('timeZone Europe/Atlantis');
+});

@@ -28,7 +28,7 @@ const TWELVE_HOUR_REGIONS = new Set([
   ],
 ]);
 
-// These are tables because Intl on Hermes is slow, and its polyfill holds no regional data.
+// These are tables because Intl on Hermes is slow and incomplete.
 export function isMonthFirstRegion(regionCode: string): boolean {
   return MONTH_FIRST_REGIONS.has(regionCode);
 }
