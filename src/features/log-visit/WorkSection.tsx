@@ -62,7 +62,12 @@ export function WorkSection({ horseId, draftKey, values, onChange, renderThumbna
               shoe={findShoe(wornShoes, hoof)}
               onChooseWork={() => setWorkHoof(hoof)}
               onTakePhoto={() =>
-                navigation.navigate('Capture', { section: hoof, draftKey, guidePhotoId: latestPhotoIds?.[hoof] })
+                navigation.navigate('Capture', {
+                  horseId,
+                  section: hoof,
+                  draftKey,
+                  guidePhotoId: latestPhotoIds?.[hoof],
+                })
               }
             >
               {renderThumbnails(hoof)}
