@@ -2,6 +2,7 @@ import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { photoViewerQueries } from '@/queries/photo-viewer';
 import { useStoreQuery } from '@/queries/store-query';
+import { useRetainedQuery } from '@/shared/forms';
 import type { ScreenProps } from '@/shared/navigation/routes';
 import { ThemeProvider } from '@/shared/theme';
 import { Header, QueryView, Screen } from '@/shared/ui';
@@ -36,11 +37,18 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
   const detailsQuery = useStoreQuery(photoViewerQueries.details(liveIds[index] ?? requestedId), {
     keepsPreviousValue: true,
   });
+  // After a deletion the deleted photo's details stay until the next one's load, so that the pager stays mounted.
+  const retainedQuery = useRetainedQuery(detailsQuery);
   const { sharePhoto, isSharing } = useSharePhoto();
 
   return (
     <ThemeProvider appearance="dark">
-      <QueryView query={detailsQuery} recordName="photo" skeleton={null} renderFallback={renderFallback}>
+      <QueryView
+        query={liveIds.length > 0 ? retainedQuery : detailsQuery}
+        recordName="photo"
+        skeleton={null}
+        renderFallback={renderFallback}
+      >
         {(details) => (
           <Screen
             header={

@@ -1,0 +1,119 @@
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
+import type { Page } from '@playwright/test';
+import { PROJECT_DIRECTORY } from '../../dev/scripts/paths';
+import { expect, seedPractice, setAirplaneMode, takeScreenshots, test } from '../support';
+import { fillField, pressButton } from '../support/client-steps';
+import {
+  dragThrough,
+  getDrawingArea,
+  getTimelinePhotos,
+  openBramble,
+  readSharedImage,
+  seedCrackHistory,
+} from '../support/markup';
+import { openTray, takeQuickPhotos } from '../support/photos';
+
+/** The viewer and the editor are dark in both themes. */
+const ONE_THEME = { themes: ['light' as const] };
+
+async function saveSharedImage(page: Page, name: string): Promise<void> {
+  await pressButton(page, 'Share');
+  const { base64 } = await readSharedImage(page);
+  await writeFile(path.join(PROJECT_DIRECTORY, 'screenshots', `${name}.jpg`), base64, 'base64');
+}
+
+test('the viewer and the editor', async ({ account, openDevice }) => {
+  await seedCrackHistory(account);
+  const page = await openDevice();
+  await openBramble(page);
+  await pressButton(page, 'Hoof gallery');
+  await getTimelinePhotos(page).nth(1).click();
+  await pressButton(page, 'Mark up');
+  await takeScreenshots(page, 'markup-empty', ONE_THEME);
+
+  const area = getDrawingArea(page);
+  await page.getByRole('checkbox', { name: 'Circle' }).click();
+  await dragThrough(area, [0.45, 0.6], [0.65, 0.86]);
+  await page.getByRole('radio', { name: 'White' }).click();
+  await page.getByRole('checkbox', { name: 'Pen' }).click();
+  await dragThrough(area, [0.27, 0.5], [0.22, 0.62], [0.18, 0.7], [0.12, 0.78]);
+  await page.getByRole('radio', { name: 'Yellow' }).click();
+  await page.getByRole('checkbox', { name: 'Arrow' }).click();
+  await dragThrough(area, [0.85, 0.48], [0.66, 0.63]);
+  await page.getByRole('checkbox', { name: 'Text label' }).click();
+  await dragThrough(area, [0.85, 0.43]);
+  await fillField(page, 'Label', 'Toe crack');
+  await takeScreenshots(page, 'markup-label', ONE_THEME);
+  await pressButton(page, 'Add label');
+  await page.getByRole('checkbox', { name: 'Crack' }).click();
+  await takeScreenshots(page, 'markup');
+  await pressButton(page, 'Close');
+  await takeScreenshots(page, 'markup-discard', ONE_THEME);
+  await pressButton(page, 'Keep editing');
+  await pressButton(page, 'Save');
+
+  await expect(page.getByText('Markup saved')).toBeVisible();
+  await expect(page.getByText('Markup saved')).toBeHidden({ timeout: 10_000 });
+  await takeScreenshots(page, 'viewer');
+  await pressButton(page, 'Rotate');
+  await takeScreenshots(page, 'viewer-rotated', ONE_THEME);
+  await saveSharedImage(page, 'shared-photo');
+});
+
+test('the viewer for a photo in the tray', async ({ openDevice }) => {
+  const page = await openDevice();
+  await takeQuickPhotos(page, 2);
+  await pressButton(page, 'Done');
+  await openTray(page);
+  await page
+    .getByRole('button', { name: /^(Preview|View|Open) / })
+    .first()
+    .click();
+  await expect(page.getByRole('button', { name: 'Assign', exact: true })).toBeVisible();
+  await takeScreenshots(page, 'viewer-unassigned', ONE_THEME);
+});
+
+test('Compare', async ({ account, openDevice }) => {
+  await seedPractice(account);
+  const page = await openDevice();
+  await openBramble(page);
+  await pressButton(page, 'Compare');
+  await page.getByRole('button', { name: /^View, / }).click();
+  await takeScreenshots(page, 'compare-views');
+  await page.getByRole('radio', { name: /^Dorsal/ }).click();
+  await takeScreenshots(page, 'compare');
+  await page.getByRole('button', { name: /^Earlier date/ }).click();
+  await takeScreenshots(page, 'compare-dates');
+  await page.getByRole('radio', { name: /Crack/ }).last().click();
+  await saveSharedImage(page, 'shared-comparison');
+  await page.getByRole('radio', { name: 'Slider' }).click();
+  await takeScreenshots(page, 'compare-slider');
+  await page.getByRole('radio', { name: 'RH' }).click();
+  await takeScreenshots(page, 'compare-empty');
+});
+
+test('photos whose files are not available', async ({ account, openDevice }) => {
+  await seedCrackHistory(account, { hasFiles: false });
+  const page = await openDevice();
+  await openBramble(page);
+  await pressButton(page, 'Compare');
+  await takeScreenshots(page, 'compare-not-uploaded');
+  await pressButton(page, 'Back');
+  await getTimelinePhotos(page).first().click();
+  await takeScreenshots(page, 'viewer-not-uploaded', ONE_THEME);
+});
+
+test('photos that have not been downloaded, offline', async ({ account, openDevice }) => {
+  await seedCrackHistory(account);
+  const page = await openDevice();
+  await setAirplaneMode(page, true);
+  await openBramble(page);
+  await pressButton(page, 'Compare');
+  await pressButton(page, 'Share');
+  await takeScreenshots(page, 'compare-offline');
+  await pressButton(page, 'Back');
+  await getTimelinePhotos(page).first().click();
+  await pressButton(page, 'Mark up');
+  await takeScreenshots(page, 'markup-offline', ONE_THEME);
+});
