@@ -10,6 +10,8 @@ export const MAX_LABEL_LENGTH = 40;
 const PEN_TOLERANCE = 0.5;
 const MIN_SHAPE_LENGTH = 6;
 const COORDINATE_PRECISION = 10_000;
+/** Simplifying is quadratic in the worst case, so a long stroke is simplified in ranges of this many points. */
+const MAX_RANGE_LENGTH = 128;
 
 function measureDistanceToSegment(point: Point, start: Point, end: Point): number {
   const deltaX = end.x - start.x;
@@ -21,8 +23,11 @@ function measureDistanceToSegment(point: Point, start: Point, end: Point): numbe
 
 /** Ramer-Douglas-Peucker: drops the points that lie within `tolerance` of the remaining line. */
 function simplifyLine(points: readonly Point[], tolerance: number): Point[] {
-  const keptIndexes = new Set([0, points.length - 1]);
-  const ranges: [number, number][] = [[0, points.length - 1]];
+  const ranges: [number, number][] = [];
+  for (let startIndex = 0; startIndex < points.length; startIndex += MAX_RANGE_LENGTH) {
+    ranges.push([startIndex, Math.min(startIndex + MAX_RANGE_LENGTH, points.length - 1)]);
+  }
+  const keptIndexes = new Set(ranges.flat());
   for (let range = ranges.pop(); range; range = ranges.pop()) {
     const [startIndex, endIndex] = range;
     let farthest = { index: -1, distance: tolerance };

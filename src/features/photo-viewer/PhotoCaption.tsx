@@ -1,34 +1,69 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { PHOTO_TAG_NAMES } from '@/domain/photo-tags';
 import { describeSection } from '@/domain/photos';
 import { useFormatter } from '@/shared/format';
 import { spacing } from '@/shared/theme';
-import { Badge, Text } from '@/shared/ui';
+import { Badge, IconButton, Text } from '@/shared/ui';
 import type { PhotoDetails } from '@/storage/photo-viewer';
 
-interface PhotoCaptionProps {
-  details: PhotoDetails;
+interface PageButtonsProps {
   index: number;
   photoCount: number;
+  onIndexChange(index: number): void;
+}
+
+function PageButtons({ index, photoCount, onIndexChange }: PageButtonsProps): ReactElement {
+  return (
+    <View style={styles.pageButtons}>
+      <IconButton
+        label="Previous photo"
+        icon={ChevronLeft}
+        tone="textPrimary"
+        isDisabled={index === 0}
+        onPress={() => onIndexChange(index - 1)}
+      />
+      <Text
+        variant="secondary"
+        tone="secondary"
+        isTabular
+        maxFontSizeMultiplier={1.3}
+        aria-live="polite"
+        style={styles.count}
+      >
+        {`${index + 1} of ${photoCount}`}
+      </Text>
+      <IconButton
+        label="Next photo"
+        icon={ChevronRight}
+        tone="textPrimary"
+        isDisabled={index === photoCount - 1}
+        onPress={() => onIndexChange(index + 1)}
+      />
+    </View>
+  );
 }
 
 /** Has the same height for every photo, so that the pager's frame does not change during a swipe. */
-export function PhotoCaption({ details: { photo, visitDate }, index, photoCount }: PhotoCaptionProps): ReactElement {
-  const { formatDateTime, formatLongDateWithYear } = useFormatter();
+export function PhotoCaption({ details, ...pageProps }: PageButtonsProps & { details: PhotoDetails }): ReactElement {
+  const { photo, visitDate } = details;
+  const { formatDateTime, formatShortDateWithYear } = useFormatter();
   return (
-    <View>
-      <View style={styles.row}>
-        <Text variant="bodyStrong" numberOfLines={1} style={styles.date}>
-          {visitDate ? formatLongDateWithYear(visitDate) : formatDateTime(photo.takenAt)}
+    <View style={styles.caption}>
+      <View style={styles.dateRow}>
+        <Text variant="section" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.date}>
+          {visitDate ? formatShortDateWithYear(visitDate) : formatDateTime(photo.takenAt)}
         </Text>
-        {photoCount > 1 && (
-          <Text variant="secondary" tone="secondary" isTabular aria-live="polite">
-            {`${index + 1} of ${photoCount}`}
-          </Text>
-        )}
+        {pageProps.photoCount > 1 && <PageButtons {...pageProps} />}
       </View>
-      <ScrollView horizontal showsHorizontalScrollIndicator={false} contentContainerStyle={styles.row}>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.detailsScroll}
+        contentContainerStyle={styles.details}
+      >
         <Text variant="secondary" tone="secondary" style={styles.section}>
           {describeSection(photo) ?? 'No hoof section'}
         </Text>
@@ -41,8 +76,13 @@ export function PhotoCaption({ details: { photo, visitDate }, index, photoCount 
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  caption: { marginTop: -spacing.md },
+  dateRow: { minHeight: 48, flexDirection: 'row', alignItems: 'center' },
   date: { flex: 1 },
+  pageButtons: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
+  count: { marginHorizontal: -spacing.xs },
+  detailsScroll: { marginTop: -spacing.sm },
+  details: { alignItems: 'center', gap: spacing.sm },
   section: { paddingVertical: spacing.xs },
   tag: { alignSelf: 'center' },
 });

@@ -1,5 +1,3 @@
-import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GestureDetector, useSimultaneousGestures } from 'react-native-gesture-handler';
@@ -10,15 +8,7 @@ import type { Photo } from '@/domain/records';
 import { photoViewerQueries } from '@/queries/photo-viewer';
 import { useStoreQuery } from '@/queries/store-query';
 import { spacing } from '@/shared/theme';
-import {
-  OverlayButton,
-  useZoom,
-  useZoomDoubleTap,
-  useZoomPinch,
-  ZoomButton,
-  ZoomedPhoto,
-  type Zoom,
-} from '@/shared/zoom';
+import { useZoom, useZoomDoubleTap, useZoomPinch, ZoomButton, ZoomedPhoto, type Zoom } from '@/shared/zoom';
 import { usePagerPan } from './use-pager-pan';
 
 interface PageProps {
@@ -79,30 +69,10 @@ export function PhotoPager({ photoIds, index, photo, frame, hasMarkup, onIndexCh
         </View>
       </GestureDetector>
       <ZoomButton zoom={zoom} style={styles.zoom} />
-      {index > 0 && (
-        <OverlayButton
-          label="Previous photo"
-          icon={ChevronLeft}
-          isLabelHidden
-          onPress={() => onIndexChange(index - 1)}
-          style={styles.previous}
-        />
-      )}
-      {index < photoIds.length - 1 && (
-        <OverlayButton
-          label="Next photo"
-          icon={ChevronRight}
-          isLabelHidden
-          onPress={() => onIndexChange(index + 1)}
-          style={styles.next}
-        />
-      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
   zoom: { top: spacing.md, right: spacing.md },
-  previous: { top: '50%', marginTop: -20, left: spacing.md },
-  next: { top: '50%', marginTop: -20, right: spacing.md },
 });

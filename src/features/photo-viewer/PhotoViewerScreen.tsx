@@ -40,6 +40,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
   // After a deletion the deleted photo's details stay until the next one's load, so that the pager stays mounted.
   const retainedQuery = useRetainedQuery(detailsQuery);
   const { sharePhoto, isSharing } = useSharePhoto();
+  const showPhotoAt = (newIndex: number) => setRequestedId(liveIds[newIndex] ?? requestedId);
 
   return (
     <ThemeProvider appearance="dark">
@@ -64,7 +65,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
             }
             footer={
               <>
-                <PhotoCaption details={details} index={index} photoCount={liveIds.length} />
+                <PhotoCaption details={details} index={index} photoCount={liveIds.length} onIndexChange={showPhotoAt} />
                 <PhotoActions
                   photo={details.photo}
                   onMarkUp={() => {
@@ -87,7 +88,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
                   photo={details.photo}
                   frame={frame}
                   hasMarkup={hasMarkup}
-                  onIndexChange={(newIndex) => setRequestedId(liveIds[newIndex] ?? requestedId)}
+                  onIndexChange={showPhotoAt}
                 />
               )}
             </MeasuredFrame>

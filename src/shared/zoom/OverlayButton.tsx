@@ -54,6 +54,9 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: 6,
     borderRadius: radius.round,
+    // The border keeps the button's shape visible on the black beside a photo.
+    borderWidth: 1,
+    borderColor: 'rgba(255, 255, 255, 0.24)',
   },
   labelled: { paddingHorizontal: spacing.md },
 });

@@ -18,7 +18,7 @@ test('Next photo shows the next photo and its date', async () => {
 
   await pressEnabled('button', 'Next photo');
 
-  expect(await screen.findByText('20 October 2026')).toBeOnTheScreen();
+  expect(await screen.findByText('20 Oct 2026')).toBeOnTheScreen();
   expect(screen.getByText('2 of 2')).toBeOnTheScreen();
 });
 
@@ -26,10 +26,10 @@ test('deleting a photo moves to the next, and Undo returns to it', async () => {
   await openLatestPhoto();
 
   await pressEnabled('button', 'Delete');
-  await screen.findByText('20 October 2026');
+  await screen.findByText('20 Oct 2026');
   await pressEnabled('button', 'Undo');
 
-  expect(await screen.findByText('1 December 2026')).toBeOnTheScreen();
+  expect(await screen.findByText('1 Dec 2026')).toBeOnTheScreen();
 });
 
 test('deleting the only photo closes the viewer', async () => {
