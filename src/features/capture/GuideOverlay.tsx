@@ -3,22 +3,20 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ImageSize } from '@/domain/photos';
 import type { Photo } from '@/domain/records';
-import { PhotoImage, usePhotoSource } from '@/shared/photos';
+import { PhotoImage, useDisplaySource } from '@/shared/photos';
 import { spacing } from '@/shared/theme';
 import { Chip } from '@/shared/ui';
 
 /** Lays an earlier photo faintly over the viewfinder, so that the new one can match its angle. */
 export function GuideOverlay({ photo, frame }: { photo: Photo; frame: ImageSize }): ReactElement | null {
   const [isShown, setShown] = useState(true);
-  const original = usePhotoSource(photo, 'original');
-  const thumbnail = usePhotoSource(photo, 'thumbnail');
-  const source = original.status === 'ready' ? original : thumbnail;
+  const { source } = useDisplaySource(photo);
   if (source.status !== 'ready') return null;
   return (
     <>
       {isShown && (
         <View style={[StyleSheet.absoluteFill, styles.guide]}>
-          <PhotoImage photo={photo} uri={source.uri} frame={frame} />
+          <PhotoImage photo={photo} uri={source.uri} frame={frame} hasMarkup={false} />
         </View>
       )}
       <Chip

@@ -5,7 +5,7 @@ import { formatTimeApart, selectFromStrip, type DatedPhoto } from '@/domain/phot
 import { useFormatter } from '@/shared/format';
 import { PhotoThumbnail } from '@/shared/photos';
 import { createThemedStyles, radius, sizes, spacing } from '@/shared/theme';
-import { Text } from '@/shared/ui';
+import { ListCell, Text } from '@/shared/ui';
 import type { PairChoiceProps } from './PairCaptions';
 
 const THUMBNAIL_SIZE = 85;
@@ -51,6 +51,7 @@ export function DateStrip({ history, pair, onChoose }: PairChoiceProps): ReactEl
       <View style={styles.list}>
         <FlashList
           horizontal
+          CellRendererComponent={ListCell}
           data={history}
           extraData={pair}
           initialScrollIndex={history.length - 1}
