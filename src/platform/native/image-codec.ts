@@ -4,7 +4,17 @@ import type { ImageCodec } from '@/platform/image-codec';
 import { createSkiaImageCodec, resizeToJpeg } from '@/platform/skia-image-codec';
 
 /** Compresses on a worker thread, so that neither the shutter nor a scrolling list waits for it. */
-export function createImageCodec(files: FileSystem): ImageCodec {
+function createThreadedCodec(files: FileSystem): ImageCodec {
   const runtime = createWorkletRuntime({ name: 'image-codec' });
   return createSkiaImageCodec(files, (data, size) => runOnRuntimeAsync(runtime, resizeToJpeg, data, size));
+}
+
+/** Loads Skia and starts the worker thread for the first photo, not at launch. */
+export function createImageCodec(files: FileSystem): ImageCodec {
+  let codec: ImageCodec | undefined;
+  const getCodec = () => (codec ??= createThreadedCodec(files));
+  return {
+    measure: (path) => getCodec().measure(path),
+    encodeJpeg: (path, size) => getCodec().encodeJpeg(path, size),
+  };
 }
