@@ -8,6 +8,7 @@ from uuid import UUID
 
 import alembic.command
 import alembic.config
+from alembic.script import ScriptDirectory
 from pydantic import PostgresDsn
 from pydantic_core import to_json
 from sqlalchemy import (
@@ -30,6 +31,7 @@ from sqlalchemy import (
     literal_column,
     make_url,
     select,
+    text,
 )
 from sqlalchemy.dialects.postgresql import Insert, insert
 from sqlalchemy.orm import DeclarativeBase, Session
@@ -46,7 +48,11 @@ CONNECTION_OPTIONS: dict[str, Any] = {
     # A prepared statement keeps a plan chosen while a table was small, and then scans it as it grows.
     "prepare_threshold": None,
     "client_encoding": "utf8",
-    "options": "-c timezone=UTC -c statement_timeout=30s -c jit=off",
+    "options": (
+        "-c timezone=UTC -c statement_timeout=30s -c jit=off"
+        # PostgreSQL would otherwise keep the owner and job locks of a client host that disappeared for two hours.
+        " -c tcp_keepalives_idle=30 -c tcp_keepalives_interval=5 -c tcp_keepalives_count=3 -c tcp_user_timeout=45s"
+    ),
 }
 
 
@@ -103,6 +109,25 @@ def _build_upsert(table: Table) -> Insert:
 
 def migrate_database(database_url: PostgresDsn | str) -> None:
     """Apply every pending migration in one transaction."""
-    config = alembic.config.Config(attributes={"database_url": database_url})
-    config.set_main_option("script_location", "pritchel:migrations")
+    config = _build_alembic_config()
+    config.attributes["database_url"] = database_url
     alembic.command.upgrade(config, "head")
+
+
+def has_pending_migrations(session: Session) -> bool:
+    """An unknown revision is a later release's, which this process keeps serving during an upgrade."""
+    if session.scalar(select(func.to_regclass("alembic_version"))) is None:
+        return True
+    return session.scalar(text("SELECT version_num FROM alembic_version")) in (None, *_list_earlier_revisions())
+
+
+@cache
+def _list_earlier_revisions() -> list[str]:
+    scripts = ScriptDirectory.from_config(_build_alembic_config()).walk_revisions()
+    return [script.revision for script in scripts if not script.is_head]
+
+
+def _build_alembic_config() -> alembic.config.Config:
+    config = alembic.config.Config()
+    config.set_main_option("script_location", "pritchel:migrations")
+    return config

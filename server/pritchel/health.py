@@ -1,10 +1,10 @@
 from typing import Literal
 
 from fastapi import APIRouter
-from sqlalchemy import select
 
-from pritchel.auth.models import Farrier
+from pritchel.database import has_pending_migrations
 from pritchel.dependencies import DatabaseSession
+from pritchel.errors import ApiError
 from pritchel.schemas import Schema
 
 router = APIRouter(tags=["health"])
@@ -22,6 +22,7 @@ async def check_health() -> HealthResponse:
 
 @router.get("/ready")
 def check_readiness(session: DatabaseSession) -> HealthResponse:
-    """Readiness: the database answers queries. Otherwise 503 `database_unavailable`."""
-    session.execute(select(Farrier.id).limit(1))
+    """Readiness: the database answers and is migrated. Otherwise 503."""
+    if has_pending_migrations(session):
+        raise ApiError(503, "migrations_pending", "The database schema is out of date; run `pritchel migrate`.")
     return HealthResponse()

@@ -4,6 +4,7 @@ import pytest
 from fastapi import Request
 from fastapi.testclient import TestClient
 from pydantic import PostgresDsn
+from sqlalchemy import text
 
 from pritchel.app import create_app
 from pritchel.body_limit import DEFAULT_MAX_BODY_BYTES, limit_body_size
@@ -57,6 +58,16 @@ def test_route_can_raise_its_body_limit(app, api):
 
 def test_server_is_ready_with_its_database(api):
     assert api.get("/ready").json() == {"status": "ok"}
+
+
+def test_server_is_not_ready_before_its_database_is_migrated(api, engine):
+    with engine.begin() as connection:
+        connection.execute(text("ALTER TABLE alembic_version RENAME TO renamed_version"))
+    response = api.get("/ready")
+    with engine.begin() as connection:
+        connection.execute(text("ALTER TABLE renamed_version RENAME TO alembic_version"))
+
+    assert (response.status_code, response.json()["code"]) == (503, "migrations_pending")
 
 
 def test_server_is_alive_but_not_ready_without_its_database(api_without_database):

@@ -22,6 +22,7 @@ class Farrier(Base):
     entitlement_expires_at: Mapped[datetime | None]
     last_change_sequence: Mapped[int] = mapped_column(BigInteger, default=0)
     last_purged_sequence: Mapped[int] = mapped_column(BigInteger, default=0)
+    cursor_generation: Mapped[int] = mapped_column(BigInteger, default=0)
 
     settings: Mapped[FarrierSettings] = relationship(
         lazy="joined", innerjoin=True, cascade="all, delete-orphan", passive_deletes=True

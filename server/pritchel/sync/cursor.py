@@ -1,9 +1,13 @@
+import secrets
 from dataclasses import dataclass
+
+from sqlalchemy import update
+from sqlalchemy.orm import Session
 
 from pritchel.auth.models import Farrier
 from pritchel.errors import ApiError
 
-CURSOR_PATTERN = r"^[0-9]{1,18}\.[0-9]{1,18}$"
+CURSOR_PATTERN = r"^[0-9]{1,18}\.[0-9]{1,18}\.[0-9]{1,18}$"
 
 
 @dataclass(frozen=True)
@@ -15,17 +19,24 @@ class Cursor:
 
     The device never saw a live version of a tombstone at or below it, so purging one does not expire the cursor.
     """
+    generation: int
+    """Changes when the database is restored from a backup, after which change sequences are reused."""
 
     def __str__(self) -> str:
-        return f"{self.sequence}.{self.watermark}"
+        return f"{self.sequence}.{self.watermark}.{self.generation}"
 
 
 def resolve_cursor(since: str | None, farrier: Farrier) -> Cursor:
     """Parse `since`, or begin a full pull if it is None. Raise 410 if continuing from it could miss a change."""
     if since is None:
-        return Cursor(sequence=0, watermark=farrier.last_change_sequence)
+        return Cursor(sequence=0, watermark=farrier.last_change_sequence, generation=farrier.cursor_generation)
     cursor = Cursor(*map(int, since.split(".")))
-    # The upper bound fails when the database was restored from a backup that is older than the cursor.
-    if not farrier.last_purged_sequence <= max(cursor.sequence, cursor.watermark) <= farrier.last_change_sequence:
+    is_in_range = farrier.last_purged_sequence <= max(cursor.sequence, cursor.watermark) <= farrier.last_change_sequence
+    if cursor.generation != farrier.cursor_generation or not is_in_range:
         raise ApiError(410, "cursor_expired", "The cursor may have missed changes; pull again without `since`.")
     return cursor
+
+
+def expire_all_cursors(session: Session) -> None:
+    # A counter would repeat a generation when one backup is restored twice.
+    session.execute(update(Farrier).values(cursor_generation=secrets.randbits(48)))

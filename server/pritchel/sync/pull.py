@@ -1,5 +1,6 @@
 """Pull pages. PostgreSQL renders the records as JSON, which is several times faster than building models."""
 
+from dataclasses import replace
 from datetime import datetime
 from typing import Any
 from uuid import UUID
@@ -22,7 +23,7 @@ from sqlalchemy.orm import Session
 
 from pritchel.auth.models import Farrier
 from pritchel.errors import build_unauthenticated_error
-from pritchel.sync.cursor import Cursor, resolve_cursor
+from pritchel.sync.cursor import resolve_cursor
 from pritchel.sync.entities import ENTITIES, SETTINGS, Entity
 from pritchel.sync.records import build_settings_record
 from pritchel.sync.schemas import PullPosition
@@ -46,7 +47,7 @@ def render_pull_page(session: Session, owner_id: UUID, since: str | None, now: d
         records_by_collection[SETTINGS.collection_name] = settings_record.model_dump_json(by_alias=True)
 
     position = PullPosition(
-        cursor=str(Cursor(page_end, cursor.watermark)),
+        cursor=str(replace(cursor, sequence=page_end)),
         has_more=page_end < farrier.last_change_sequence,
         progress=page_end / farrier.last_change_sequence,
         server_time=now,

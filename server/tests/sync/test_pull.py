@@ -77,10 +77,10 @@ def test_page_is_compressed_for_a_client_that_accepts_gzip(farrier, accept_encod
     assert response.json()["hasMore"] is False
 
 
-@pytest.mark.parametrize("since", ["", "yesterday", "-1.0", "1.1\n", "9" * 30 + ".1"])
+@pytest.mark.parametrize("since", ["", "yesterday", "-1.0.0", "1.1.0\n", "9" * 30 + ".1.0"])
 def test_malformed_cursor_is_refused(farrier, since):
     assert farrier.request("GET", "/sync/pull", params={"since": since}).status_code == 422
 
 
-def test_cursor_from_after_a_restored_backup_is_expired(farrier):
-    assert farrier.request("GET", "/sync/pull", params={"since": "500.1"}).status_code == 410
+def test_cursor_ahead_of_the_database_is_expired(farrier):
+    assert farrier.request("GET", "/sync/pull", params={"since": "500.1.0"}).status_code == 410

@@ -1,11 +1,11 @@
-"""Create accounts and synced tables"""
+"""Create the schema"""
 
 from typing import Any
 
 import sqlalchemy as sa
 from alembic import op
 
-revision = "32bc4f7e1771"
+revision = "115d430a8713"
 down_revision = None
 
 
@@ -21,6 +21,7 @@ def upgrade() -> None:
         sa.Column("entitlement_expires_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("last_change_sequence", sa.BigInteger(), nullable=False),
         sa.Column("last_purged_sequence", sa.BigInteger(), nullable=False),
+        sa.Column("cursor_generation", sa.BigInteger(), nullable=False),
         sa.PrimaryKeyConstraint("id", name=op.f("pk_farriers")),
         sa.UniqueConstraint("email", name=op.f("uq_farriers_email")),
     )
@@ -175,9 +176,78 @@ def upgrade() -> None:
         sa.Column("origin", sa.Text(), nullable=False),
         indexed_columns=("horse_id",),
     )
+    op.create_table(
+        "reminder_deliveries",
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("appointment_id", sa.Uuid(), nullable=False),
+        sa.Column("sending_date", sa.Date(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("failure_code", sa.Text(), nullable=True),
+        sa.Column("message_id", sa.Uuid(), nullable=True),
+        sa.Column("message_count", sa.Integer(), nullable=False),
+        sa.Column("attempt_number", sa.Integer(), nullable=False),
+        sa.Column("attempted_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("stated_start", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("valid_until", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("next_check_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["farriers.id"], name=op.f("fk_reminder_deliveries_owner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("owner_id", "appointment_id", "sending_date", name=op.f("pk_reminder_deliveries")),
+    )
+    op.create_index(
+        op.f("ix_reminder_deliveries_next_check_at"), "reminder_deliveries", ["next_check_at"], unique=False
+    )
+    op.create_table(
+        "entitlement_grants",
+        sa.Column("owner_id", sa.Uuid(), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["farriers.id"], name=op.f("fk_entitlement_grants_owner_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("owner_id", name=op.f("pk_entitlement_grants")),
+    )
+    op.create_table(
+        "store_subscriptions",
+        sa.Column("store", sa.Text(), nullable=False),
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("owner_id", sa.Uuid(), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["owner_id"], ["farriers.id"], name=op.f("fk_store_subscriptions_owner_id"), ondelete="SET NULL"
+        ),
+        sa.PrimaryKeyConstraint("store", "id", name=op.f("pk_store_subscriptions")),
+    )
+    op.create_index(op.f("ix_store_subscriptions_owner_id"), "store_subscriptions", ["owner_id"], unique=False)
+    op.create_table(
+        "store_transactions",
+        sa.Column("store", sa.Text(), nullable=False),
+        sa.Column("id", sa.Text(), nullable=False),
+        sa.Column("subscription_id", sa.Text(), nullable=False),
+        sa.Column("stated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("grace_expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("revoked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("replaced_at", sa.DateTime(timezone=True), nullable=True),
+        sa.ForeignKeyConstraint(
+            ["store", "subscription_id"],
+            ["store_subscriptions.store", "store_subscriptions.id"],
+            name=op.f("fk_store_transactions_store_subscription_id"),
+        ),
+        sa.PrimaryKeyConstraint("store", "id", name=op.f("pk_store_transactions")),
+    )
+    op.create_index(
+        op.f("ix_store_transactions_store_subscription_id"),
+        "store_transactions",
+        ["store", "subscription_id"],
+        unique=False,
+    )
 
 
 def downgrade() -> None:
+    op.drop_table("store_transactions")
+    op.drop_table("store_subscriptions")
+    op.drop_table("entitlement_grants")
+    op.drop_table("reminder_deliveries")
     op.drop_table("visits")
     op.drop_table("sync_conflicts")
     op.drop_table("sign_in_codes")
