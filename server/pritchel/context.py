@@ -4,7 +4,7 @@ from collections.abc import Callable
 from dataclasses import dataclass
 from typing import TypeVar
 
-from fastapi.concurrency import run_in_threadpool
+from anyio import CapacityLimiter, to_thread
 from sqlalchemy import Engine
 from sqlalchemy.orm import Session, sessionmaker
 
@@ -45,11 +45,13 @@ def create_context(settings: Settings, adapters: Adapters) -> AppContext:
     return AppContext(settings, adapters, photo_store, engine, sessionmaker(engine, expire_on_commit=False))
 
 
-async def run_in_transaction(context: AppContext, operation: Callable[[Session], ResultT]) -> ResultT:
+async def run_in_transaction(
+    context: AppContext, operation: Callable[[Session], ResultT], limiter: CapacityLimiter | None = None
+) -> ResultT:
     """Run and commit `operation` in a thread, for async code that must hold no connection between its steps."""
 
     def run_operation() -> ResultT:
         with context.database.begin() as session:
             return operation(session)
 
-    return await run_in_threadpool(run_operation)
+    return await to_thread.run_sync(run_operation, limiter=limiter)
