@@ -17,7 +17,6 @@ from pritchel.sync.changes import lock_owner, update_account_fields
 from pritchel.sync.entities import ENTITIES
 from pritchel.sync.purge import purge_tombstones
 from pritchel.sync.records import SettingsRecord, build_settings_record
-from pritchel.worker import PHOTO_PURGE_HOOKS
 
 router = APIRouter()
 
@@ -58,4 +57,4 @@ def age_and_purge_tombstones(body: PurgeRequest, context: Context) -> None:
                 .where(model.owner_id == farrier.id, model.deleted)
                 .values(deleted_at=model.deleted_at - timedelta(days=body.days))
             )
-    purge_tombstones(context, farrier.id, PHOTO_PURGE_HOOKS)
+    purge_tombstones(context, farrier.id)

@@ -25,13 +25,16 @@ def get_data_directory(database_url: str) -> Path:
 
 
 def create_dev_settings(database_url: str, data_directory: Path) -> Settings:
+    photo_directory = data_directory / "photos"
+    photo_directory.mkdir(parents=True, exist_ok=True)
     return Settings(
         database_url=PostgresDsn(database_url),
         secret_key=SecretStr(DEV_SECRET_KEY),
-        photo_directory=data_directory / "photos",
+        photo_directory=photo_directory,
         bcrypt_rounds=int(os.environ.get("PRITCHEL_BCRYPT_ROUNDS") or DEV_BCRYPT_ROUNDS),
         sign_in_limit_per_email=DEV_RATE_LIMIT,
         sign_in_limit_per_ip=DEV_RATE_LIMIT,
         code_request_limit_per_email=DEV_RATE_LIMIT,
+        code_request_daily_limit_per_email=DEV_RATE_LIMIT,
         code_request_limit_per_ip=DEV_RATE_LIMIT,
     )

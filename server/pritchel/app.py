@@ -4,6 +4,7 @@ import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
+import structlog
 from fastapi import FastAPI
 from fastapi.middleware.gzip import GZipMiddleware
 
@@ -38,6 +39,8 @@ ROUTERS = [
     live_router,
 ]
 
+logger = structlog.get_logger()
+
 
 def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     context = create_context(settings, adapters)
@@ -46,8 +49,10 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     @asynccontextmanager
     async def manage_lifespan(_app: FastAPI) -> AsyncIterator[None]:
         async with notification_relay.listen():
+            logger.info("api_started")
             yield
         context.engine.dispose()
+        logger.info("api_stopped")
 
     app = FastAPI(
         title="Pritchel",

@@ -9,7 +9,7 @@ from typing import TypeVar
 from starlette.datastructures import Headers
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 
-from pritchel.errors import ApiError
+from pritchel.errors import build_payload_too_large_error
 
 DEFAULT_MAX_BODY_BYTES = 5 * 1024 * 1024
 _LIMIT_ATTRIBUTE = "max_body_bytes"
@@ -49,4 +49,4 @@ def _enforce_limit(scope: Scope, byte_count: int) -> None:
     # The router has put the endpoint in `scope` by the time that the body is read.
     max_body_bytes = getattr(scope.get("endpoint"), _LIMIT_ATTRIBUTE, DEFAULT_MAX_BODY_BYTES)
     if byte_count > max_body_bytes:
-        raise ApiError(413, "payload_too_large", f"The request body exceeds {max_body_bytes} bytes.")
+        raise build_payload_too_large_error("request body", max_body_bytes)

@@ -15,6 +15,7 @@ from starlette.exceptions import HTTPException
 from pritchel.schemas import Schema
 
 DATABASE_UNAVAILABLE_ERRORS = (OperationalError, InterfaceError, PoolTimeoutError)
+ERROR_CODE_SCOPE_KEY = "pritchel.error_code"
 MAX_REPORTED_ISSUES = 3
 
 logger = structlog.get_logger()
@@ -38,6 +39,15 @@ def build_unauthenticated_error() -> ApiError:
     return ApiError(401, "unauthenticated", message, {"WWW-Authenticate": "Bearer"})
 
 
+def build_payload_too_large_error(subject: str, max_bytes: int) -> ApiError:
+    return ApiError(413, "payload_too_large", f"The {subject} exceeds {max_bytes} bytes.")
+
+
+def log_database_error(error: Exception, **fields: str) -> None:
+    """Log the driver's exception type, which tells a statement timeout or a deadlock from a lost connection."""
+    logger.warning("database_unavailable", error_type=type(getattr(error, "orig", error)).__name__, **fields)
+
+
 def describe_validation_issues(issues: Sequence[Mapping[str, Any]]) -> str:
     """Name the invalid fields and the rules that they break, without echoing their values."""
     return "; ".join(f"{'.'.join(map(str, issue['loc']))}: {issue['msg']}" for issue in issues[:MAX_REPORTED_ISSUES])
@@ -53,8 +63,10 @@ def install_error_handlers(app: FastAPI) -> None:
         app.add_exception_handler(error_class, _handle_error)
 
 
-async def _handle_error(_request: Request, error: Exception) -> JSONResponse:
-    return build_error_response(_convert_to_api_error(error))
+async def _handle_error(request: Request, error: Exception) -> JSONResponse:
+    api_error = _convert_to_api_error(error)
+    request.scope[ERROR_CODE_SCOPE_KEY] = api_error.code
+    return build_error_response(api_error)
 
 
 def _convert_to_api_error(error: Exception) -> ApiError:
@@ -64,5 +76,5 @@ def _convert_to_api_error(error: Exception) -> ApiError:
         return ApiError(422, "invalid_request", describe_validation_issues(error.errors()))
     if isinstance(error, HTTPException):
         return ApiError(error.status_code, HTTPStatus(error.status_code).name.lower(), error.detail, error.headers)
-    logger.warning("database_unavailable", error_type=type(error).__name__)
+    log_database_error(error)
     return ApiError(503, "database_unavailable", "The database is unavailable; retry later.", {"Retry-After": "5"})

@@ -4,13 +4,15 @@ import logging
 import time
 import traceback
 import uuid
+import warnings
+from typing import TextIO
 
 import structlog
 from starlette.datastructures import MutableHeaders
 from starlette.types import ASGIApp, Message, Receive, Scope, Send
 from structlog.typing import ExcInfo
 
-from pritchel.errors import ApiError, build_error_response
+from pritchel.errors import ERROR_CODE_SCOPE_KEY, ApiError, build_error_response
 
 logger = structlog.get_logger()
 
@@ -36,6 +38,19 @@ def configure_logging(level: int = logging.INFO) -> None:
     # Libraries log addresses and URLs at the INFO level, so only our own loggers use `level`.
     logging.getLogger().setLevel(logging.WARNING)
     logging.getLogger("pritchel").setLevel(level)
+    warnings.showwarning = _log_warning
+
+
+def _log_warning(
+    message: Warning | str,
+    category: type[Warning],
+    filename: str,
+    lineno: int,
+    file: TextIO | None = None,
+    line: str | None = None,
+) -> None:
+    """Implement `warnings.showwarning`. `message` is omitted, because openpyxl's warnings quote cell values."""
+    logger.warning("python_warning", category=category.__name__, location=f"{filename}:{lineno}")
 
 
 def _format_exception(exc_info: ExcInfo) -> str:
@@ -81,5 +96,6 @@ class RequestLogMiddleware:
                     method=scope["method"],
                     route=getattr(scope.get("route"), "path", None),
                     status=status_code,
+                    code=scope.get(ERROR_CODE_SCOPE_KEY),
                     duration_ms=round((time.perf_counter() - started_at) * 1000, 1),
                 )

@@ -1,6 +1,6 @@
 from dataclasses import dataclass
 from email.message import EmailMessage
-from email.utils import formatdate, make_msgid
+from email.utils import formataddr, formatdate, make_msgid
 from typing import Protocol
 
 import aiosmtplib
@@ -31,7 +31,7 @@ class SmtpMailSender:
     async def send_email(self, email: Email) -> None:
         settings = self.settings
         message = EmailMessage()
-        message["From"] = settings.mail_from
+        message["From"] = formataddr((settings.mail_from.name, settings.mail_from.email))
         message["To"] = email.to
         message["Subject"] = email.subject
         message["Date"] = formatdate(usegmt=True)
@@ -48,5 +48,8 @@ class SmtpMailSender:
                 start_tls=settings.smtp_security == "starttls",
                 timeout=settings.smtp_timeout_seconds,
             )
+        except aiosmtplib.SMTPResponseException as error:
+            # The text of a response may quote the recipient.
+            raise MailDeliveryError(f"{type(error).__name__} {error.code}") from error
         except (aiosmtplib.SMTPException, OSError) as error:
             raise MailDeliveryError(type(error).__name__) from error

@@ -9,6 +9,7 @@ from pritchel.clock import SystemClock
 from pritchel.context import Adapters, AppContext, create_context
 from pritchel.logs import configure_logging
 from pritchel.mail import SmtpMailSender
+from pritchel.photos.store import check_directory_is_writable
 from pritchel.reminders.gateway import create_sms_sender
 from pritchel.settings import Settings, SmtpSettings, load_settings
 
@@ -25,9 +26,19 @@ def create_production_adapters() -> Adapters:
 
 def create_production_context() -> AppContext:
     configure_logging()
-    return create_context(load_settings(Settings), create_production_adapters())
+    return create_context(_load_production_settings(), create_production_adapters())
 
 
 def create_production_app() -> FastAPI:
     configure_logging()
-    return create_app(load_settings(Settings), create_production_adapters())
+    return create_app(_load_production_settings(), create_production_adapters())
+
+
+def _load_production_settings() -> Settings:
+    settings = load_settings(Settings)
+    try:
+        check_directory_is_writable(settings.photo_directory)
+    except OSError as error:
+        problem = f"must be writable and support hard links ({error.strerror})"
+        raise SystemExit(f"Invalid configuration. PRITCHEL_PHOTO_DIRECTORY: {problem}") from None
+    return settings

@@ -1,9 +1,17 @@
 """Configuration, read from `DATABASE_URL` and the `PRITCHEL_*` environment variables."""
 
-from pathlib import Path
 from typing import Annotated, Literal, TypeVar
 
-from pydantic import Field, PositiveInt, PostgresDsn, SecretStr, ValidationError, field_validator
+from pydantic import (
+    DirectoryPath,
+    Field,
+    NameEmail,
+    PositiveInt,
+    PostgresDsn,
+    SecretStr,
+    ValidationError,
+    field_validator,
+)
 from pydantic_settings import BaseSettings, SettingsConfigDict
 
 ENVIRONMENT_PREFIX = "PRITCHEL_"
@@ -23,11 +31,12 @@ class DatabaseSettings(EnvironmentSettings):
 
 class Settings(DatabaseSettings):
     secret_key: SecretStr
-    photo_directory: Path
+    photo_directory: DirectoryPath
     bcrypt_rounds: Annotated[int, Field(ge=4, le=16)] = 12
     sign_in_limit_per_email: PositiveInt = 10
     sign_in_limit_per_ip: PositiveInt = 100
     code_request_limit_per_email: PositiveInt = 5
+    code_request_daily_limit_per_email: PositiveInt = 10
     code_request_limit_per_ip: PositiveInt = 30
 
     @field_validator("secret_key")
@@ -41,12 +50,12 @@ class Settings(DatabaseSettings):
 
 class SmtpSettings(EnvironmentSettings):
     smtp_host: str
-    smtp_port: PositiveInt = 587
+    smtp_port: Annotated[int, Field(ge=1, le=65_535)] = 587
     smtp_security: Literal["starttls", "tls", "none"] = "starttls"
     smtp_username: str | None = None
     smtp_password: SecretStr | None = None
-    smtp_timeout_seconds: float = 15
-    mail_from: str
+    smtp_timeout_seconds: Annotated[float, Field(gt=0, le=120)] = 15
+    mail_from: NameEmail
 
 
 SettingsT = TypeVar("SettingsT", bound=EnvironmentSettings)

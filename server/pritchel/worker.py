@@ -10,12 +10,10 @@ from celery.beat import Scheduler, Service
 from pritchel.auth.cleanup import delete_expired_auth_rows
 from pritchel.billing.service import recheck_play_subscriptions
 from pritchel.context import AppContext
+from pritchel.errors import DATABASE_UNAVAILABLE_ERRORS, log_database_error
 from pritchel.jobs import Job, run_job
-from pritchel.photos.service import delete_purged_files
 from pritchel.reminders.jobs import check_deliveries, delete_old_deliveries, send_automatic_reminders
-from pritchel.sync.purge import PhotoPurgeHook, purge_all_tombstones
-
-PHOTO_PURGE_HOOKS: list[PhotoPurgeHook] = [delete_purged_files]
+from pritchel.sync.purge import purge_all_tombstones
 
 JOBS = [
     Job("recheck_play_subscriptions", timedelta(minutes=15), recheck_play_subscriptions),
@@ -23,7 +21,7 @@ JOBS = [
     Job("check_deliveries", timedelta(seconds=10), check_deliveries),
     Job("delete_old_deliveries", timedelta(days=1), delete_old_deliveries),
     Job("delete_expired_auth_rows", timedelta(hours=1), delete_expired_auth_rows),
-    Job("purge_tombstones", timedelta(days=1), lambda context: purge_all_tombstones(context, PHOTO_PURGE_HOOKS)),
+    Job("purge_tombstones", timedelta(days=1), purge_all_tombstones),
 ]
 
 logger = structlog.get_logger()
@@ -47,6 +45,8 @@ def run_worker(context: AppContext) -> None:
     def run_named_job(name: str) -> None:
         try:
             run_job(context, jobs_by_name[name])
+        except DATABASE_UNAVAILABLE_ERRORS as error:
+            log_database_error(error, job=name)
         except Exception:
             # Celery's own report would include the exception's message, which may quote a user's data.
             logger.exception("job_failed", job=name)
@@ -57,8 +57,10 @@ def run_worker(context: AppContext) -> None:
 
     scheduler = Service(celery, scheduler_cls=Scheduler)
     Thread(target=scheduler.start, daemon=True).start()
+    logger.info("worker_started")
     try:
         celery.Worker(pool="threads", concurrency=len(JOBS), quiet=True, redirect_stdouts=False).start()
     finally:
         scheduler.stop()
         context.engine.dispose()
+        logger.info("worker_stopped")

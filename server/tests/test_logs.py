@@ -1,5 +1,6 @@
 import json
 import logging
+import warnings
 
 import pytest
 import structlog
@@ -39,3 +40,16 @@ def test_unhandled_exception_is_logged_without_its_message(app, capture_logs):
     assert (response.status_code, response.json()["code"]) == (500, "internal_error")
     assert entries[0]["exception"].endswith("builtins.ValueError")
     assert "sam@example.com" not in str(entries)
+
+
+def test_refused_request_is_logged_with_its_error_code(api, capture_logs):
+    _response, [entry] = capture_logs(lambda: api.get("/sync/pull"))
+
+    assert (entry["status"], entry["code"]) == (401, "unauthenticated")
+
+
+def test_python_warning_is_logged_without_its_message(capture_logs):
+    _result, [entry] = capture_logs(lambda: warnings.warn("Cell B2 holds 447700900123", stacklevel=1))
+
+    assert entry["category"] == "UserWarning"
+    assert "447700900123" not in str(entry)

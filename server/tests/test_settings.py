@@ -2,7 +2,7 @@ import pytest
 from typer.testing import CliRunner
 
 from pritchel.cli import cli
-from pritchel.settings import Settings, load_settings
+from pritchel.settings import Settings, SmtpSettings, load_settings
 
 STRONG_SECRET = "0123456789abcdef" * 2
 
@@ -40,3 +40,18 @@ def test_migrate_command_needs_only_the_database_url(monkeypatch):
     monkeypatch.delenv("PRITCHEL_SECRET_KEY")
 
     assert CliRunner().invoke(cli, ["migrate"]).exit_code == 0
+
+
+def test_missing_photo_directory_exits_and_is_not_created(monkeypatch, tmp_path):
+    monkeypatch.setenv("PRITCHEL_PHOTO_DIRECTORY", str(tmp_path / "unmounted"))
+
+    with pytest.raises(SystemExit, match="PRITCHEL_PHOTO_DIRECTORY: Path does not point to a directory"):
+        load_settings(Settings)
+
+
+def test_sender_without_an_address_exits(monkeypatch):
+    monkeypatch.setenv("PRITCHEL_SMTP_HOST", "127.0.0.1")
+    monkeypatch.setenv("PRITCHEL_MAIL_FROM", "Pritchel")
+
+    with pytest.raises(SystemExit, match="PRITCHEL_MAIL_FROM"):
+        load_settings(SmtpSettings)

@@ -3,6 +3,7 @@
 They return detached, read-only rows. To change the account, load it with `pritchel.sync.changes.lock_owner`.
 """
 
+from ipaddress import IPv6Address, IPv6Network
 from typing import Annotated
 
 from fastapi import Depends, Request
@@ -41,7 +42,13 @@ async def get_entitled_farrier(farrier: CurrentFarrier, now: Now) -> Farrier:
 
 
 async def get_client_ip(request: Request) -> str:
-    return request.client.host if request.client else "unknown"
+    """Return the key for per-IP limits. An IPv6 client chooses its address within a /64, so the key is that network."""
+    host = request.client.host if request.client else "unknown"
+    try:
+        address = IPv6Address(host)
+    except ValueError:
+        return host
+    return str(address.ipv4_mapped or IPv6Network((int(address), 64), strict=False))
 
 
 EntitledFarrier = Annotated[Farrier, Depends(get_entitled_farrier)]

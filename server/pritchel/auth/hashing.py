@@ -1,4 +1,4 @@
-"""Password hashes, and keyed hashes for values that are too short to survive an unkeyed one."""
+"""Password hashes, and keyed hashes for low-entropy values, whose unkeyed hashes could be brute-forced."""
 
 import asyncio
 import hmac

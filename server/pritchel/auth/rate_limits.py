@@ -66,6 +66,8 @@ def build_code_request_limits(settings: Settings, email: str, ip_address: str) -
     return [
         RateLimit(f"code_ip:{ip_address}", settings.code_request_limit_per_ip, timedelta(hours=1)),
         RateLimit(f"code:{email}", settings.code_request_limit_per_email, timedelta(hours=1)),
+        # Each code allows five guesses, so the hourly limit alone would allow 600 a day.
+        RateLimit(f"daily_code:{email}", settings.code_request_daily_limit_per_email, timedelta(days=1)),
     ]
 
 

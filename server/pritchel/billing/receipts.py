@@ -36,7 +36,7 @@ class VerifiedTransaction:
 
 class ReceiptVerifier(Protocol):
     def verify_receipt(self, token: str) -> VerifiedTransaction:
-        """Raise `InvalidReceiptError` or `StoreUnavailableError` unless the store vouches for `token`."""
+        """Raise `InvalidReceiptError` or `StoreUnavailableError` unless the store confirms `token`."""
 
     def acknowledge_purchase(self, transaction: VerifiedTransaction) -> None:
         """Tell the store that the entitlement was granted, if the store requires it."""

@@ -27,8 +27,8 @@ def _create_app_store(settings: BillingSettings) -> AppStoreVerifier | Unconfigu
         return UnconfiguredStore(ROOT_CERTIFICATE_VARIABLE)
     try:
         return AppStoreVerifier(settings, x509.load_der_x509_certificate(path.read_bytes()))
-    except ValueError:
-        raise SystemExit(f"Invalid configuration. {ROOT_CERTIFICATE_VARIABLE}: not a DER certificate") from None
+    except (OSError, ValueError):
+        raise SystemExit(f"Invalid configuration. {ROOT_CERTIFICATE_VARIABLE}: not a readable DER file") from None
 
 
 def _create_google_play(settings: BillingSettings, clock: Clock) -> GooglePlayVerifier | UnconfiguredStore:
@@ -37,5 +37,5 @@ def _create_google_play(settings: BillingSettings, clock: Clock) -> GooglePlayVe
         return UnconfiguredStore(SERVICE_ACCOUNT_VARIABLE)
     try:
         return GooglePlayVerifier(settings, create_authorized_client(path), clock)
-    except ValueError:
-        raise SystemExit(f"Invalid configuration. {SERVICE_ACCOUNT_VARIABLE}: not a JSON service account key") from None
+    except (OSError, ValueError):
+        raise SystemExit(f"Invalid configuration. {SERVICE_ACCOUNT_VARIABLE}: not a readable JSON key") from None

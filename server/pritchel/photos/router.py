@@ -7,7 +7,7 @@ from pritchel.auth.dependencies import CurrentFarrier
 from pritchel.body_limit import limit_body_size
 from pritchel.context import run_in_transaction
 from pritchel.dependencies import Context
-from pritchel.errors import ApiError
+from pritchel.errors import build_payload_too_large_error
 from pritchel.photos.schemas import PhotoSize, UploadResponse
 from pritchel.photos.service import build_not_found_error, save_original
 from pritchel.photos.thumbnails import create_thumbnail
@@ -30,7 +30,7 @@ async def upload_original(
     """Needs no entitlement: sync accepted the photo's record, so the work was done while entitled."""
     original = await file.read()
     if len(original) > MAX_FILE_BYTES:
-        raise ApiError(413, "payload_too_large", f"The file exceeds {MAX_FILE_BYTES} bytes.")
+        raise build_payload_too_large_error("file", MAX_FILE_BYTES)
     thumbnail = await to_thread.run_sync(create_thumbnail, original, limiter=_decode_limiter)
     remote_path = await run_in_transaction(
         context,

@@ -2,7 +2,6 @@ from uuid import UUID
 
 from sqlalchemy.orm import Session
 
-from pritchel.context import AppContext
 from pritchel.errors import ApiError
 from pritchel.photos.store import PhotoStore
 from pritchel.sync.changes import update_server_fields
@@ -26,7 +25,3 @@ def save_original(
     store.create(owner_id, photo_id, "original", original)
     store.create(owner_id, photo_id, "thumbnail", thumbnail)
     return remote_path
-
-
-def delete_purged_files(context: AppContext, owner_id: UUID, photo_ids: list[UUID]) -> None:
-    context.photo_store.delete_photos(owner_id, photo_ids)

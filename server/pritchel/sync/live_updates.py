@@ -30,7 +30,7 @@ class Subscription:
         self._has_channels.set()
 
     def notify_all_channels(self) -> None:
-        """Stand in for any notification that may have been missed."""
+        """Use after a period in which notifications may have been missed."""
         self.notify(RECORDS_CHANGED_CHANNEL, SESSIONS_REVOKED_CHANNEL)
 
     async def wait_for_channels(self) -> set[str]:
@@ -45,6 +45,7 @@ class NotificationRelay:
         self._connection_options = {**engine.dialect.create_connect_args(engine.url)[1], **CONNECTION_OPTIONS}
         self._subscriptions_by_owner: dict[str, set[Subscription]] = defaultdict(set)
         self._has_attempted_connection = asyncio.Event()
+        self._has_logged_outage = False
 
     @asynccontextmanager
     async def listen(self) -> AsyncIterator[None]:
@@ -75,7 +76,9 @@ class NotificationRelay:
             try:
                 await self._relay_until_disconnected()
             except psycopg.Error as error:
-                logger.warning("notification_listener_disconnected", error_type=type(error).__name__)
+                if not self._has_logged_outage:
+                    logger.warning("notification_listener_disconnected", error_type=type(error).__name__)
+                self._has_logged_outage = True
             self._has_attempted_connection.set()
             await asyncio.sleep(RECONNECT_DELAY_SECONDS)
 
@@ -83,6 +86,7 @@ class NotificationRelay:
         async with await psycopg.AsyncConnection.connect(autocommit=True, **self._connection_options) as connection:
             await connection.execute(f"LISTEN {RECORDS_CHANGED_CHANNEL}; LISTEN {SESSIONS_REVOKED_CHANNEL}")
             self._has_attempted_connection.set()
+            self._has_logged_outage = False
             for subscriptions in self._subscriptions_by_owner.values():
                 for subscription in subscriptions:
                     subscription.notify_all_channels()

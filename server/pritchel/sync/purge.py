@@ -1,6 +1,5 @@
 """Removes tombstones whose retention has ended."""
 
-from collections.abc import Callable, Sequence
 from datetime import datetime, timedelta
 from uuid import UUID
 
@@ -13,13 +12,10 @@ from pritchel.sync.entities import ENTITIES, PHOTO, Entity
 
 TOMBSTONE_RETENTION = timedelta(days=30)
 
-PhotoPurgeHook = Callable[[AppContext, UUID, list[UUID]], None]
-"""Receives the owner's id and the purged photo ids, before the commit. It is called again if it or the commit fails."""
-
 logger = structlog.get_logger()
 
 
-def purge_all_tombstones(context: AppContext, photo_hooks: Sequence[PhotoPurgeHook]) -> None:
+def purge_all_tombstones(context: AppContext) -> None:
     """Purge each owner in a separate transaction, so that a failure for one does not block the others."""
     cutoff = context.adapters.clock.now() - TOMBSTONE_RETENTION
     queries = [select(entity.model.owner_id).where(_is_expired(entity, cutoff)) for entity in ENTITIES]
@@ -27,12 +23,12 @@ def purge_all_tombstones(context: AppContext, photo_hooks: Sequence[PhotoPurgeHo
         owner_ids = session.scalars(union(*queries)).all()
     for owner_id in owner_ids:
         try:
-            purge_tombstones(context, owner_id, photo_hooks)
+            purge_tombstones(context, owner_id)
         except Exception:
             logger.exception("purge_failed", owner_id=str(owner_id))
 
 
-def purge_tombstones(context: AppContext, owner_id: UUID, photo_hooks: Sequence[PhotoPurgeHook]) -> None:
+def purge_tombstones(context: AppContext, owner_id: UUID) -> None:
     """Delete the owner's expired tombstones, and expire the cursors that have not passed them."""
     cutoff = context.adapters.clock.now() - TOMBSTONE_RETENTION
     with context.database.begin() as session:
@@ -44,8 +40,8 @@ def purge_tombstones(context: AppContext, owner_id: UUID, photo_hooks: Sequence[
             sequences = [row.change_sequence for row in purged_rows]
             farrier.last_purged_sequence = max([farrier.last_purged_sequence, *sequences])
             if entity is PHOTO and purged_rows:
-                for hook in photo_hooks:
-                    hook(context, owner_id, [row.id for row in purged_rows])
+                # If this fails, the tombstones remain and the next run retries.
+                context.photo_store.delete_photos(owner_id, [row.id for row in purged_rows])
 
 
 def _is_expired(entity: Entity, cutoff: datetime) -> ColumnElement[bool]:

@@ -11,6 +11,7 @@ def settings(settings):
         "sign_in_limit_per_email": 2,
         "sign_in_limit_per_ip": 6,
         "code_request_limit_per_email": 2,
+        "code_request_daily_limit_per_email": 3,
         "code_request_limit_per_ip": 3,
     }
     return settings.model_copy(update=limits)
@@ -69,3 +70,20 @@ def test_limits_are_shared_between_app_instances(api, settings, adapters):
 
     with TestClient(create_app(settings, adapters)) as second_api:
         assert post_login(second_api, "sam@example.com").status_code == 429
+
+
+def test_code_requests_are_limited_per_email_per_day(api, clock, farrier):
+    for _ in range(3):
+        post_code_request(api, farrier.email)
+        clock.advance(hours=1)
+
+    assert post_code_request(api, farrier.email).status_code == 429
+
+
+@pytest.mark.parametrize(("host_prefix", "expected_status"), [("2001:db8::", 429), ("::ffff:192.0.2.", 204)])
+def test_only_ipv6_addresses_in_one_network_share_a_limit(app, host_prefix, expected_status):
+    clients = [TestClient(app, client=(f"{host_prefix}{index}", 50000)) for index in range(4)]
+
+    responses = [post_code_request(client, f"farrier{index}@example.com") for index, client in enumerate(clients)]
+
+    assert responses[-1].status_code == expected_status

@@ -5,7 +5,6 @@ import pytest
 from PIL import ExifTags, Image
 
 from pritchel.sync.purge import purge_all_tombstones
-from pritchel.worker import PHOTO_PURGE_HOOKS
 from tests.support.photos import build_image, list_stored_files, upload_original
 
 JPEG = build_image()
@@ -60,7 +59,7 @@ def test_the_purge_removes_only_the_files_of_expired_tombstones(farrier, context
     farrier.delete("photo", create_uploaded_photo(farrier))
     clock.advance(days=31)
 
-    purge_all_tombstones(context, PHOTO_PURGE_HOOKS)
+    purge_all_tombstones(context)
 
     file_names = sorted(path.name for path in list_stored_files(settings))
     assert file_names == [f"{kept_photo['id']}.original.jpg", f"{kept_photo['id']}.thumbnail.jpg"]

@@ -96,3 +96,12 @@ def test_a_photo_taken_during_the_trial_uploads_after_it_ends(farrier, photo, cl
     clock.advance(days=20)
 
     assert upload_original(farrier, photo, JPEG).status_code == 200
+
+
+def test_upload_to_an_unmounted_volume_gets_503_and_is_not_acknowledged(farrier, photo, settings):
+    settings.photo_directory.rmdir()
+
+    response = upload_original(farrier, photo, JPEG)
+
+    assert (response.status_code, response.json()["code"]) == (503, "photo_storage_unavailable")
+    assert farrier.get_record("photos", photo["id"])["remotePath"] is None
