@@ -1,13 +1,12 @@
 """Walks every route in openapi.json. A route needs a session and an entitlement unless it is listed here."""
 
-import json
 import re
-from pathlib import Path
 from uuid import uuid4
 
 import pytest
 
 from tests.support.billing import get_error
+from tests.support.openapi import DOCUMENT, OPERATIONS_BY_ROUTE
 
 PUBLIC_ROUTES = {
     "GET /health",
@@ -33,8 +32,7 @@ ROUTES_ALLOWED_WHEN_LAPSED = {
     "PUT /photos/{photo_id}/original",
 }
 
-DOCUMENT = json.loads((Path(__file__).parent.parent / "openapi.json").read_text())
-ROUTES = {f"{method.upper()} {path}" for path, operations in DOCUMENT["paths"].items() for method in operations}
+ROUTES = set(OPERATIONS_BY_ROUTE)
 
 
 def build_request(route):

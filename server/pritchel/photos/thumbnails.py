@@ -1,5 +1,6 @@
 """Validates an uploaded JPEG by decoding it, and makes its thumbnail from the same decode."""
 
+from contextlib import suppress
 from io import BytesIO
 
 from PIL import ImageOps
@@ -36,6 +37,9 @@ def create_thumbnail(content: bytes) -> bytes:
         raise ApiError(422, "damaged_jpeg", "The JPEG data is truncated or corrupt.") from error
 
     image.thumbnail((THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS))
+    # Pillow raises many unrelated exception types for malformed EXIF data, which does not make the photo unusable.
+    with suppress(Exception):
+        ImageOps.exif_transpose(image, in_place=True)
     output = BytesIO()
-    ImageOps.exif_transpose(image).convert("RGB").save(output, "JPEG", quality=THUMBNAIL_QUALITY)
+    image.convert("RGB").save(output, "JPEG", quality=THUMBNAIL_QUALITY)
     return output.getvalue()
