@@ -10,10 +10,10 @@ from urllib.parse import quote
 from pritchel.exports.source import Record
 
 COLOURS = {"red": "#FF453A", "yellow": "#FFD60A", "white": "#FFFFFF"}
-# Fractions of the photo's long edge.
-LINE_WIDTH = 0.007
-ARROW_HEAD_LENGTH = 0.04
-FONT_SIZE = 0.04
+# Fractions of the photo's short edge, as in the app.
+LINE_WIDTH = 0.009
+ARROW_HEAD_LENGTH = 0.06
+FONT_SIZE = 0.044
 ARROW_HEAD_ANGLE = math.radians(30)
 
 _NON_XML_CHARACTERS = re.compile("[\x00-\x1f\ufffe\uffff]")
@@ -28,7 +28,7 @@ def draw_markup(photo: Record, image_name: str) -> str:
     shapes = "".join(_draw_stroke(stroke, width, height, rotation) for stroke in photo.markup if stroke["points"])
     return (
         f'<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 {frame_width} {frame_height}">'
-        f'<g transform="{transform}" fill="none" stroke-width="{max(width, height) * LINE_WIDTH:.1f}"'
+        f'<g transform="{transform}" fill="none" stroke-width="{min(width, height) * LINE_WIDTH:.1f}"'
         ' stroke-linecap="round" stroke-linejoin="round">'
         f'<image href="{quote(image_name)}" width="{width}" height="{height}"/>{shapes}</g></svg>'
     )
@@ -41,7 +41,7 @@ def _draw_line(points: list[tuple[float, float]], colour: str) -> str:
 
 def _draw_stroke(stroke: Mapping[str, Any], width: int, height: int, rotation: int) -> str:
     colour = COLOURS[stroke["colour"]]
-    long_edge = max(width, height)
+    short_edge = min(width, height)
     points = [(point["x"] * width, point["y"] * height) for point in stroke["points"]]
     (start_x, start_y), (end_x, end_y) = points[0], points[-1]
     match stroke["tool"]:
@@ -52,7 +52,7 @@ def _draw_stroke(stroke: Mapping[str, Any], width: int, height: int, rotation: i
             )
         case "arrow":
             direction = math.atan2(end_y - start_y, end_x - start_x)
-            length = long_edge * ARROW_HEAD_LENGTH
+            length = short_edge * ARROW_HEAD_LENGTH
             left, right = (
                 (end_x - length * math.cos(angle), end_y - length * math.sin(angle))
                 for angle in (direction - ARROW_HEAD_ANGLE, direction + ARROW_HEAD_ANGLE)
@@ -63,7 +63,7 @@ def _draw_stroke(stroke: Mapping[str, Any], width: int, height: int, rotation: i
             return (
                 f'<text transform="translate({start_x:.1f} {start_y:.1f}) rotate({-rotation})" fill="{colour}"'
                 f' stroke="#000" paint-order="stroke" font-family="sans-serif" font-weight="bold"'
-                f' font-size="{long_edge * FONT_SIZE:.0f}" text-anchor="middle" dominant-baseline="central">'
+                f' font-size="{short_edge * FONT_SIZE:.0f}" text-anchor="middle" dominant-baseline="central">'
                 f"{text}</text>"
             )
         case _:

@@ -10,7 +10,7 @@ from pritchel.photos.store import PhotoStore
 from pritchel.schemas import Schema
 from pritchel.sync.models import Appointment, Client, Horse, Photo, SyncedModel, Visit
 
-# Measured on the sample practice, after compression.
+# Estimates of the size after compression.
 BASE_ARCHIVE_BYTES = 3000
 BYTES_PER_RECORD = 60
 BYTES_PER_PHOTO_ENTRY = 250

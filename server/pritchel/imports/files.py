@@ -2,6 +2,7 @@
 
 import csv
 import datetime as dt
+import math
 import re
 from collections.abc import Iterable, Iterator, Sequence
 from contextlib import closing
@@ -24,6 +25,7 @@ MAX_FILE_BYTES = 5 * 1024 * 1024
 MAX_UNPACKED_BYTES = 25 * 1024 * 1024
 MAX_ROW_COUNT = 10_000
 HEADER_SEARCH_ROW_COUNT = 20
+MAX_NUL_FRACTION = 0.01
 
 _DELIMITERS = ",;\t|"
 _ENCODINGS = ["utf_8", "utf_16", "cp1252"]
@@ -118,9 +120,12 @@ def _format_value(value: object) -> str:
 
 
 def _read_csv(content: bytes) -> Sheet:
-    match = charset_normalizer.from_bytes(content, cp_isolation=_ENCODINGS, threshold=1).best()
-    text = str(match)
-    if match is None or "\x00" in text:
+    matches = charset_normalizer.from_bytes(
+        content, cp_isolation=_ENCODINGS, threshold=math.inf, preemptive_behaviour=False
+    )
+    # Almost any bytes decode as cp1252, so it applies only to a file that is not valid Unicode.
+    text = str(min(matches, key=lambda match: match.encoding == "cp1252", default=""))
+    if not matches or text.count("\x00") > len(text) * MAX_NUL_FRACTION:
         raise build_refusal("unsupported_file", f"The file is not text in one of the encodings {_ENCODINGS}.")
     delimiter = max(_DELIMITERS, key=lambda delimiter: _score_rows(_iterate_csv(text, delimiter, [])))
     problems: list[ImportProblem] = []

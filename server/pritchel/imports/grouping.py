@@ -14,7 +14,8 @@ from pritchel.imports.values import build_match_key
 # Bounds the comparisons for a file in which thousands of rows share one name.
 MAX_COMPARED_NAMESAKE_COUNT = 20
 
-_DITTO = re.compile(r"""["“”〃]|''|ditto|same|as above""", re.IGNORECASE)
+# Ditto marks and ruled lines.
+_NON_NAME = re.compile(r"\W*|ditto|same|as above", re.IGNORECASE)
 _TOTAL = re.compile(r"(?:grand |sub ?)?totals?(?: \w+)?:?(?:[\s,]+[£$€]?[\d.,]+)*", re.IGNORECASE)
 
 
@@ -52,14 +53,15 @@ class ClientGrouper:
 
     def _resolve_client(self, row: Row, has_horse: bool) -> ClientDraft | None:
         draft = read_client(row, self._region_code)
-        if not draft.name or _DITTO.fullmatch(draft.name):
+        reference = row.get_text("clientReference")
+        if not draft.name or (_NON_NAME.fullmatch(draft.name) and not reference):
             # Sheets often name a client only on the first of its rows.
             if not (has_horse and self._previous_client and is_same_client(self._previous_client, draft)):
                 return None
             merge_client(self._previous_client, draft)
             return self._previous_client
 
-        namesakes = self._clients_by_key[build_match_key(draft.name), row.get_text("clientReference")]
+        namesakes = self._clients_by_key[build_match_key(draft.name), reference]
         for namesake in namesakes[-MAX_COMPARED_NAMESAKE_COUNT:]:
             if is_same_client(namesake, draft):
                 merge_client(namesake, draft)

@@ -57,12 +57,14 @@ _COMPILED_PATTERNS = {field: re.compile(pattern) for field, pattern in _PATTERNS
 _NOTES_HEADER = re.compile(rf"(?:(?:{_CLIENT}|{_HORSE}) )?{_NOTES}")
 
 
+@lru_cache(maxsize=1024)
 def normalize_header(header: str) -> str:
     """Return lower-case words without punctuation: "Owner's Tel. No" becomes "owners tel no"."""
     spaced_header = re.sub(r"(?<=[a-z]{2})(?=[A-Z][a-z])", " ", header)
     return " ".join(re.findall(r"[^\W_]+", re.sub(r"['’]", "", spaced_header.casefold())))
 
 
+@lru_cache(maxsize=1024)
 def is_notes_header(header: str) -> bool:
     return _NOTES_HEADER.fullmatch(normalize_header(header)) is not None
 
@@ -87,6 +89,7 @@ def count_recognized_fields(cells: Sequence[str]) -> int:
 def detect_fields(headers: Sequence[str]) -> list[ImportField | None]:
     """Return the field of each header. Some headers depend on the others: "Name" beside "Owner" is the horse's."""
     fields = _match_headers(headers)
+    headers = [header[:MAX_HEADER_LENGTH] for header in headers]
     names = [normalize_header(header) for header in headers]
 
     def reassign(header_pattern: str, field: ImportField | None) -> None:

@@ -10,7 +10,7 @@ from phonenumbers import NumberParseException, PhoneNumber, PhoneNumberFormat, P
 
 from pritchel.imports.rows import Cell, Row
 
-_NUMBER_TEXT = re.compile(r"\+?\(?\d[\d \u00a0().\u2010-\u2013-]{5,24}\d")
+_NUMBER_TEXT = re.compile(r"\+?\(?\d[\d \u00a0().\u2010-\u2013-]{5,32}\d")
 _SCIENTIFIC_NOTATION = re.compile(r"\d(?:[.,]\d+)?e\+?\d+", re.IGNORECASE)
 _MOBILE_LABEL = re.compile(r"mobile|cell|iphone", re.IGNORECASE)
 
@@ -47,13 +47,19 @@ def format_phone(e164: str, region_code: str) -> str:
 def _parse_numbers(text: str, region_code: str) -> list[PhoneNumber]:
     # A spreadsheet that stored the number as a quantity may add a fraction or digit grouping.
     ungrouped_text = text.replace(",", "") if re.fullmatch(r"\d{1,3}(?:,\d{3})+(?:\.0+)?", text) else text
-    numbers = []
-    for candidate in _NUMBER_TEXT.findall(re.sub(r"^(\d+)[.,]0{1,2}$", r"\1", ungrouped_text)):
+    candidates = _NUMBER_TEXT.findall(re.sub(r"^(\d+)[.,]0{1,2}$", r"\1", ungrouped_text))
+    return [number for candidate in candidates for number in _parse_adjacent_numbers(candidate, region_code)]
+
+
+def _parse_adjacent_numbers(text: str, region_code: str) -> list[PhoneNumber]:
+    """Read `text` as one number, or as two with only a space between them."""
+    for parts in [[text], *([text[: space.start()], text[space.end() :]] for space in re.finditer(" ", text))]:
         with suppress(NumberParseException):
-            number = phonenumbers.parse(candidate, region_code)
-            if phonenumbers.is_possible_number_with_reason(number) == ValidationResult.IS_POSSIBLE:
-                numbers.append(number)
-    return numbers
+            numbers = [phonenumbers.parse(part, region_code) for part in parts]
+            reasons = {phonenumbers.is_possible_number_with_reason(number) for number in numbers}
+            if reasons == {ValidationResult.IS_POSSIBLE}:
+                return numbers
+    return []
 
 
 def _has_mobile_label(row: Row, cell: Cell) -> bool:

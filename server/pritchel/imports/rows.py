@@ -54,7 +54,9 @@ class Row:
         return self._cells.get(field, [])
 
     def list_notes(self, field: ImportField) -> list[str]:
-        return [cell.format_note() for cell in self.list_cells(field)]
+        """Return the farrier's own notes first, then the other cells labelled with their headers."""
+        cells = sorted(self.list_cells(field), key=lambda cell: not is_notes_header(cell.header))
+        return [cell.format_note() for cell in cells]
 
     def get_text(self, field: ImportField) -> str:
         return " ".join(cell.text for cell in self.list_cells(field))

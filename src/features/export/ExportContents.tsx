@@ -2,9 +2,11 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import ClipboardList from 'lucide-react-native/icons/clipboard-list';
 import Users from 'lucide-react-native/icons/users';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { ExportSummary } from '@/queries/exports';
 import { formatCount } from '@/shared/format';
-import { Horseshoe, ListRow, SwitchRow } from '@/shared/ui';
+import { spacing } from '@/shared/theme';
+import { Card, Horseshoe, ListRow, SwitchRow } from '@/shared/ui';
 import { formatByteCount } from './export-text';
 
 interface ExportContentsProps {
@@ -23,6 +25,17 @@ export function ExportContents({
   const { clientCount, horseCount, visitCount, appointmentCount, photoCount, photoByteCount } = summary;
   return (
     <>
+      {photoCount > 0 && (
+        <Card style={styles.photos}>
+          <SwitchRow
+            label="Include photos"
+            hint={`${formatCount(photoCount, 'original')} with markup, by client, horse and date. About ${formatByteCount(photoByteCount)}.`}
+            value={includesPhotos}
+            isDisabled={isDisabled}
+            onChange={onChangeIncludesPhotos}
+          />
+        </Card>
+      )}
       <ListRow icon={Users} title={formatCount(clientCount, 'client')} subtitle="Contact details and notes" />
       <ListRow icon={Horseshoe} title={formatCount(horseCount, 'horse')} subtitle="Shoes, intervals and due dates" />
       <ListRow
@@ -34,16 +47,10 @@ export function ExportContents({
         icon={CalendarDays}
         title={formatCount(appointmentCount, 'appointment')}
         subtitle="With your loadout and settings"
+        hasDivider={false}
       />
-      {photoCount > 0 && (
-        <SwitchRow
-          label="Include photos"
-          hint={`${formatCount(photoCount, 'original')} with markup, by client, horse and date. About ${formatByteCount(photoByteCount)}.`}
-          value={includesPhotos}
-          isDisabled={isDisabled}
-          onChange={onChangeIncludesPhotos}
-        />
-      )}
     </>
   );
 }
+
+const styles = StyleSheet.create({ photos: { marginBottom: spacing.xs, paddingVertical: spacing.xs } });

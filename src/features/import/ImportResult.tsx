@@ -10,7 +10,8 @@ import { formatNewRecords } from './count-text';
 
 interface ImportResultProps {
   receipt: ImportReceipt;
-  onUndone(): void;
+  hasOtherSheets: boolean;
+  onReturnToPreview(): void;
 }
 
 function describeOutcome({ visitCount, updatedCount }: ImportCounts): string {
@@ -21,13 +22,13 @@ function describeOutcome({ visitCount, updatedCount }: ImportCounts): string {
   return sentences.join(' ') || 'Open a client to add horses or book a visit.';
 }
 
-export function ImportResult({ receipt, onUndone }: ImportResultProps): ReactElement {
+export function ImportResult({ receipt, hasOtherSheets, onReturnToPreview }: ImportResultProps): ReactElement {
   const navigation = useNavigation();
   const toast = useToast();
   const undo = useStoreWrite(undoImport, {
     onSuccess() {
       toast.show({ message: 'Import undone' });
-      onUndone();
+      onReturnToPreview();
     },
   });
   const newRecords = formatNewRecords(receipt.counts);
@@ -57,6 +58,7 @@ export function ImportResult({ receipt, onUndone }: ImportResultProps): ReactEle
         icon={Check}
         title={newRecords ? `${newRecords} imported` : 'Your book is up to date'}
         message={describeOutcome(receipt.counts)}
+        secondaryAction={hasOtherSheets ? { label: 'Import another sheet', onPress: onReturnToPreview } : undefined}
       />
     </Screen>
   );

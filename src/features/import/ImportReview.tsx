@@ -1,7 +1,7 @@
-import { FlashList } from '@shopify/flash-list';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ExistingClient } from '@/domain/import-matching';
 import { countPlan, planImport, type ImportCounts, type PlannedClient } from '@/domain/import-plan';
@@ -55,6 +55,8 @@ export function ImportReview({ header, file, preview, existingClients, onSaved }
   const [tab, setTab] = useState<Tab>('columns');
   const [remindersOptIn, setRemindersOptIn] = useState(false);
   const [fieldSheet, setFieldSheet] = useState({ columnIndex: 0, isOpen: false });
+  const listRef = useRef<FlashListRef<ReviewItem>>(null);
+  const controlsOffsetRef = useRef(0);
   const save = useStoreWrite(saveImport, { onSuccess: onSaved });
   const plan = useMemo(() => planImport(preview.clients, existingClients), [preview, existingClients]);
   const counts = useMemo(() => countPlan(plan), [plan]);
@@ -67,6 +69,11 @@ export function ImportReview({ header, file, preview, existingClients, onSaved }
     file.change({
       fields: preview.columns.map((column, index) => (index === fieldSheet.columnIndex ? field : column.field)),
     });
+  }
+
+  function showProblems(): void {
+    setTab('problems');
+    listRef.current?.scrollToOffset({ offset: controlsOffsetRef.current, animated: false });
   }
 
   function renderItem({ item }: { item: ReviewItem }): ReactElement {
@@ -87,7 +94,7 @@ export function ImportReview({ header, file, preview, existingClients, onSaved }
           onChange={setRemindersOptIn}
         />
       )}
-      <View style={styles.controls}>
+      <View style={styles.controls} onLayout={(event) => void (controlsOffsetRef.current = event.nativeEvent.layout.y)}>
         {!hasNameColumn && (
           <Banner icon={TriangleAlert} message="Tap the column with your clients' names, and choose Client." />
         )}
@@ -95,7 +102,7 @@ export function ImportReview({ header, file, preview, existingClients, onSaved }
           <Banner
             icon={TriangleAlert}
             message={formatCount(problemRowCount, 'row needs a look', 'rows need a look')}
-            action={tab === 'problems' ? undefined : { label: 'Show', onPress: () => setTab('problems') }}
+            action={tab === 'problems' ? undefined : { label: 'Show', onPress: showProblems }}
           />
         )}
         <SegmentedControl label="Preview" options={TABS} value={tab} onChange={setTab} />
@@ -117,6 +124,7 @@ export function ImportReview({ header, file, preview, existingClients, onSaved }
       }
     >
       <FlashList
+        ref={listRef}
         data={items}
         renderItem={renderItem}
         getItemType={(item) => item.tab}

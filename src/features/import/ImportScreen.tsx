@@ -23,7 +23,12 @@ export function ImportScreen(): ReactElement {
   const [receipt, setReceipt] = useState<ImportReceipt | null>(null);
   const { preview, error } = file;
 
-  if (receipt) return <ImportResult receipt={receipt} onUndone={() => setReceipt(null)} />;
+  if (receipt) {
+    const hasOtherSheets = (preview?.sheetNames.length ?? 0) > 1;
+    return (
+      <ImportResult receipt={receipt} hasOtherSheets={hasOtherSheets} onReturnToPreview={() => setReceipt(null)} />
+    );
+  }
   if (preview) {
     return (
       <QueryView query={existingClientsQuery} renderFallback={(state) => <Screen header={header}>{state}</Screen>}>

@@ -19,7 +19,7 @@ export function ReviewSummary({ file, preview, counts }: ReviewSummaryProps): Re
   const { formatLongDateWithYear } = useFormatter();
   const { sheetNames, headerRowNumber, ambiguousDate } = preview;
   const headerDetail =
-    headerRowNumber === null ? 'no headings found' : headerRowNumber > 1 && `headings on row ${headerRowNumber}`;
+    headerRowNumber === null ? 'no headings found' : headerRowNumber > 1 && `from row ${headerRowNumber + 1}`;
   const isDayFirst = ambiguousDate?.order === 'dayFirst';
   return (
     <>

@@ -9,13 +9,13 @@ export interface ProblemText {
   isSkipped?: boolean;
 }
 
-const NO_DUE_DATE = "It's kept in the notes, and gives no due date.";
+const NO_DUE_DATE = 'is kept in the notes, and gives no due date.';
 
 const INVALID_VALUE_TEXTS: Partial<Record<ImportField, [expectation: string, outcome?: string]>> = {
   mobile: ['a phone number'],
   phone: ['a phone number'],
   email: ['an email address'],
-  intervalWeeks: ['an interval of 1 to 20 weeks', "It's kept in the notes, and your default interval is used."],
+  intervalWeeks: ['an interval of 1 to 20 weeks', 'is kept in the notes, and your default interval is used.'],
   lastShodDate: ['a full date', NO_DUE_DATE],
   nextDueDate: ['a full date', NO_DUE_DATE],
   ageYears: ['an age'],
@@ -50,25 +50,23 @@ export function describeProblem({ code, field, value }: ImportProblem): ProblemT
         detail: `${quotedValue} is kept in their notes.`,
       };
     case 'invalid_value': {
-      const [expectation, outcome = "It's kept in the notes."] = (field && INVALID_VALUE_TEXTS[field]) || [
-        'a full date',
-      ];
-      return { title: `${quotedValue} isn't ${expectation}`, detail: outcome };
+      const [expectation, outcome = 'is kept in the notes.'] = (field && INVALID_VALUE_TEXTS[field]) || ['a full date'];
+      return { title: `Not ${expectation}`, detail: `${quotedValue} ${outcome}` };
     }
     case 'rounded_phone':
       return {
-        title: `The spreadsheet shortened a phone number to ${value}`,
-        detail: 'Its last digits are lost. Type it in after importing.',
+        title: 'Phone number has lost its last digits',
+        detail: `The spreadsheet shortened it to ${value}. Type it in after importing.`,
       };
     case 'future_date':
       return {
-        title: `${quotedValue} is ${field === 'nextDueDate' ? 'more than one interval away' : 'in the future'}`,
-        detail: NO_DUE_DATE,
+        title: field === 'nextDueDate' ? 'Due more than one interval from now' : 'Last shod in the future',
+        detail: `${quotedValue} ${NO_DUE_DATE}`,
       };
     case 'opposite_date_order':
       return {
-        title: `${quotedValue} has its day and month the other way round`,
-        detail: "It's read the only way that makes a date. Check the others too.",
+        title: 'Day and month are the other way round',
+        detail: `${quotedValue} is read the only way that makes a date. Check the others too.`,
       };
     case 'text_too_long': {
       const isNotes = field === 'clientNotes' || field === 'horseNotes';
