@@ -3,7 +3,7 @@ import { useEffect, useRef, useState } from 'react';
 import type { Schemas } from '@/api/client';
 import { ApiError, ConnectionError } from '@/api/errors';
 import type { Device } from '@/platform/device';
-import type { Account } from '@/sync/account';
+import { getExportDirectory, type Account } from '@/sync/account';
 import { useAccount, useLocalDay } from './account-context';
 import { useDevice } from './device-context';
 
@@ -54,7 +54,7 @@ async function downloadExport(account: Account, { files }: Device, options: Down
   const summary = await syncAndSummarize(account);
   if (signal.aborted) throw new Error('export was cancelled before its download');
   const expectedByteCount = summary.tableByteCount + (includesPhotos ? summary.photoByteCount : 0);
-  const directory = `${files.cacheDirectory}/exports`;
+  const directory = getExportDirectory(files, account.farrierId);
   const path = `${directory}/${name}`;
   await files.remove(directory);
   if ((await files.getFreeByteCount()) < expectedByteCount) throw new InsufficientStorageError(expectedByteCount);

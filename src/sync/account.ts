@@ -65,9 +65,17 @@ export async function openAccount(
   };
 }
 
-/** Deletes the database and photo files of an account that is closed. */
+export function getExportDirectory(files: Device['files'], farrierId: string): string {
+  return `${files.cacheDirectory}/exports/${farrierId}`;
+}
+
+/** Deletes the database, photo files and latest export of an account that is closed. */
 export async function eraseAccountFiles({ files, sql }: Device, farrierId: string): Promise<void> {
-  await Promise.all([sql.delete(getDatabaseName(farrierId)), files.remove(getPhotoDirectory(files, farrierId))]);
+  await Promise.all([
+    sql.delete(getDatabaseName(farrierId)),
+    files.remove(getPhotoDirectory(files, farrierId)),
+    files.remove(getExportDirectory(files, farrierId)),
+  ]);
 }
 
 /** Stores the `farrier` of a sign-in response, so that screens have their settings before the first pull. */

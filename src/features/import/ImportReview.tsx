@@ -9,7 +9,7 @@ import type { ImportColumn, ImportField, ImportPreview, ImportProblem } from '@/
 import { useStoreWrite } from '@/queries/store-query';
 import { formatCount } from '@/shared/format';
 import { sizes, spacing } from '@/shared/theme';
-import { Banner, Button, EmptyState, Screen, SegmentedControl, SwitchRow } from '@/shared/ui';
+import { Banner, Button, EmptyState, ListCell, Screen, SegmentedControl, SwitchRow } from '@/shared/ui';
 import { saveImport, type ImportReceipt } from '@/storage/imports';
 import { formatNewRecords } from './count-text';
 import { isClientNameField } from './field-names';
@@ -126,6 +126,7 @@ export function ImportReview({ header, file, preview, existingClients, onSaved }
       <FlashList
         ref={listRef}
         data={items}
+        CellRendererComponent={ListCell}
         renderItem={renderItem}
         getItemType={(item) => item.tab}
         ListHeaderComponent={listHeader}
