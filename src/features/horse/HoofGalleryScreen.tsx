@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
 import Camera from 'lucide-react-native/icons/camera';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -15,12 +14,12 @@ import {
   ChipGroup,
   EmptyState,
   Header,
-  ListCell,
   ListRow,
   QueryView,
   Screen,
   SegmentedControl,
   Text,
+  VirtualList,
 } from '@/shared/ui';
 import type { HoofHistoryEntry } from '@/storage/hoof-history';
 import { PhotoGrid } from './PhotoGrid';
@@ -79,7 +78,7 @@ function HoofGallery({ horse, hoof, onSelectHoof }: HoofGalleryProps): ReactElem
         />
         <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
       </View>
-      <FlashList
+      <VirtualList
         key={hoof + view}
         data={entries}
         keyExtractor={({ visit }) => visit.id}
@@ -95,8 +94,6 @@ function HoofGallery({ horse, hoof, onSelectHoof }: HoofGalleryProps): ReactElem
             )}
           </QueryView>
         }
-        CellRendererComponent={ListCell}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
       />
     </Screen>

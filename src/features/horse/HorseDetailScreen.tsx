@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -18,7 +17,17 @@ import { visitQueries } from '@/queries/visits';
 import type { ScreenProps } from '@/shared/navigation/routes';
 import { useWriteGuard } from '@/shared/navigation/subscribe-prompt';
 import { sizes, spacing } from '@/shared/theme';
-import { Button, ButtonRow, EmptyState, Header, ListCell, QueryView, Screen, Skeleton } from '@/shared/ui';
+import {
+  Button,
+  ButtonRow,
+  EmptyState,
+  Header,
+  QueryView,
+  Screen,
+  Skeleton,
+  VirtualList,
+  type VirtualListRef,
+} from '@/shared/ui';
 import { getVisitDraftKey } from '@/storage/visit-drafts';
 import { HorseSummary } from './HorseSummary';
 import { TimelineHeader } from './TimelineHeader';
@@ -39,7 +48,7 @@ function HorseDetail({ horseId }: { horseId: string }): ReactElement {
   const [filter, setFilter] = useState(NO_TIMELINE_FILTER);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const [isNameScrolledAway, setIsNameScrolledAway] = useState(false);
-  const listRef = useRef<FlashListRef<TimelineEntry>>(null);
+  const listRef = useRef<VirtualListRef<TimelineEntry>>(null);
   const [entryCount, setEntryCount] = useState(INITIAL_ENTRY_COUNT);
   const profileQuery = useStoreQuery(visitQueries.horseProfile(horseId, useLocalDay()), { keepsPreviousValue: true });
   const timelineQuery = useStoreQuery(visitQueries.timeline(horseId, filter, entryCount), { keepsPreviousValue: true });
@@ -102,7 +111,7 @@ function HorseDetail({ horseId }: { horseId: string }): ReactElement {
             }
             footer={!horse.archived && <HorseActions horse={horse} />}
           >
-            <FlashList
+            <VirtualList
               ref={listRef}
               data={entries}
               keyExtractor={({ visit }) => visit.id}
@@ -130,11 +139,8 @@ function HorseDetail({ horseId }: { horseId: string }): ReactElement {
               onEndReached={() => hasMore && setEntryCount(entries.length + PAGE_ENTRY_COUNT)}
               onEndReachedThreshold={0.5}
               onScroll={({ nativeEvent }) => setIsNameScrolledAway(nativeEvent.contentOffset.y > NAME_HEIGHT)}
-              CellRendererComponent={ListCell}
-              maintainVisibleContentPosition={{ disabled: true }}
               automaticallyAdjustKeyboardInsets
               keyboardDismissMode="on-drag"
-              keyboardShouldPersistTaps="handled"
               contentContainerStyle={styles.list}
             />
           </Screen>

@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Images from 'lucide-react-native/icons/images';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -9,7 +8,7 @@ import { useStoreQuery, useStoreWrite } from '@/queries/store-query';
 import { formatCount } from '@/shared/format';
 import { PhotoThumbnail, useLibraryImport } from '@/shared/photos';
 import { spacing } from '@/shared/theme';
-import { Button, CheckMark, ChipGroup, EmptyState, ListCell, QueryView, Sheet, Text } from '@/shared/ui';
+import { Button, CheckMark, ChipGroup, EmptyState, QueryView, Sheet, Text, VirtualList } from '@/shared/ui';
 import { attachTrayPhotos } from '@/storage/visit-drafts';
 
 const COLUMN_COUNT = 3;
@@ -71,7 +70,7 @@ export function AttachPhotosSheet({ isOpen, draftKey, draftPhotos, onClose }: At
       onClose={onClose}
       onDismissed={finishSelection}
     >
-      <FlashList
+      <VirtualList
         data={trayPhotos}
         numColumns={COLUMN_COUNT}
         keyExtractor={({ id }) => id}
@@ -117,8 +116,6 @@ export function AttachPhotosSheet({ isOpen, draftKey, draftPhotos, onClose }: At
             )}
           </QueryView>
         }
-        CellRendererComponent={ListCell}
-        maintainVisibleContentPosition={{ disabled: true }}
       />
     </Sheet>
   );

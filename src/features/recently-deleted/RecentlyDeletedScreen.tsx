@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
@@ -9,7 +8,7 @@ import { syncReportQueries } from '@/queries/sync-report';
 import { useFormatter } from '@/shared/format';
 import { describeSubject } from '@/shared/records/describe-subject';
 import { sizes, spacing } from '@/shared/theme';
-import { EmptyState, Header, QueryView, Screen, Text, useToast } from '@/shared/ui';
+import { EmptyState, Header, QueryView, Screen, Text, useToast, VirtualList } from '@/shared/ui';
 import { restoreDeletion, type Deletion } from '@/storage/recently-deleted';
 import { DeletionRow } from './DeletionRow';
 
@@ -32,11 +31,10 @@ export function RecentlyDeletedScreen(): ReactElement {
       );
     }
     return (
-      <FlashList
+      <VirtualList
         data={deletions}
         keyExtractor={({ entityId }) => entityId}
         renderItem={({ item }) => <DeletionRow deletion={item} onRestore={() => restore.mutate(item)} />}
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
         ListHeaderComponent={
           <Text variant="secondary" tone="secondary" style={styles.introduction}>

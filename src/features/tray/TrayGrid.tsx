@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { groupIntoBursts } from '@/domain/photos';
 import type { Photo } from '@/domain/records';
 import { useFormatter } from '@/shared/format';
 import { sizes, spacing } from '@/shared/theme';
-import { Button, Text } from '@/shared/ui';
+import { Button, Text, VirtualList } from '@/shared/ui';
 import { TrayTile } from './TrayTile';
 import { TILE_GAP, useGridLayout } from './use-grid-layout';
 
@@ -87,12 +86,11 @@ export function TrayGrid({ photos, selectedIds, onSelect, onAssign, onPreview }:
   }
 
   return (
-    <FlashList
+    <VirtualList
       data={rows}
       keyExtractor={(row) => row.kind + row.photos[0]?.id}
       getItemType={(row) => row.kind}
       renderItem={({ item: row }) => (row.kind === 'header' ? renderHeader(row.photos) : renderTiles(row.photos))}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
     />
   );

@@ -1,9 +1,8 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Stop } from '@/domain/stops';
 import { sizes, spacing } from '@/shared/theme';
-import { Text } from '@/shared/ui';
+import { Text, VirtualList } from '@/shared/ui';
 import type { DueHorse } from '@/storage/due-horses';
 import { DueHorseRow } from './DueHorseRow';
 import { StopRow } from './StopRow';
@@ -64,12 +63,11 @@ function renderItem({ item }: { item: PlanningItem }): ReactElement {
 /** A virtualized list of appointments and due horses under headings. Headings and notes must be unique. */
 export function PlanningList({ items }: { items: readonly PlanningItem[] }): ReactElement {
   return (
-    <FlashList
+    <VirtualList
       data={items}
       renderItem={renderItem}
       keyExtractor={getItemKey}
       getItemType={(item) => item.type}
-      maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={styles.content}
     />
   );

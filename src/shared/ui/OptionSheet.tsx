@@ -1,4 +1,3 @@
-import { FlashList } from '@shopify/flash-list';
 import Check from 'lucide-react-native/icons/check';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
@@ -9,6 +8,7 @@ import type { Option } from './option';
 import { SearchField } from './SearchField';
 import { Sheet, type SheetProps } from './Sheet';
 import { Text } from './Text';
+import { VirtualList } from './VirtualList';
 
 export interface SheetOption<Value> extends Option<Value>, Pick<ListRowProps, 'icon' | 'leading' | 'tone'> {
   description?: string;
@@ -83,12 +83,10 @@ function SearchableOptions<Value>({ options, placeholder, renderOption }: Search
   return (
     <>
       <SearchField label="Search" placeholder={placeholder} value={query} onChangeText={setQuery} />
-      <FlashList
+      <VirtualList
         data={options.filter((_, index) => isMatch(searchTexts[index] ?? ''))}
         keyExtractor={(option) => String(option.value)}
         renderItem={({ item }) => renderOption(item, true)}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
         ListEmptyComponent={
           <Text tone="secondary" align="center">
             {query === '' ? 'Nothing to choose from yet.' : 'Nothing matches. Check the spelling.'}

@@ -41,6 +41,7 @@ export * from './TextField';
 export * from './TimeField';
 export * from './ToastHost';
 export * from './Touchable';
+export * from './VirtualList';
 export * from './action';
 export * from './icon';
 export * from './option';

@@ -1,12 +1,18 @@
 import { useScrollToTop } from '@react-navigation/native';
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createClientSearch, type ClientMatch, type ClientSummary } from '@/domain/client-list';
 import { usePendingIds } from '@/queries/sync';
 import { sizes, spacing } from '@/shared/theme';
-import { EmptyState, FLOATING_BUTTON_CLEARANCE, SearchField, Text } from '@/shared/ui';
+import {
+  EmptyState,
+  FLOATING_BUTTON_CLEARANCE,
+  SearchField,
+  Text,
+  VirtualList,
+  type VirtualListRef,
+} from '@/shared/ui';
 import { ClientRow } from './ClientRow';
 
 /** Returns every client while `query` is blank. The search index is built only once it is needed. */
@@ -23,7 +29,7 @@ export function ClientList({ clients }: { clients: ClientSummary[] }): ReactElem
   const [query, setQuery] = useState('');
   const matches = useClientMatches(clients, query);
   const pendingIds = usePendingIds('client');
-  const listRef = useRef<FlashListRef<ClientMatch>>(null);
+  const listRef = useRef<VirtualListRef<ClientMatch>>(null);
   useScrollToTop(listRef);
 
   function changeQuery(text: string): void {
@@ -43,7 +49,7 @@ export function ClientList({ clients }: { clients: ClientSummary[] }): ReactElem
           onChangeText={changeQuery}
         />
       </View>
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={matches}
         keyExtractor={({ client }) => client.id}
@@ -67,9 +73,7 @@ export function ClientList({ clients }: { clients: ClientSummary[] }): ReactElem
             isCompact
           />
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
-        keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.list}
       />
     </>
