@@ -5,7 +5,8 @@ from datetime import datetime
 from uuid import UUID
 
 from pritchel.sync.entities import ENTITIES, Entity
-from pritchel.sync.record_cache import RecordCache, Row
+from pritchel.sync.lookup import Row
+from pritchel.sync.record_cache import RecordCache
 
 
 def find_descendants(

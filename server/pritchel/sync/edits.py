@@ -10,7 +10,7 @@ from pydantic import ValidationError
 from pritchel.errors import describe_validation_issues
 from pritchel.schemas import Instant, Schema
 from pritchel.sync.entities import ENTITIES_BY_NAME, SETTINGS, SYNC_CONFLICT, Entity
-from pritchel.sync.record_cache import Row
+from pritchel.sync.lookup import Row
 from pritchel.sync.schemas import PushCode, PushOp
 
 

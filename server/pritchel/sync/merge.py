@@ -8,7 +8,8 @@ from pritchel.schemas import Schema
 from pritchel.sync.deletion_sets import move_to_deletion_set
 from pritchel.sync.edits import Edit, OpRejectedError, dump_payload
 from pritchel.sync.entities import PHOTO, Entity
-from pritchel.sync.record_cache import RecordCache, Row
+from pritchel.sync.lookup import Row
+from pritchel.sync.record_cache import RecordCache
 from pritchel.sync.schemas import PushCode, PushStatus
 
 TIMESTAMP_RESOLUTION = timedelta(milliseconds=1)

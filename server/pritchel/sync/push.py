@@ -8,22 +8,25 @@ from typing import cast
 from uuid import UUID
 
 from pydantic.alias_generators import to_camel
-from sqlalchemy import Table, select
+from sqlalchemy import Table
 from sqlalchemy.orm import Session
 
 from pritchel.auth.models import Farrier
-from pritchel.database import is_any_of, upsert_rows
+from pritchel.database import upsert_rows
 from pritchel.entitlement import was_entitled_offline
 from pritchel.sync.changes import lock_owner
 from pritchel.sync.conflicts import store_conflicts
 from pritchel.sync.deletion_sets import find_descendants, restart_retention
 from pritchel.sync.edits import OpRejectedError, parse_edit
 from pritchel.sync.entities import ENTITIES_BY_NAME, SETTINGS, Entity
+from pritchel.sync.lookup import list_owned_rows
 from pritchel.sync.merge import Outcome, merge_edit
 from pritchel.sync.models import SettledOp
 from pritchel.sync.record_cache import RecordCache
 from pritchel.sync.records import AnyRecord, build_settings_record
-from pritchel.sync.schemas import MalformedOp, PushCode, PushOp, PushResult, PushStatus
+from pritchel.sync.schemas import MalformedOp, PushOp, PushResult
+
+SETTLED_OPS = cast(Table, SettledOp.__table__)
 
 
 def push_ops(session: Session, owner_id: UUID, ops: Sequence[PushOp | MalformedOp], now: datetime) -> list[PushResult]:
@@ -46,7 +49,7 @@ def push_ops(session: Session, owner_id: UUID, ops: Sequence[PushOp | MalformedO
     cache.flush()
     upsert_rows(
         session,
-        cast(Table, SettledOp.__table__),
+        SETTLED_OPS,
         [
             {"owner_id": owner_id, "id": op.id, "status": outcome.status, "code": outcome.code}
             for op, outcome in settled_ops
@@ -92,11 +95,8 @@ def _prefetch_rows(cache: RecordCache, ops: list[PushOp]) -> None:
 
 
 def _load_settled_outcomes(session: Session, owner_id: UUID, ops: list[PushOp]) -> dict[UUID, Outcome]:
-    query = select(SettledOp).where(SettledOp.owner_id == owner_id, is_any_of(SettledOp.id, [op.id for op in ops]))
-    return {
-        settled_op.id: Outcome(cast(PushStatus, settled_op.status), cast(PushCode | None, settled_op.code))
-        for settled_op in session.scalars(query)
-    }
+    rows = list_owned_rows(session, SETTLED_OPS, owner_id, "id", (op.id for op in ops))
+    return {row["id"]: Outcome(row["status"], row["code"]) for row in rows}
 
 
 def _restart_joined_deletion_sets(cache: RecordCache, settled_ops: list[tuple[PushOp, Outcome]], now: datetime) -> None:

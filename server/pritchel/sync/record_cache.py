@@ -2,19 +2,15 @@
 
 from collections import defaultdict
 from collections.abc import Iterable
-from typing import Any
 from uuid import UUID
 
-from sqlalchemy import select
 from sqlalchemy.orm import Session
 
 from pritchel.auth.models import Farrier
-from pritchel.database import is_any_of, upsert_rows
+from pritchel.database import upsert_rows
 from pritchel.sync.changes import allocate_change_sequences
 from pritchel.sync.entities import ENTITIES, Entity
-
-Row = dict[str, Any]
-"""A table row, by column name."""
+from pritchel.sync.lookup import Row, list_owned_rows
 
 
 class RecordCache:
@@ -34,11 +30,9 @@ class RecordCache:
         missing_values = set(values) - self._loaded_values[entity, column]
         if not missing_values:
             return
-        table = entity.table
-        query = select(table).where(table.c.owner_id == self._farrier.id, is_any_of(table.c[column], missing_values))
-        for row in self._session.execute(query):
-            if row.id not in self._rows[entity]:
-                self._cache_row(entity, row._asdict())
+        for row in list_owned_rows(self._session, entity.table, self._farrier.id, column, missing_values):
+            if row["id"] not in self._rows[entity]:
+                self._cache_row(entity, row)
         self._loaded_values[entity, column] |= missing_values
 
     def get_row(self, entity: Entity, record_id: UUID) -> Row | None:
