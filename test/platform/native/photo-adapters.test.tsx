@@ -32,6 +32,15 @@ test('a picked photo has a plain path and its date taken in UTC', async () => {
 });
 
 test.each([
+  ['2026-07-01T3:30:00.000\u202fpm+0100', new Date(2026, 6, 1, 12).toISOString()],
+  ['٢٠٢٦-٠٧-٠١T١٥:٣٠:٠٠.٠٠٠+0100', null],
+])('the localised timestamp %s gives %s', async (timestamp, takenAt) => {
+  jest.mocked(launchImageLibrary).mockResolvedValue({ assets: [{ uri: 'file:///tmp/a.jpg', timestamp }] });
+
+  expect(await nativePhotoLibrary.pickPhotos()).toEqual([{ path: '/tmp/a.jpg', takenAt }]);
+});
+
+test.each([
   [{ didCancel: true }, []],
   [{ errorCode: 'permission' as const }, 'blocked'],
 ])('the picker response %j gives %j', async (response, expected) => {
