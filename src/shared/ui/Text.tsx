@@ -24,6 +24,7 @@ export interface TextProps extends NativeTextProps {
   align?: 'center' | 'right';
   /** Gives every digit the same width, for times and counts. */
   isTabular?: boolean;
+  'aria-live'?: 'polite' | 'assertive';
 }
 
 const IsNestedContext = createContext(false);
@@ -35,6 +36,8 @@ export function Text({ variant, tone, weight, align, isTabular, style, ...textPr
     <IsNestedContext value>
       <NativeText
         maxFontSizeMultiplier={MAX_FONT_SCALE}
+        // Unlike View, React Native's Text ignores `aria-live`.
+        accessibilityLiveRegion={textProps['aria-live']}
         {...textProps}
         style={[
           (variant || !isNested) && typography[variant ?? 'body'],
