@@ -1,10 +1,12 @@
 import { useCallback } from 'react';
 import { create } from 'zustand';
 import { usePlan } from '@/queries/account-context';
+import { closeOpenSheets } from '@/shared/ui';
 
 export const useSubscribePrompt = create<{ isOpen: boolean }>(() => ({ isOpen: false }));
 
 export function openSubscribePrompt(): void {
+  closeOpenSheets();
   useSubscribePrompt.setState({ isOpen: true });
 }
 

@@ -1,17 +1,28 @@
-import type { ReactElement, Ref } from 'react';
+import { useEffect, useImperativeHandle, useRef, type ReactElement, type Ref } from 'react';
 import { TextInput, type TextInputProps } from 'react-native';
-import { createThemedStyles, MAX_FONT_SCALE, sizes, typography, useTheme } from '@/shared/theme';
+import { createThemedStyles, durationsMs, MAX_FONT_SCALE, sizes, typography, useTheme } from '@/shared/theme';
 
 export interface BareInputProps extends TextInputProps {
   ref?: Ref<TextInput>;
 }
 
 /** A themed TextInput with no frame. Its parent shows the focus. */
-export function BareInput({ style, ...inputProps }: BareInputProps): ReactElement {
+export function BareInput({ ref, autoFocus = false, style, ...inputProps }: BareInputProps): ReactElement {
   const styles = useStyles();
   const { colours, isDark } = useTheme();
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle(ref, () => inputRef.current!, []);
+
+  // TextInput's own autoFocus runs before a sheet's window has the focus, and Android then shows no keyboard.
+  useEffect(() => {
+    if (!autoFocus) return;
+    const timer = setTimeout(() => inputRef.current?.focus(), durationsMs.medium);
+    return () => clearTimeout(timer);
+  }, [autoFocus]);
+
   return (
     <TextInput
+      ref={inputRef}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       keyboardAppearance={isDark ? 'dark' : 'light'}
       placeholderTextColor={colours.textSecondary}

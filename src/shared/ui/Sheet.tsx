@@ -14,7 +14,7 @@ export interface SheetProps extends SheetPanelProps {
 /** A bottom sheet. Keep it mounted and toggle `isOpen`: its children mount on each opening. */
 export function Sheet({ onDismissed, ...panelProps }: SheetProps): ReactElement | null {
   const { isOpen, onClose } = panelProps;
-  const isPresented = useSheetPresentation(isOpen, onDismissed);
+  const isPresented = useSheetPresentation(isOpen, onClose, onDismissed);
   const lastOpenProps = useLastOpenProps(panelProps);
 
   useEffect(() => {

@@ -32,6 +32,7 @@ export * from './SectionHeader';
 export * from './SegmentedControl';
 export * from './SelectField';
 export * from './Sheet';
+export { closeOpenSheets } from './sheet-presentation';
 export * from './Skeleton';
 export * from './Stepper';
 export * from './SwitchRow';

@@ -6,6 +6,12 @@ const NATIVE_DISMISSAL_MS = 80;
 const CLOSING_MS = durationsMs.short + NATIVE_DISMISSAL_MS;
 
 let lastCloseStartMs = -Infinity;
+const openSheetClosers = new Set<() => void>();
+
+/** Call it before opening a sheet that is mounted outside the open ones, which iOS would refuse to present. */
+export function closeOpenSheets(): void {
+  openSheetClosers.forEach((closeSheet) => closeSheet());
+}
 
 function getPresentationDelayMs(): number {
   const elapsedMs = Date.now() - lastCloseStartMs;
@@ -16,15 +22,19 @@ function getPresentationDelayMs(): number {
  * Reports whether a sheet's Modal is mounted. It mounts once any other sheet has finished closing, and it stays
  * mounted during its own exit animation.
  */
-export function useSheetPresentation(isOpen: boolean, onDismissed?: () => void): boolean {
+export function useSheetPresentation(isOpen: boolean, onClose: () => void, onDismissed?: () => void): boolean {
   const [phase, setPhase] = useState<'hidden' | 'presented' | 'dismissing'>('hidden');
   const notifyDismissed = useEffectEvent(() => onDismissed?.());
+  const requestClose = useEffectEvent(onClose);
 
   useEffect(() => {
     if (!isOpen) return;
     const timer = setTimeout(() => setPhase('presented'), getPresentationDelayMs());
+    const closeSheet = () => requestClose();
+    openSheetClosers.add(closeSheet);
     return () => {
       clearTimeout(timer);
+      openSheetClosers.delete(closeSheet);
       lastCloseStartMs = Date.now();
     };
   }, [isOpen]);

@@ -1,5 +1,8 @@
 import { act, screen, userEvent } from '@testing-library/react-native';
-import { ConfirmSheet, SelectField, Sheet, toaster } from '@/shared/ui';
+import { createRef } from 'react';
+import type { TextInput } from 'react-native';
+import { openSubscribePrompt } from '@/shared/navigation/subscribe-prompt';
+import { ConfirmSheet, SelectField, Sheet, TextField, toaster } from '@/shared/ui';
 import { renderPrimitive } from '../render-primitive';
 
 const CLIENTS = [
@@ -41,6 +44,27 @@ test('onDismissed runs after the sheet has unmounted its content', async () => {
   expect(onDismissed).not.toHaveBeenCalled();
   advanceTime(80);
   expect(onDismissed).toHaveBeenCalledTimes(1);
+});
+
+test('the subscribe prompt closes an open sheet, since iOS cannot present it beside one', async () => {
+  const onClose = jest.fn();
+  renderPrimitive(<Sheet isOpen title="Your name" onClose={onClose} />);
+  await screen.findByText('Your name');
+  openSubscribePrompt();
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('an autoFocus field takes the focus only after its sheet has opened', () => {
+  const inputRef = createRef<TextInput>();
+  renderPrimitive(
+    <Sheet isOpen title="Your name" onClose={jest.fn()}>
+      <TextField ref={inputRef} label="Name" autoFocus />
+    </Sheet>,
+  );
+  act(() => jest.runOnlyPendingTimers());
+  expect(inputRef.current!.focus).not.toHaveBeenCalled();
+  advanceTime(220);
+  expect(inputRef.current!.focus).toHaveBeenCalledTimes(1);
 });
 
 test('a toast shows once while a sheet is open', async () => {
