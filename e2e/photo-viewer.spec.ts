@@ -71,6 +71,19 @@ test('a pinch in the editor zooms without drawing', async ({ account, openDevice
   await expect(getDrawingArea(page)).toHaveAccessibleName('Drawing area, 0 marks');
 });
 
+test('Move changes the section of the photo on screen', async ({ account, openDevice }) => {
+  await seedCrackHistory(account);
+  const page = await openDevice();
+  await openBramble(page);
+  await getTimelinePhotos(page).first().click();
+
+  await pressButton(page, 'Move');
+  await page.getByRole('radio', { name: 'RH' }).click();
+  await pressButton(page, 'Assign to Bramble');
+
+  await expect(page.getByRole('heading', { name: 'Bramble · RH' })).toBeVisible();
+});
+
 test('Compare opens on the latest two, zooms both together and shares one image', async ({ account, openDevice }) => {
   await seedCrackHistory(account);
   const page = await openDevice();

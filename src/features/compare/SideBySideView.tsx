@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { createThemedStyles, radius, spacing } from '@/shared/theme';
 import { useZoom, ZoomButton, ZoomedPhoto, type Zoom } from '@/shared/zoom';
-import { PANE_GAP, usePaneBounds, usePaneGesture, type PairViewProps } from './pair-layout';
+import { PANE_GAP, useHasVisiblePhoto, usePaneBounds, usePaneGesture, type PairViewProps } from './pair-layout';
 
 function Pane({ zoom, children }: { zoom: Zoom; children: ReactNode }): ReactElement {
   const styles = useStyles();
@@ -21,6 +21,7 @@ export function SideBySideView({ pair, hasMarkup }: PairViewProps): ReactElement
   const styles = useStyles();
   const bounds = usePaneBounds(pair, 2);
   const zoom = useZoom(bounds);
+  const hasVisiblePhoto = useHasVisiblePhoto(pair);
   const photoProps = { frame: bounds.frame, zoom, hasMarkup };
   return (
     <View style={styles.row}>
@@ -30,7 +31,7 @@ export function SideBySideView({ pair, hasMarkup }: PairViewProps): ReactElement
       <Pane zoom={zoom}>
         <ZoomedPhoto {...photoProps} photo={pair.later.photo} label="Later photo" />
       </Pane>
-      <ZoomButton zoom={zoom} style={styles.zoom} />
+      {hasVisiblePhoto && <ZoomButton zoom={zoom} style={styles.zoom} />}
     </View>
   );
 }

@@ -8,7 +8,7 @@ import { clampNumber } from '@/domain/photo-geometry';
 import { useFormatter } from '@/shared/format';
 import { createThemedStyles, durationsMs, radius, sizes, spacing, useTheme } from '@/shared/theme';
 import { OverlayButton, useZoom, ZoomButton, ZoomedPhoto } from '@/shared/zoom';
-import { usePaneBounds, usePaneGesture, type PairViewProps } from './pair-layout';
+import { useHasVisiblePhoto, usePaneBounds, usePaneGesture, type PairViewProps } from './pair-layout';
 
 const ACCESSIBILITY_STEP = 0.25;
 const ACCESSIBILITY_ACTIONS = [{ name: 'increment' }, { name: 'decrement' }];
@@ -22,6 +22,7 @@ export function SliderView({ pair, hasMarkup }: PairViewProps): ReactElement {
   const bounds = usePaneBounds(pair, 1);
   const { width } = bounds.frame;
   const zoom = useZoom(bounds);
+  const hasVisiblePhoto = useHasVisiblePhoto(pair);
   const paneGesture = usePaneGesture(zoom);
   const dividerFraction = useSharedValue(0.5);
   const dragStartFraction = useSharedValue(0.5);
@@ -100,7 +101,7 @@ export function SliderView({ pair, hasMarkup }: PairViewProps): ReactElement {
         onPress={() => moveDivider(settledFraction === 0 ? 0.5 : 0)}
         style={styles.laterDate}
       />
-      <ZoomButton zoom={zoom} style={styles.zoom} />
+      {hasVisiblePhoto && <ZoomButton zoom={zoom} style={styles.zoom} />}
     </View>
   );
 }

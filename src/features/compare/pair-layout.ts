@@ -8,11 +8,12 @@ import {
 import type { PhotoPair } from '@/domain/photo-comparison';
 import { fitRectangle, getUprightSize } from '@/domain/photo-geometry';
 import type { ZoomBounds } from '@/domain/zoom';
+import { useDisplaySource } from '@/shared/photos';
 import { sizes, spacing } from '@/shared/theme';
 import { useZoomDoubleTap, useZoomPinch, type Zoom } from '@/shared/zoom';
 
 export const PANE_GAP = spacing.xs;
-const MAX_WINDOW_HEIGHT_RATIO = 0.5;
+const MAX_WINDOW_HEIGHT_RATIO = 0.7;
 /** Less than a scroll view's touch slop, so that a drag on a zoomed photo moves the photo and not the screen. */
 const MIN_PAN_DISTANCE = 4;
 
@@ -30,6 +31,12 @@ export function usePaneBounds({ earlier, later }: PhotoPair, paneCount: number):
   const frame = { width, height: Math.min(fullHeight, windowSize.height * MAX_WINDOW_HEIGHT_RATIO) };
   const contentWidth = Math.max(...photoSizes.map((size) => fitRectangle(size, frame, 'contain').width));
   return { frame, content: { width: contentWidth, height: frame.height } };
+}
+
+/** Returns false while both photos show a placeholder. */
+export function useHasVisiblePhoto({ earlier, later }: PhotoPair): boolean {
+  const sources = [useDisplaySource(earlier.photo), useDisplaySource(later.photo)];
+  return sources.some(({ source }) => source.status === 'ready');
 }
 
 /** A drag scrolls the screen until the photos are zoomed, and then moves them. */

@@ -7,6 +7,7 @@ import type { ImageSize } from '@/domain/photos';
 import type { Photo } from '@/domain/records';
 import { photoViewerQueries } from '@/queries/photo-viewer';
 import { useStoreQuery } from '@/queries/store-query';
+import { useDisplaySource } from '@/shared/photos';
 import { spacing } from '@/shared/theme';
 import { useZoom, useZoomDoubleTap, useZoomPinch, ZoomButton, ZoomedPhoto, type Zoom } from '@/shared/zoom';
 import { usePagerPan } from './use-pager-pan';
@@ -48,6 +49,7 @@ export function PhotoPager({ photoIds, index, photo, frame, hasMarkup, onIndexCh
   const zoom = useZoom({ frame, content: fitRectangle(getUprightSize(photo), frame, 'contain') }, photoIds[index]);
   const { position, panGesture } = usePagerPan({ index, pageCount: photoIds.length, pageWidth, zoom, onIndexChange });
   const gesture = useSimultaneousGestures(panGesture, useZoomPinch(zoom), useZoomDoubleTap(zoom));
+  const { source } = useDisplaySource(photo);
   const firstIndex = Math.max(0, index - 1);
   return (
     <>
@@ -68,7 +70,7 @@ export function PhotoPager({ photoIds, index, photo, frame, hasMarkup, onIndexCh
           ))}
         </View>
       </GestureDetector>
-      <ZoomButton zoom={zoom} style={styles.zoom} />
+      {source.status === 'ready' && <ZoomButton zoom={zoom} style={styles.zoom} />}
     </>
   );
 }

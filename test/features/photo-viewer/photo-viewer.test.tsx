@@ -37,7 +37,7 @@ test('deleting the only photo closes the viewer', async () => {
 
   await pressEnabled('button', 'Delete');
 
-  expect(await screen.findByRole('heading', { name: "Bramble's left fore" })).toBeOnTheScreen();
+  expect(await screen.findByRole('heading', { name: 'No photos of the left fore' })).toBeOnTheScreen();
 });
 
 test('leaving with unsaved changes asks first', async () => {
