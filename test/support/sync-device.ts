@@ -7,7 +7,7 @@ import { findRecord } from '@/storage/records/find';
 import { deleteRecords, restoreRecords, updateRecords, type RecordChange } from '@/storage/records/write';
 import { getSyncReport } from '@/storage/sync-report';
 import { getSyncSummary } from '@/storage/sync-summary';
-import { openAccount, type Account } from '@/sync/account';
+import { eraseAccountFiles, openAccount, type Account } from '@/sync/account';
 import type { Account as ServerAccount } from '../../dev/api-client';
 import { createFakeDevice } from '../fakes/device';
 import { createServerNetwork } from './server-network';
@@ -19,11 +19,11 @@ export type Interceptor = (forward: () => Promise<Response>, request: Request) =
 export const dropRequest: Interceptor = () => Promise.reject(new TypeError('Network request failed'));
 export const dropResponse: Interceptor = (forward, request) => forward().then(() => dropRequest(forward, request));
 
-const openAccounts = new Set<Account>();
+const cleanups: (() => Promise<void>)[] = [];
 
+/** Closes every open device and frees its database. */
 export async function closeSyncDevices() {
-  await Promise.all([...openAccounts].map((account) => account.close()));
-  openAccounts.clear();
+  await Promise.all(cleanups.splice(0).map((cleanUp) => cleanUp()));
 }
 
 afterEach(closeSyncDevices);
@@ -58,10 +58,10 @@ export async function openSyncDevice(
 
   async function launch() {
     account = await openAccount(device, serverAccount, () => undefined);
-    openAccounts.add(account);
   }
 
   await launch();
+  cleanups.push(() => account.close().then(() => eraseAccountFiles(device, account.farrierId)));
   await account.sync.syncNow();
 
   return {
