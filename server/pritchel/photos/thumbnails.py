@@ -36,10 +36,12 @@ def create_thumbnail(content: bytes) -> bytes:
     except OSError as error:
         raise ApiError(422, "damaged_jpeg", "The JPEG data is truncated or corrupt.") from error
 
-    image.thumbnail((THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS))
+    # `Image.thumbnail` rounds the short edge of a very narrow image to 0 pixels, which JPEG cannot encode.
+    scale = min(1, THUMBNAIL_EDGE_PIXELS / max(image.size))
+    thumbnail = image.resize((max(1, round(image.width * scale)), max(1, round(image.height * scale))))
     # Pillow raises many unrelated exception types for malformed EXIF data, which does not make the photo unusable.
     with suppress(Exception):
-        ImageOps.exif_transpose(image, in_place=True)
+        ImageOps.exif_transpose(thumbnail, in_place=True)
     output = BytesIO()
-    image.convert("RGB").save(output, "JPEG", quality=THUMBNAIL_QUALITY)
+    thumbnail.convert("RGB").save(output, "JPEG", quality=THUMBNAIL_QUALITY)
     return output.getvalue()

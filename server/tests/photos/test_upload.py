@@ -76,6 +76,10 @@ def test_a_file_of_exactly_15_mb_is_accepted(farrier, photo):
     assert upload_original(farrier, photo, JPEG.ljust(MAX_FILE_BYTES)).status_code == 200
 
 
+def test_a_very_narrow_image_is_accepted(farrier, photo):
+    assert upload_original(farrier, photo, build_image((16, 30_000))).status_code == 200
+
+
 def test_a_photo_with_no_record_gets_404(farrier, settings):
     assert upload_original(farrier, {"id": uuid4()}, JPEG).status_code == 404
     assert list_stored_files(settings) == []
