@@ -17,6 +17,9 @@ from pydantic.alias_generators import to_camel
 
 from pritchel.clock import truncate_to_milliseconds
 
+MAX_SHORT_TEXT_LENGTH = 200
+MAX_NOTES_LENGTH = 10_000
+
 
 class Schema(BaseModel):
     """camelCase on the wire and snake_case in Python. Unknown fields are ignored, because phones update late."""
@@ -58,6 +61,6 @@ TimeOfDay = Annotated[str, StringConstraints(pattern=r"^([01][0-9]|2[0-3]):[0-5]
 
 # PostgreSQL cannot store NUL in text, so every free-text field carries this validator.
 NO_NUL = AfterValidator(_reject_nul)
-ShortText = Annotated[str, StringConstraints(max_length=200), NO_NUL]
-Name = Annotated[str, StringConstraints(max_length=200, pattern=r"\S"), NO_NUL]
-Notes = Annotated[str, StringConstraints(max_length=10_000), NO_NUL]
+ShortText = Annotated[str, StringConstraints(max_length=MAX_SHORT_TEXT_LENGTH), NO_NUL]
+Name = Annotated[str, StringConstraints(max_length=MAX_SHORT_TEXT_LENGTH, pattern=r"\S"), NO_NUL]
+Notes = Annotated[str, StringConstraints(max_length=MAX_NOTES_LENGTH), NO_NUL]

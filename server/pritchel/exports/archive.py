@@ -67,8 +67,8 @@ def stream_archive(snapshot: Snapshot, photo_store: PhotoStore) -> Iterator[byte
     """Yield chunks of about `CHUNK_BYTES`, since each costs a thread switch, and then close the snapshot's files."""
     with snapshot.open_files:
         buffer = bytearray()
-        for piece in _iterate_zip_pieces(snapshot, photo_store):
-            buffer += piece
+        for zip_chunk in _iterate_zip_chunks(snapshot, photo_store):
+            buffer += zip_chunk
             if len(buffer) >= CHUNK_BYTES:
                 yield bytes(buffer)
                 buffer.clear()
@@ -94,7 +94,7 @@ def _read_chunks(file: IO[str]) -> Iterable[bytes]:
         yield text.encode()
 
 
-def _iterate_zip_pieces(snapshot: Snapshot, photo_store: PhotoStore) -> Iterator[bytes]:
+def _iterate_zip_chunks(snapshot: Snapshot, photo_store: PhotoStore) -> Iterator[bytes]:
     archive = ZipStream(compress_type=ZIP_DEFLATED)
     for name, file in snapshot.table_files.items():
         archive.add(_read_chunks(file), name)

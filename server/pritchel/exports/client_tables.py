@@ -25,21 +25,21 @@ HORSE_HEADERS = [
 
 def iterate_clients(source: ExportSource) -> TableRows:
     yield CLIENT_HEADERS
-    yield from map(_list_client_values, source.stream(Client, func.lower(Client.name)))
+    yield from map(_list_client_values, source.stream_records(Client, func.lower(Client.name)))
 
 
 def iterate_horses(source: ExportSource) -> TableRows:
     yield ["Client", *HORSE_HEADERS, "Client ID"]
-    for horse in source.stream(Horse, func.lower(Horse.name)):
+    for horse in source.stream_records(Horse, func.lower(Horse.name)):
         yield [source.client_names.get(horse.client_id), *_list_horse_values(source, horse), horse.client_id]
 
 
 def iterate_clients_with_horses(source: ExportSource) -> TableRows:
     """Yield a row for each horse, and one for each client who has none."""
     yield CLIENT_HEADERS + HORSE_HEADERS
-    horses = source.stream(Horse, Horse.client_id, func.lower(Horse.name))
+    horses = source.stream_records(Horse, Horse.client_id, func.lower(Horse.name))
     horses_by_client = {client_id: list(group) for client_id, group in groupby(horses, lambda horse: horse.client_id)}
-    for client in source.stream(Client, func.lower(Client.name)):
+    for client in source.stream_records(Client, func.lower(Client.name)):
         client_values = _list_client_values(client)
         horse_rows = [_list_horse_values(source, horse) for horse in horses_by_client.get(client.id, [])]
         for horse_values in horse_rows or [[None] * len(HORSE_HEADERS)]:

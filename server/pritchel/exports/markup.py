@@ -1,4 +1,4 @@
-"""Draws a photo's markup as an SVG document that shows the original, which lies beside it, underneath."""
+"""Draws a photo's markup as an SVG document over the original, which it references by a relative path."""
 
 import math
 import re

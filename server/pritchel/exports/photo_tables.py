@@ -25,7 +25,7 @@ def iterate_photo_paths(source: ExportSource) -> Iterator[tuple[Record, str]]:
         for horse_id, client_id in source.horse_client_ids.items()
     }
     visit_date = select(Visit.date).where(Visit.owner_id == Photo.owner_id, Visit.id == Photo.visit_id)
-    for photo in source.stream(Photo, Photo.taken_at, extra_columns=[visit_date.label("visit_date")]):
+    for photo in source.stream_records(Photo, Photo.taken_at, extra_columns=[visit_date.label("visit_date")]):
         taken_at = photo.taken_at.astimezone(source.time_zone)
         directory = (
             f"{horse_directories.get(photo.horse_id, unassigned_directory)}/{photo.visit_date or taken_at.date()}"
@@ -50,7 +50,7 @@ def iterate_photos(source: ExportSource) -> TableRows:
 
 def iterate_markup(source: ExportSource) -> TableRows:
     yield ["Taken", "Client", "Horse", "Tool", "Colour", "Text", "Points (x and y, from 0 to 1)", "Photo ID"]
-    for photo in source.stream(Photo, Photo.taken_at):
+    for photo in source.stream_records(Photo, Photo.taken_at):
         for stroke in photo.markup:
             yield [
                 *(photo.taken_at.astimezone(source.time_zone), *source.get_names(photo.horse_id)),

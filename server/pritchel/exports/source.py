@@ -24,10 +24,10 @@ class ExportSource:
         self.farrier = farrier
         self._session = session
         self.time_zone = ZoneInfo(farrier.settings.time_zone)
-        self.client_names: dict[UUID, str] = {row.id: row.name for row in self.stream(Client, Client.id)}
+        self.client_names: dict[UUID, str] = {row.id: row.name for row in self.stream_records(Client, Client.id)}
         self.horse_names: dict[UUID, str] = {}
         self.horse_client_ids: dict[UUID, UUID] = {}
-        for horse in self.stream(Horse, Horse.id):
+        for horse in self.stream_records(Horse, Horse.id):
             self.horse_names[horse.id] = horse.name
             self.horse_client_ids[horse.id] = horse.client_id
         last_visits = (
@@ -37,7 +37,7 @@ class ExportSource:
         )
         self.last_visit_dates: dict[UUID, dt.date] = {row[0]: row[1] for row in session.execute(last_visits)}
 
-    def stream(
+    def stream_records(
         self,
         model: type[SyncedModel],
         *order_by: SQLColumnExpression[Any],

@@ -25,7 +25,7 @@ ORIGIN_NAMES = {"logged": "Logged visit", "photos": "Photos", "lastShod": "Last 
 
 def iterate_shoes(source: ExportSource) -> TableRows:
     yield ["Client", "Horse", "Hoof", "Type", "Size", "Pads", "Studs", "Clips", "Notes", "Horse ID"]
-    for shoe in source.stream(ShoeConfig, ShoeConfig.horse_id, ShoeConfig.hoof):
+    for shoe in source.stream_records(ShoeConfig, ShoeConfig.horse_id, ShoeConfig.hoof):
         yield [
             *source.get_names(shoe.horse_id),
             *(shoe.hoof, SHOE_TYPE_NAMES[shoe.type], shoe.size, shoe.pads, shoe.studs, shoe.clips),
@@ -38,7 +38,7 @@ def iterate_appointments(source: ExportSource) -> TableRows:
         *("Start", "Minutes", "Client", "Horses", "Status", "Notes", "Reminder", "Reminder sent", "Texted by hand"),
         *("Appointment ID", "Client ID", "Horse IDs"),
     ]
-    for appointment in source.stream(Appointment, Appointment.start):
+    for appointment in source.stream_records(Appointment, Appointment.start):
         horse_ids = [horse_id for horse_id in appointment.horse_ids if horse_id in source.horse_names]
         yield [
             appointment.start.astimezone(source.time_zone),
@@ -59,7 +59,7 @@ def iterate_visits(source: ExportSource) -> TableRows:
         *(f"{hoof} shoe" for hoof in HOOVES),
         *("Notes", "Charge", "Kept the due date", "Recorded as", "Visit ID", "Horse ID", "Appointment ID"),
     ]
-    for visit in source.stream(Visit, Visit.date):
+    for visit in source.stream_records(Visit, Visit.date):
         shoes = {shoe["hoof"]: _describe_shoe(shoe) for shoe in visit.shoes_used}
         yield [
             *(visit.date, *source.get_names(visit.horse_id)),
@@ -72,13 +72,13 @@ def iterate_visits(source: ExportSource) -> TableRows:
 
 def iterate_loadout(source: ExportSource) -> TableRows:
     yield ["Dates", "Item", "Quantity", "Ticked"]
-    for item in source.stream(LoadoutItem, LoadoutItem.range_key, LoadoutItem.label):
+    for item in source.stream_records(LoadoutItem, LoadoutItem.range_key, LoadoutItem.label):
         yield [item.range_key.replace("/", " to "), item.label, item.quantity, item.ticked]
 
 
 def iterate_settings(source: ExportSource) -> TableRows:
     yield ["Setting", "Value"]
-    for settings in source.stream(FarrierSettings):
+    for settings in source.stream_records(FarrierSettings):
         yield from {
             "Name": settings.display_name,
             "Email": source.farrier.email,
@@ -95,7 +95,7 @@ def iterate_settings(source: ExportSource) -> TableRows:
 
 def iterate_replaced_edits(source: ExportSource) -> TableRows:
     yield ["Replaced", "Record", "Field", "Replaced value", "Record ID"]
-    for conflict in source.stream(SyncConflict, SyncConflict.replaced_at):
+    for conflict in source.stream_records(SyncConflict, SyncConflict.replaced_at):
         replaced_at = conflict.replaced_at.astimezone(source.time_zone)
         for field_name, value in conflict.replaced_payload.items():
             yield [replaced_at, conflict.entity, field_name, value, conflict.entity_id]

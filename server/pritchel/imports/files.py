@@ -16,7 +16,7 @@ import charset_normalizer
 from openpyxl import load_workbook
 from openpyxl.worksheet._read_only import ReadOnlyWorksheet
 
-from pritchel.errors import ApiError
+from pritchel.errors import ApiError, build_payload_too_large_error
 from pritchel.exports.cells import IMPORTABLE_FILE_NAME, unescape_text
 from pritchel.imports.headers import count_recognized_fields
 from pritchel.imports.schemas import MAX_COLUMN_COUNT, ImportProblem
@@ -24,6 +24,7 @@ from pritchel.imports.schemas import MAX_COLUMN_COUNT, ImportProblem
 MAX_FILE_BYTES = 5 * 1024 * 1024
 MAX_UNPACKED_BYTES = 25 * 1024 * 1024
 MAX_ROW_COUNT = 10_000
+MAX_WORKSHEET_ROW_NUMBER = 1_048_576
 HEADER_SEARCH_ROW_COUNT = 20
 MAX_NUL_FRACTION = 0.01
 
@@ -58,9 +59,15 @@ def build_refusal(code: str, message: str) -> ApiError:
     return ApiError(422, code, message)
 
 
+def enforce_text_limit(character_count: int) -> None:
+    """Bound the text of a small file that uses a long value many times."""
+    if character_count > MAX_UNPACKED_BYTES:
+        raise build_refusal("unpacked_too_large", f"The sheet expands to over {MAX_UNPACKED_BYTES} characters.")
+
+
 def read_sheet(content: bytes, sheet_name: str | None) -> Sheet:
     if len(content) > MAX_FILE_BYTES:
-        raise ApiError(413, "payload_too_large", f"The file exceeds {MAX_FILE_BYTES} bytes.")
+        raise build_payload_too_large_error("file", MAX_FILE_BYTES)
     for code, signature in _REFUSED_SIGNATURES.items():
         if re.match(signature, content, re.DOTALL):
             raise build_refusal(code, "The file is neither CSV nor .xlsx.")
@@ -105,8 +112,14 @@ def _read_workbook(content: bytes, sheet_name: str | None) -> Sheet:
 def _iterate_worksheet(worksheet: ReadOnlyWorksheet) -> Iterator[SheetRow]:
     # Some programs store dimensions that are smaller than the data.
     worksheet.reset_dimensions()
+    character_count = 0
     for number, values in enumerate(worksheet.iter_rows(max_col=MAX_COLUMN_COUNT + 1, values_only=True), start=1):
+        # openpyxl yields an empty row for each number that the file skips.
+        if number > MAX_WORKSHEET_ROW_NUMBER:
+            raise build_refusal("damaged_file", f"A row number exceeds the .xlsx maximum, {MAX_WORKSHEET_ROW_NUMBER}.")
         if values.count(None) < len(values):
+            character_count += sum(len(value) for value in values if isinstance(value, str))
+            enforce_text_limit(character_count)
             cell_count = max(index for index, value in enumerate(values) if value is not None) + 1
             yield from _build_row(number, [_format_value(value) for value in values[:cell_count]])
 

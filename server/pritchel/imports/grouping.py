@@ -5,14 +5,14 @@ from collections import defaultdict
 
 from pritchel.imports.clients import ClientDraft, build_client, is_same_client, merge_client, read_client
 from pritchel.imports.dates import DateParser
-from pritchel.imports.files import MAX_ROW_COUNT, build_refusal
+from pritchel.imports.files import MAX_ROW_COUNT, build_refusal, enforce_text_limit
 from pritchel.imports.horses import list_horse_names, read_horse
 from pritchel.imports.rows import Cell, Row
 from pritchel.imports.schemas import ImportedClient
 from pritchel.imports.values import build_match_key
 
 # Bounds the comparisons for a file in which thousands of rows share one name.
-MAX_COMPARED_NAMESAKE_COUNT = 20
+MAX_COMPARED_CANDIDATE_COUNT = 20
 
 # Ditto marks and ruled lines.
 _NON_NAME = re.compile(r"\W*|ditto|same|as above", re.IGNORECASE)
@@ -28,6 +28,7 @@ class ClientGrouper:
         self._clients_by_key: defaultdict[tuple[str, str], list[ClientDraft]] = defaultdict(list)
         self._previous_client: ClientDraft | None = None
         self._horse_count = 0
+        self._character_count = 0
 
     def add_row(self, row: Row) -> None:
         if _TOTAL.fullmatch(row.summary[:100]):
@@ -37,6 +38,9 @@ class ClientGrouper:
         self._horse_count += len(horse_names)
         if self._horse_count > MAX_ROW_COUNT:
             raise build_refusal("too_many_rows", f"The sheet names over {MAX_ROW_COUNT} horses.")
+        # Each horse copies the row's notes.
+        self._character_count += len(row.summary) * len(horse_names)
+        enforce_text_limit(self._character_count)
         client = self._previous_client = self._resolve_client(row, has_horse=bool(horse_names))
         if client is None:
             row.report("missing_client")
@@ -61,14 +65,14 @@ class ClientGrouper:
             merge_client(self._previous_client, draft)
             return self._previous_client
 
-        namesakes = self._clients_by_key[build_match_key(draft.name), reference]
-        for namesake in namesakes[-MAX_COMPARED_NAMESAKE_COUNT:]:
-            if is_same_client(namesake, draft):
-                merge_client(namesake, draft)
-                return namesake
-        if namesakes:
+        candidates = self._clients_by_key[build_match_key(draft.name), reference]
+        for candidate in candidates[-MAX_COMPARED_CANDIDATE_COUNT:]:
+            if is_same_client(candidate, draft):
+                merge_client(candidate, draft)
+                return candidate
+        if candidates:
             row.report("duplicate_client_name", Cell("clientName", "", draft.name))
-        namesakes.append(draft)
+        candidates.append(draft)
         self._clients.append(draft)
         return draft
 

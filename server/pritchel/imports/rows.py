@@ -8,9 +8,8 @@ from pritchel.imports.files import SheetRow
 from pritchel.imports.headers import is_notes_header
 from pritchel.imports.schemas import ImportColumn, ImportField, ImportProblem, ProblemCode
 from pritchel.imports.values import collapse_whitespace
+from pritchel.schemas import MAX_NOTES_LENGTH, MAX_SHORT_TEXT_LENGTH
 
-MAX_SHORT_TEXT_LENGTH = 200
-MAX_NOTES_LENGTH = 10_000
 MAX_QUOTED_LENGTH = 60
 
 _PLACEHOLDER = re.compile(r"[-–—?]+|n/?a|#n/a|none|null|never|unknown|tb[ac]", re.IGNORECASE)

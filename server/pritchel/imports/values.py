@@ -2,8 +2,7 @@
 
 import re
 
-MAX_INTERVAL_WEEKS = 20
-MAX_AGE_YEARS = 60
+from pritchel.sync.payloads import MAX_AGE_YEARS, MAX_INTERVAL_WEEKS
 
 _NUMBER_WORDS = ["one", "two", "three", "four", "five", "six", "seven", "eight", "nine", "ten", "eleven", "twelve"]
 _DAYS_PER_UNIT = {"d": 1, "w": 7, "fortnight": 14, "m": 28}

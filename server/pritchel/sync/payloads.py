@@ -10,6 +10,8 @@ from pydantic import AfterValidator, Field, StringConstraints
 from pritchel.schemas import NO_NUL, CalendarDate, Instant, Name, Notes, Schema, ShortText, TimeOfDay
 
 DEFAULT_REMINDER_TEMPLATE = "Hi {client}, I will be with you at {time} tomorrow for {horses}."
+MAX_INTERVAL_WEEKS = 20
+MAX_AGE_YEARS = 60
 
 _get_time_zone_names = cache(available_timezones)
 
@@ -26,7 +28,7 @@ EntityName = Literal[
 Hoof = Literal["LF", "RF", "LH", "RH"]
 HoofView = Literal["sole", "lateral", "dorsal", "other"]
 HoofWork = Literal["trim", "newShoe", "reset", "removed", "none"]
-IntervalWeeks = Annotated[int, Field(ge=1, le=20)]
+IntervalWeeks = Annotated[int, Field(ge=1, le=MAX_INTERVAL_WEEKS)]
 PhoneNumber = Annotated[str, StringConstraints(pattern=r"^\+[1-9][0-9]{1,18}$")]
 PixelCount = Annotated[int, Field(ge=0, le=100_000)]
 RegionCode = Annotated[str, StringConstraints(pattern=r"^[A-Z]{2}$")]
@@ -50,7 +52,7 @@ class HorsePayload(Schema):
     client_id: UUID
     name: Name
     breed: ShortText | None = None
-    age_years: Annotated[int, Field(ge=0, le=60)] | None = None
+    age_years: Annotated[int, Field(ge=0, le=MAX_AGE_YEARS)] | None = None
     age_recorded_on: CalendarDate | None = None
     colour: ShortText | None = None
     work_type: ShortText | None = None

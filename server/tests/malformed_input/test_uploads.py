@@ -5,15 +5,17 @@ from io import BytesIO
 from typing import get_args
 from zipfile import ZipFile
 
+import pytest
 from hypothesis import given
 from hypothesis import strategies as st
-from openpyxl import Workbook
 from PIL import ExifTags, Image
 
 from pritchel.imports.schemas import ImportField
+from tests.support.imports import build_workbook, replace_in_workbook
 from tests.support.malformed_values import JSON_TEXTS, add_boundary_examples, render_bytes, run_seeded
 
-WORKSHEET_PATH = "xl/worksheets/sheet1.xml"
+WORKBOOK = build_workbook(Clients=[["Client", "Horse", "Interval"], ["Jo Hartley", "Ace", 6]])
+WORKSHEET = ZipFile(BytesIO(WORKBOOK)).read("xl/worksheets/sheet1.xml")
 
 
 def build_jpeg_with_exif():
@@ -23,16 +25,6 @@ def build_jpeg_with_exif():
     output = BytesIO()
     Image.linear_gradient("L").resize((16, 8)).save(output, "JPEG", exif=exif, optimize=True)
     return output.getvalue()
-
-
-def build_workbook_entries():
-    workbook = Workbook()
-    workbook.active.append(["Client", "Horse", "Interval"])
-    workbook.active.append(["Jo Hartley", "Ace", 6])
-    output = BytesIO()
-    workbook.save(output)
-    with ZipFile(output) as archive:
-        return {name: archive.read(name) for name in archive.namelist()}
 
 
 def corrupt_bytes(content):
@@ -46,9 +38,7 @@ def preview_import(route_client, content, **options):
     return route_client.send_request("POST", "/imports/preview", json=body)
 
 
-WORKBOOK_ENTRIES = build_workbook_entries()
-
-
+@pytest.mark.filterwarnings("ignore::UserWarning:PIL")
 @run_seeded(example_count=200)
 @given(content=corrupt_bytes(build_jpeg_with_exif()) | st.binary())
 def test_corrupt_photo_is_not_a_server_error(route_client, content):
@@ -81,11 +71,6 @@ def test_malformed_cell_in_each_import_field_is_not_a_server_error(route_client,
 
 
 @run_seeded(example_count=30)
-@given(worksheet=corrupt_bytes(WORKBOOK_ENTRIES[WORKSHEET_PATH]))
+@given(worksheet=corrupt_bytes(WORKSHEET))
 def test_corrupt_workbook_is_not_a_server_error(route_client, worksheet):
-    output = BytesIO()
-    with ZipFile(output, "w") as archive:
-        for name, content in (WORKBOOK_ENTRIES | {WORKSHEET_PATH: worksheet}).items():
-            archive.writestr(name, content)
-
-    preview_import(route_client, output.getvalue())
+    preview_import(route_client, replace_in_workbook(WORKBOOK, WORKSHEET, worksheet))

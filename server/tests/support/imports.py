@@ -2,6 +2,7 @@ import datetime as dt
 from base64 import b64encode
 from io import BytesIO
 from pathlib import Path
+from zipfile import ZipFile
 
 from openpyxl import Workbook
 
@@ -43,4 +44,12 @@ def build_workbook(**rows_by_sheet_name):
             worksheet.append(row)
     output = BytesIO()
     workbook.save(output)
+    return output.getvalue()
+
+
+def replace_in_workbook(workbook, old_xml, new_xml):
+    output = BytesIO()
+    with ZipFile(BytesIO(workbook)) as source, ZipFile(output, "w") as target:
+        for name in source.namelist():
+            target.writestr(name, source.read(name).replace(old_xml, new_xml))
     return output.getvalue()
