@@ -1,11 +1,14 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { HOOF_VIEW_NAMES, HOOF_VIEWS, HOOVES, isHoof } from '@/domain/hooves';
 import { changeSection, type SectionSummary } from '@/domain/photo-comparison';
 import { toHoofAndView, type PhotoSection } from '@/domain/photos';
 import { formatCount } from '@/shared/format';
 import { spacing } from '@/shared/theme';
 import { Chip, OptionSheet } from '@/shared/ui';
+
+/** At the default text size. Without a flex basis, Yoga would give this row of growing chips the whole line. */
+const MIN_HOOF_ROW_WIDTH = 180;
 
 function getSectionKey({ section, hoofView }: PhotoSection): string {
   return `${section} ${hoofView}`;
@@ -39,10 +42,11 @@ interface SectionChooserProps {
 
 export function SectionChooser({ summaries, value, onChange }: SectionChooserProps): ReactElement {
   const [isSheetOpen, setSheetOpen] = useState(false);
+  const { fontScale } = useWindowDimensions();
   const choices = listViewChoices(summaries, value);
   return (
     <View style={styles.row}>
-      <View role="radiogroup" aria-label="Hoof" style={styles.hooves}>
+      <View role="radiogroup" aria-label="Hoof" style={[styles.hooves, { flexBasis: MIN_HOOF_ROW_WIDTH * fontScale }]}>
         {HOOVES.map((hoof) => (
           <Chip
             key={hoof}
@@ -79,6 +83,6 @@ export function SectionChooser({ summaries, value, onChange }: SectionChooserPro
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
-  hooves: { flexGrow: 1, flexDirection: 'row', gap: 6 },
+  hooves: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', gap: 6 },
   chip: { flexGrow: 1, minWidth: 40, paddingHorizontal: spacing.sm, gap: spacing.xxs },
 });
