@@ -73,7 +73,7 @@ test('a lapsed farrier can change the appearance, which the system UI follows', 
 
   await userEvent.press(await screen.findByRole('radio', { name: 'Dark' }));
 
-  expect(await screen.findByRole('button', { name: /^Appearance\s*Dark/ })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Dark' })).toBeOnTheScreen();
   expect(device.systemAppearance.getAppearance()).toBe('dark');
 });
 
@@ -114,7 +114,7 @@ describe('deleting the account', () => {
 
   test("erases the device's token, database and photos", async () => {
     const { device, photoPath } = await deleteAccount(new Response(null, { status: 204 }));
-    await screen.findByText('Your account has been deleted');
+    await screen.findByRole('button', { name: 'Sign in' });
 
     const connection = await device.sql.open(getDatabaseName(farrier.id));
     expect(await connection.execute('SELECT name FROM sqlite_master', [])).toEqual([]);
