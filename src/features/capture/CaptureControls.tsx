@@ -70,13 +70,7 @@ export function CaptureControls(props: CaptureControlsProps): ReactElement {
             />
           )}
         </View>
-        <Touchable
-          aria-label="Take photo"
-          isDisabled={!isReady}
-          onPress={onShutter}
-          hitSlop={spacing.md}
-          style={styles.shutter}
-        >
+        <Touchable aria-label="Take photo" isDisabled={!isReady} onPress={onShutter} style={styles.shutter}>
           <View style={styles.shutterFace} />
         </Touchable>
         <View style={[styles.side, styles.endSide]}>

@@ -6,7 +6,7 @@ import type { DatedPhoto, PhotoPair } from '@/domain/photo-comparison';
 import { formatTagNames } from '@/domain/photo-tags';
 import { describeSection } from '@/domain/photos';
 import { joinDetails, useFormatter } from '@/shared/format';
-import { spacing, useTheme } from '@/shared/theme';
+import { sizes, spacing, useTheme } from '@/shared/theme';
 import { OptionSheet, Text, Touchable } from '@/shared/ui';
 import { PANE_GAP } from './pair-layout';
 
@@ -37,12 +37,7 @@ function Caption({ sideName, shown, kept, history, onChoose }: CaptionProps): Re
   const choices = history.filter((entry) => entry !== kept).reverse();
   return (
     <View style={styles.caption}>
-      <Touchable
-        aria-label={`${sideName}, ${dateText}`}
-        hitSlop={spacing.md}
-        onPress={() => setSheetOpen(true)}
-        style={styles.date}
-      >
+      <Touchable aria-label={`${sideName}, ${dateText}`} onPress={() => setSheetOpen(true)} style={styles.date}>
         <Text variant="bodyStrong" style={styles.dateText}>
           {dateText}
         </Text>
@@ -52,6 +47,7 @@ function Caption({ sideName, shown, kept, history, onChoose }: CaptionProps): Re
         role="link"
         accessibilityHint="Opens the visit"
         onPress={() => visitId && navigation.navigate('VisitDetail', { visitId })}
+        style={styles.notes}
       >
         <Text variant="secondary" tone="secondary" numberOfLines={MAX_NOTE_LINE_COUNT}>
           {shown.notes.trim() || 'No notes'}
@@ -85,7 +81,15 @@ export function PairCaptions({ pair: { earlier, later }, ...choiceProps }: PairC
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: PANE_GAP },
-  caption: { flex: 1, gap: spacing.xxs, paddingRight: spacing.sm },
-  date: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
+  caption: { flex: 1, paddingRight: spacing.sm },
+  date: {
+    minHeight: sizes.touchTarget,
+    marginTop: -spacing.md,
+    paddingTop: spacing.lg,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.xs,
+  },
+  notes: { minHeight: sizes.touchTarget },
   dateText: { flexShrink: 1 },
 });

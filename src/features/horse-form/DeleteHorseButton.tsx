@@ -1,19 +1,19 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/shared/theme';
-import { Button, ConfirmSheet } from '@/shared/ui';
+import { ConfirmSheet, ListRow } from '@/shared/ui';
 
 export function DeleteHorseButton({ name, onConfirm }: { name: string; onConfirm(): void }): ReactElement {
   const [isConfirming, setIsConfirming] = useState(false);
   return (
-    <>
-      <Button
-        label="Delete horse"
-        variant="dangerText"
+    <View style={styles.section}>
+      <ListRow
+        title="Delete horse"
         icon={Trash2}
+        tone="danger"
+        hasDivider={false}
         onPress={() => setIsConfirming(true)}
-        style={styles.button}
       />
       <ConfirmSheet
         isOpen={isConfirming}
@@ -27,8 +27,8 @@ export function DeleteHorseButton({ name, onConfirm }: { name: string; onConfirm
           onConfirm();
         }}
       />
-    </>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ button: { marginTop: spacing.lg } });
+const styles = StyleSheet.create({ section: { marginTop: spacing.sm } });

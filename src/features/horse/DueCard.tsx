@@ -4,7 +4,7 @@ import { countDaysBetween } from '@/domain/dates';
 import type { DueStatus } from '@/domain/due-dates';
 import { formatCount, joinDetails, useFormatter } from '@/shared/format';
 import { spacing } from '@/shared/theme';
-import { Card, Text, type TextTone } from '@/shared/ui';
+import { Card, Divider, Text, type TextTone } from '@/shared/ui';
 import type { DueHorse } from '@/storage/due-horses';
 
 const DUE_TONES: Record<DueStatus, TextTone> = {
@@ -31,9 +31,12 @@ export function DueCard({ due }: { due: DueHorse }): ReactElement {
         <Fact label="Next due" value={nextDueDate ? formatDay(nextDueDate) : 'No date'} tone={DUE_TONES[status]} />
       </View>
       {(overdueText || bookingText) && (
-        <Text variant="caption" weight="medium" tone={overdueText ? 'danger' : 'secondary'}>
-          {joinDetails([overdueText, bookingText])}
-        </Text>
+        <>
+          <Divider />
+          <Text variant="secondary" weight="medium" tone={overdueText ? 'danger' : 'accent'}>
+            {joinDetails([overdueText, bookingText])}
+          </Text>
+        </>
       )}
     </Card>
   );
@@ -41,7 +44,7 @@ export function DueCard({ due }: { due: DueHorse }): ReactElement {
 
 function Fact({ label, value, tone }: { label: string; value: string; tone?: TextTone }): ReactElement {
   return (
-    <View accessible role="group" aria-label={`${label}, ${value}`}>
+    <View accessible role="group" aria-label={`${label}, ${value}`} style={styles.fact}>
       <Text variant="caption" tone="secondary">
         {label}
       </Text>
@@ -53,6 +56,7 @@ function Fact({ label, value, tone }: { label: string; value: string; tone?: Tex
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.xs },
-  facts: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', gap: spacing.sm },
+  card: { gap: spacing.sm },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  fact: { flexGrow: 1, minWidth: '30%' },
 });

@@ -6,12 +6,14 @@ import { StyleSheet, View } from 'react-native';
 import { getAgeYears } from '@/domain/horse-age';
 import { usePendingIds } from '@/queries/sync';
 import { formatCount, joinDetails, useFormatter } from '@/shared/format';
-import { spacing } from '@/shared/theme';
+import { sizes, spacing } from '@/shared/theme';
 import { Avatar, Banner, PendingBadge, Text, Touchable } from '@/shared/ui';
 import type { HorseProfile } from '@/storage/horse-profile';
 import { DueCard } from './DueCard';
 import { HorseNotes } from './HorseNotes';
 import { UsualShoesCard } from './UsualShoesCard';
+
+const OWNER_TARGET_OVERLAP = 28;
 
 export function HorseSummary({ profile: { horse, due, shoes } }: { profile: HorseProfile }): ReactElement {
   const navigation = useNavigation();
@@ -28,23 +30,20 @@ export function HorseSummary({ profile: { horse, due, shoes } }: { profile: Hors
             {horse.name}
           </Text>
           <Touchable
-            aria-label={`Owner, ${due.clientName}`}
-            hitSlop={14}
+            aria-label={joinDetails([`Owner, ${due.clientName}`, details])}
             onPress={() => navigation.navigate('ClientDetail', { clientId: horse.clientId }, { pop: true })}
             style={styles.owner}
           >
-            <Text variant="secondary" weight="medium" tone="accent" numberOfLines={2}>
-              {due.clientName}
+            <Text variant="secondary" tone="secondary">
+              <Text weight="medium" tone="accent">
+                {due.clientName}
+              </Text>
+              {!!details && ` · ${details}`}
             </Text>
           </Touchable>
         </View>
         {isPending && <PendingBadge style={styles.pending} />}
       </View>
-      {!!details && (
-        <Text variant="secondary" tone="secondary">
-          {details}
-        </Text>
-      )}
       {!!horse.handlingWarning && <Banner icon={TriangleAlert} message={horse.handlingWarning} />}
       {horse.archived && (
         <Banner
@@ -62,8 +61,9 @@ export function HorseSummary({ profile: { horse, due, shoes } }: { profile: Hors
 
 const styles = StyleSheet.create({
   summary: { gap: spacing.sm },
-  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingBottom: spacing.xs },
   names: { flex: 1 },
-  owner: { alignSelf: 'flex-start', maxWidth: '100%' },
+  // The target extends over the name, so one line of text is enough to fill it.
+  owner: { minHeight: sizes.touchTarget, marginTop: -OWNER_TARGET_OVERLAP, paddingTop: OWNER_TARGET_OVERLAP },
   pending: { alignSelf: 'center' },
 });

@@ -9,7 +9,7 @@ import { HOOF_WORK_NAMES } from '@/domain/visit-work';
 import { createThemedStyles, radius, sizes, spacing, useTheme } from '@/shared/theme';
 import { Card, Text, Touchable } from '@/shared/ui';
 
-export const HOOF_THUMBNAIL_SIZE = 46;
+export const HOOF_THUMBNAIL_SIZE = sizes.touchTarget;
 
 interface HoofCardProps {
   hoof: Hoof;
@@ -31,7 +31,6 @@ export function HoofCard({ hoof, work, shoe, onChooseWork, onTakePhoto, children
         <Text variant="bodyStrong">{hoof}</Text>
         <Touchable
           aria-label={`${hoofName} work, ${HOOF_WORK_NAMES[work]}`}
-          hitSlop={spacing.xs}
           onPress={onChooseWork}
           style={styles.workTarget}
         >
@@ -50,7 +49,6 @@ export function HoofCard({ hoof, work, shoe, onChooseWork, onTakePhoto, children
         {children}
         <Touchable
           aria-label={`Take a photo of the ${hoofName.toLowerCase()}`}
-          hitSlop={spacing.xxs}
           onPress={onTakePhoto}
           style={styles.camera}
         >
@@ -62,9 +60,9 @@ export function HoofCard({ hoof, work, shoe, onChooseWork, onTakePhoto, children
 }
 
 const useStyles = createThemedStyles(({ colours }) => ({
-  card: { flexGrow: 1, paddingHorizontal: 10, paddingTop: spacing.xs, paddingBottom: 10 },
+  card: { flexGrow: 1, paddingHorizontal: 10, paddingTop: spacing.xxs, paddingBottom: 10 },
   titleRow: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'space-between' },
-  workTarget: { minHeight: sizes.compactControl, justifyContent: 'center' },
+  workTarget: { minHeight: sizes.touchTarget, justifyContent: 'center' },
   work: {
     flexDirection: 'row',
     alignItems: 'center',
@@ -76,7 +74,7 @@ const useStyles = createThemedStyles(({ colours }) => ({
     backgroundColor: colours.background,
   },
   shoe: { paddingBottom: spacing.sm },
-  photos: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
+  photos: { flexDirection: 'row', flexWrap: 'wrap', gap: 5 },
   camera: {
     width: HOOF_THUMBNAIL_SIZE,
     height: HOOF_THUMBNAIL_SIZE,

@@ -87,18 +87,27 @@ export function VisitForm({ target, context, onSelectTarget, onFinish }: VisitFo
   return (
     <Screen
       header={
-        <Header
-          leading="close"
-          title={`${target.editedVisitId ? 'Edit visit' : 'Log visit'}: ${horse.name}`}
-          onLeave={close}
-          trailing={
-            <DiscardDraftAction
-              isVisible={hasDraft}
-              photoCount={draftPhotos.length}
-              onDiscard={() => discardDraft.mutate(draftKey)}
+        <>
+          <Header
+            leading="close"
+            title={`${target.editedVisitId ? 'Edit visit' : 'Log visit'}: ${horse.name}`}
+            onLeave={close}
+            trailing={
+              <DiscardDraftAction
+                isVisible={hasDraft}
+                photoCount={draftPhotos.length}
+                onDiscard={() => discardDraft.mutate(draftKey)}
+              />
+            }
+          />
+          {tabbedStop && (
+            <HorseTabs
+              horses={tabbedStop.horses}
+              selectedHorseId={horse.id}
+              onSelect={(stopHorse) => onSelectTarget(toStopTarget(tabbedStop, stopHorse))}
             />
-          }
-        />
+          )}
+        </>
       }
       footer={
         <Button
@@ -109,13 +118,6 @@ export function VisitForm({ target, context, onSelectTarget, onFinish }: VisitFo
       }
     >
       <View style={styles.notices}>
-        {tabbedStop && (
-          <HorseTabs
-            horses={tabbedStop.horses}
-            selectedHorseId={horse.id}
-            onSelect={(stopHorse) => onSelectTarget(toStopTarget(tabbedStop, stopHorse))}
-          />
-        )}
         <VisitNotices
           horse={horse}
           editedVisitId={target.editedVisitId}

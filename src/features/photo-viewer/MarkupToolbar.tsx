@@ -82,7 +82,6 @@ export function MarkupToolbar({ draft, tool, colour, onToolChange, onColourChang
             role="radio"
             aria-label={label}
             aria-checked={value === colour}
-            hitSlop={spacing.xxs}
             onPress={() => onColourChange(value)}
             style={[styles.swatchRing, value === colour && styles.selectedRing]}
           >
@@ -102,8 +101,8 @@ const useStyles = createThemedStyles(({ colours }) => ({
   tool: { flex: 1, width: 'auto' },
   colours: { justifyContent: 'center', gap: spacing.md },
   swatchRing: {
-    width: sizes.compactControl,
-    height: sizes.compactControl,
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
     padding: 3,
     borderWidth: 2,
     borderColor: 'transparent',

@@ -17,7 +17,7 @@ export function describePlan(status: PlanStatus, formatter: Formatter): PlanText
     case 'trial':
       return {
         title: `${formatCount(status.remainingDayCount, 'day')} of trial left`,
-        detail: `Free until ${endDate} at ${formatter.formatTime(status.endsAt)}`,
+        detail: `Free until ${status.remainingDayCount > 1 ? endDate : `${endDate} at ${formatter.formatTime(status.endsAt)}`}`,
       };
     case 'active':
       return { title: 'Subscribed', detail: `Active until ${endDate}` };

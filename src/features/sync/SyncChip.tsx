@@ -1,9 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { SyncStatus } from '@/domain/sync-status';
 import { useSyncStatus } from '@/queries/sync';
 import { joinDetails } from '@/shared/format';
-import { spacing } from '@/shared/theme';
+import { sizes } from '@/shared/theme';
 import { Badge, Touchable } from '@/shared/ui';
 import { STATUS_STYLES } from './status-styles';
 
@@ -26,8 +27,10 @@ export function SyncChip(): ReactElement | null {
   if (!sync) return null;
   const label = getChipLabel(sync.status, sync.pendingCount);
   return (
-    <Touchable aria-label={`Sync: ${label}`} hitSlop={spacing.md} onPress={() => navigation.navigate('Sync')}>
+    <Touchable aria-label={`Sync: ${label}`} onPress={() => navigation.navigate('Sync')} style={styles.target}>
       <Badge label={label} {...STATUS_STYLES[sync.status]} />
     </Touchable>
   );
 }
+
+const styles = StyleSheet.create({ target: { minHeight: sizes.touchTarget, justifyContent: 'center' } });

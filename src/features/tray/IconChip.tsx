@@ -8,4 +8,4 @@ export function IconChip(props: Pick<IconButtonProps, 'label' | 'icon' | 'onPres
   return <IconButton {...props} variant="filled" tone="textPrimary" style={styles.chip} />;
 }
 
-const styles = StyleSheet.create({ chip: { height: sizes.compactControl, minHeight: sizes.compactControl } });
+const styles = StyleSheet.create({ chip: { height: sizes.touchTarget, minHeight: sizes.touchTarget } });

@@ -17,9 +17,15 @@ const MONTH_NAMES = [
 const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 const RELATIVE_DAY_NAMES: Record<number, string> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
+/** Within this many days of today, a date is unambiguous without its year. */
+const NEARBY_DAY_COUNT = 120;
+
 type NameLength = 'short' | 'long';
 
-/** A form with no year in its example adds the year when it is not the current one. */
+/**
+ * A form with no year in its example adds the year when it is not the current one.
+ * With a short month name, it does so only for a date more than `NEARBY_DAY_COUNT` days from today.
+ */
 export interface DateFormatter {
   /** "12 Jan" */
   formatShortDate(date: CalendarDate): string;
@@ -70,7 +76,16 @@ export function createDateFormatter(today: CalendarDate, isMonthFirst: boolean):
   const isOtherYear = (date: CalendarDate) => getYear(date) !== getYear(today);
   const getRelativeName = (date: CalendarDate) => RELATIVE_DAY_NAMES[countDaysBetween(today, date)];
 
-  function formatDate(date: CalendarDate, length: NameLength, hasYear = isOtherYear(date), day = `${getDay(date)}`) {
+  function needsYear(date: CalendarDate, length: NameLength) {
+    return isOtherYear(date) && (length === 'long' || Math.abs(countDaysBetween(today, date)) > NEARBY_DAY_COUNT);
+  }
+
+  function formatDate(
+    date: CalendarDate,
+    length: NameLength,
+    hasYear = needsYear(date, length),
+    day = `${getDay(date)}`,
+  ) {
     const month = getMonthName(date, length);
     const dayAndMonth = isMonthFirst ? `${month} ${day}` : `${day} ${month}`;
     return hasYear ? `${dayAndMonth}${separator}${getYear(date)}` : dayAndMonth;

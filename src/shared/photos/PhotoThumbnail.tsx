@@ -88,6 +88,6 @@ export function PhotoThumbnail({
 
 const styles = StyleSheet.create({
   frame: { overflow: 'hidden', borderRadius: radius.photo },
-  sectionBadge: { position: 'absolute', top: spacing.xs, left: spacing.xs },
-  uploadBadge: { position: 'absolute', bottom: spacing.xs, left: spacing.xs },
+  sectionBadge: { position: 'absolute', bottom: spacing.xs, left: spacing.xs },
+  uploadBadge: { position: 'absolute', top: spacing.xs, left: spacing.xs },
 });

@@ -22,11 +22,18 @@ export function DueText({ horse }: { horse: Pick<DueHorse, 'nextDueDate' | 'adde
     );
   }
   return (
-    <View style={styles.line}>
-      <Text variant="secondaryStrong" tone="danger">
-        {formatCount(overdueDayCount, 'day')} overdue
-      </Text>
-      <DetailText text={`due ${formatShortDate(nextDueDate)}`} />
+    <View style={styles.clip}>
+      <View style={styles.line}>
+        <Text variant="secondaryStrong" tone="danger" style={styles.overdue}>
+          {formatCount(overdueDayCount, 'day')} overdue
+        </Text>
+        <View style={styles.dueDate}>
+          <Text aria-hidden variant="secondary" tone="secondary" align="center" style={styles.separator}>
+            ·
+          </Text>
+          <DetailText text={`due ${formatShortDate(nextDueDate)}`} />
+        </View>
+      </View>
     </View>
   );
 }
@@ -39,4 +46,11 @@ function DetailText({ text }: { text: string }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ line: { flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm } });
+// The line starts one separator's width outside the clip, which hides the separator when the due date wraps.
+const styles = StyleSheet.create({
+  clip: { overflow: 'hidden' },
+  line: { flexDirection: 'row', flexWrap: 'wrap', marginLeft: -spacing.md },
+  overdue: { marginLeft: spacing.md },
+  dueDate: { flexDirection: 'row' },
+  separator: { width: spacing.md },
+});

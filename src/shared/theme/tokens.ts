@@ -4,7 +4,7 @@ export const spacing = { xxs: 2, xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32 }
 
 export const radius = { photo: 10, control: 12, card: 14, sheet: 16, round: 999 } as const;
 
-export const sizes = { screenMargin: 16, touchTarget: 48, compactControl: 44, icon: 22, smallIcon: 15 } as const;
+export const sizes = { screenMargin: 16, touchTarget: 48, icon: 22, smallIcon: 15 } as const;
 
 export const durationsMs = { short: 150, medium: 220 } as const;
 

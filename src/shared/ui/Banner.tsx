@@ -26,7 +26,7 @@ export function Banner({ message, tone = 'warning', icon: LeadingIcon, action, s
         </Text>
       </View>
       {action && (
-        <Touchable onPress={action.onPress} hitSlop={spacing.sm} style={styles.action}>
+        <Touchable onPress={action.onPress} style={styles.action}>
           <Text variant="secondaryStrong" style={{ color: foreground }}>
             {action.label}
           </Text>
@@ -55,5 +55,10 @@ const styles = StyleSheet.create({
   },
   fullWidth: { flexBasis: '100%' },
   message: { flex: 1 },
-  action: { minHeight: sizes.compactControl, justifyContent: 'center' },
+  action: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+  },
 });

@@ -37,7 +37,6 @@ export function Button({
       {...touchableProps}
       aria-busy={isLoading}
       isDisabled={isDisabled || isLoading}
-      hitSlop={isCompact ? spacing.xxs : 0}
       style={[
         styles.button,
         { backgroundColor: background },
@@ -71,7 +70,7 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: radius.control,
   },
-  compact: { minHeight: sizes.compactControl, minWidth: sizes.compactControl },
+  compact: { minHeight: sizes.touchTarget, minWidth: sizes.touchTarget },
   compactText: { paddingHorizontal: 0, justifyContent: 'flex-end' },
   loading: { opacity: 0.8 },
   label: { flexShrink: 1 },

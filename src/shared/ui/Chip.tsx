@@ -35,7 +35,6 @@ export function Chip({
       {...touchableProps}
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
-      hitSlop={spacing.xxs}
       style={[styles.chip, { backgroundColor: background }, style]}
     >
       {LeadingIcon && (
@@ -53,7 +52,7 @@ export function Chip({
 
 const styles = StyleSheet.create({
   chip: {
-    minHeight: sizes.compactControl,
+    minHeight: sizes.touchTarget,
     minWidth: sizes.touchTarget,
     maxWidth: '100%',
     flexDirection: 'row',

@@ -24,11 +24,11 @@ export function SectionHeader({ title, action, style }: SectionHeaderProps): Rea
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: sizes.compactControl,
+    minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    marginTop: spacing.sm,
+    marginTop: spacing.xs,
   },
   title: { flex: 1 },
 });

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { createThemedStyles, radius, spacing } from '@/shared/theme';
+import { createThemedStyles, radius, sizes, spacing } from '@/shared/theme';
 import { useControlSurface } from './control-surface';
 import type { Option } from './option';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
-const TRACK_PADDING = 3;
+/** The gap between the track's edge and the selected segment's fill. It is part of the segment's touch target. */
+const FILL_INSET = 3;
 /** Below this window width, at the default text size, each segment takes the width of its label. */
 const MIN_EQUAL_SEGMENTS_WIDTH = 360;
 
@@ -36,10 +37,10 @@ export function SegmentedControl<Value extends string | number>({
             key={option.value}
             role="radio"
             aria-checked={isSelected}
-            hitSlop={{ top: 5, bottom: 5 }}
             onPress={() => onChange(option.value)}
-            style={[styles.segment, fitsLabels && styles.fittedSegment, isSelected && styles.selected]}
+            style={[styles.segment, fitsLabels && styles.fittedSegment]}
           >
+            {isSelected && <View style={styles.selectedFill} />}
             <Text
               variant="secondary"
               weight={isSelected ? 'semibold' : 'medium'}
@@ -56,16 +57,15 @@ export function SegmentedControl<Value extends string | number>({
 }
 
 const useStyles = createThemedStyles(({ colours }) => ({
-  track: { flexDirection: 'row', flexWrap: 'wrap', padding: TRACK_PADDING, borderRadius: radius.control },
-  segment: {
-    flexGrow: 1,
-    flexBasis: 0,
-    minHeight: 38,
-    justifyContent: 'center',
-    borderRadius: radius.control - TRACK_PADDING,
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.control },
+  segment: { flexGrow: 1, flexBasis: 0, minHeight: sizes.touchTarget, justifyContent: 'center' },
+  fittedSegment: { flexBasis: 'auto', paddingHorizontal: spacing.xs + FILL_INSET },
+  selectedFill: {
+    position: 'absolute',
+    inset: FILL_INSET,
+    borderRadius: radius.control - FILL_INSET,
     borderWidth: 1,
-    borderColor: 'transparent',
+    borderColor: colours.divider,
+    backgroundColor: colours.surfaceRaised,
   },
-  fittedSegment: { flexBasis: 'auto', paddingHorizontal: spacing.xs },
-  selected: { backgroundColor: colours.surfaceRaised, borderColor: colours.divider },
 }));

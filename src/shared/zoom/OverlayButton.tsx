@@ -2,7 +2,7 @@ import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { radius, spacing, useTheme } from '@/shared/theme';
+import { radius, sizes, spacing, useTheme } from '@/shared/theme';
 import { Text, Touchable, type Action, type Icon } from '@/shared/ui';
 import type { Zoom } from './use-zoom';
 
@@ -25,7 +25,6 @@ export function OverlayButton({
   return (
     <Touchable
       aria-label={label}
-      hitSlop={spacing.xs}
       onPress={onPress}
       style={[styles.button, !isLabelHidden && styles.labelled, { backgroundColor: colours.mediaScrim }, style]}
     >
@@ -47,8 +46,8 @@ export function ZoomButton({ zoom, style }: { zoom: Zoom } & Pick<OverlayButtonP
 const styles = StyleSheet.create({
   button: {
     position: 'absolute',
-    minWidth: 40,
-    minHeight: 40,
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -58,5 +57,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: 'rgba(255, 255, 255, 0.24)',
   },
-  labelled: { paddingHorizontal: spacing.md },
+  labelled: { paddingHorizontal: spacing.lg },
 });

@@ -5,7 +5,8 @@ const american = createFormatter({ timeZone: 'America/New_York', regionCode: 'US
 
 test.each([
   ['formatShortDate', '2027-01-02', '2 Jan', 'Jan 2'],
-  ['formatShortDate', '2026-12-19', '19 Dec 2026', 'Dec 19, 2026'],
+  ['formatShortDate', '2026-12-19', '19 Dec', 'Dec 19'],
+  ['formatShortDate', '2026-08-19', '19 Aug 2026', 'Aug 19, 2026'],
   ['formatLongDate', '2027-04-12', '12 April', 'April 12'],
   ['formatShortDateWithYear', '2027-09-01', '1 Sep 2027', 'Sep 1, 2027'],
   ['formatLongDateWithYear', '2026-12-01', '1 December 2026', 'December 1, 2026'],

@@ -41,11 +41,10 @@ export function ContactButtons({ client }: { client: Client }): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colours }) => ({
-  row: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
+  row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   button: {
     flexGrow: 1,
-    minWidth: 60,
-    paddingHorizontal: spacing.sm,
+    flexBasis: 0,
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: 10,

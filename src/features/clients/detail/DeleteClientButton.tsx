@@ -1,11 +1,11 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { TOMBSTONE_RETENTION_DAYS } from '@/domain/records';
 import { formatCount } from '@/shared/format';
 import { useWriteGuard } from '@/shared/navigation/subscribe-prompt';
 import { spacing } from '@/shared/theme';
-import { Button, ConfirmSheet } from '@/shared/ui';
+import { ConfirmSheet, ListRow } from '@/shared/ui';
 
 interface DeleteClientButtonProps {
   name: string;
@@ -20,14 +20,14 @@ export function DeleteClientButton({ name, horseCount, isDeleting, onConfirm }: 
   const dependants =
     horseCount === 0 ? 'appointments' : `${formatCount(horseCount, 'horse')}, with every visit, photo and appointment`;
   return (
-    <>
-      <Button
-        label="Delete client"
-        variant="dangerText"
+    <View style={styles.section}>
+      <ListRow
+        title="Delete client"
         icon={Trash2}
+        tone="danger"
+        hasDivider={false}
         isDisabled={isDeleting}
         onPress={guardWrite(() => setIsConfirming(true))}
-        style={styles.button}
       />
       <ConfirmSheet
         isOpen={isConfirming}
@@ -42,8 +42,8 @@ export function DeleteClientButton({ name, horseCount, isDeleting, onConfirm }: 
           onConfirm();
         }}
       />
-    </>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ button: { marginTop: spacing.xl } });
+const styles = StyleSheet.create({ section: { marginTop: spacing.sm } });
