@@ -18,6 +18,25 @@ test('the time continues from where it was when the device clock is set back', a
   expect(store.clock.now()).toBe('2027-01-12T09:00:00.000Z');
 });
 
+test('the time does not run ahead when a device clock that was set back is corrected', async () => {
+  const clock = createFakeClock('2027-01-11T09:00:00.000Z');
+  const store = await openTestStore({}, { clock });
+  clock.setTime('2020-01-01T00:00:00.000Z');
+  await saveAllRecords(store, { client: [buildClient()] });
+
+  clock.setTime('2027-01-11T09:05:00.000Z');
+
+  expect(store.clock.now()).toBe('2027-01-11T09:05:00.000Z');
+});
+
+test('a server time that is not an instant leaves the clock usable', async () => {
+  const store = await openTestStore({}, { clock: createFakeClock('2027-01-11T09:00:00.000Z') });
+
+  expect(() => store.clock.setServerTime(undefined)).toThrow('serverTime undefined is not an instant');
+
+  expect(store.clock.now()).toBe('2027-01-11T09:00:00.000Z');
+});
+
 test('the time of the last commit survives a restart with the device clock set back', async () => {
   const sql = createFakeSqlDriver();
   const store = await openStore(await sql.open('test'), createFakeClock('2027-01-11T09:00:00.000Z'));

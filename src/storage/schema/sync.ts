@@ -40,7 +40,10 @@ export const syncState = sqliteTable('syncState', {
 /** Holds exactly one row. */
 export const clockState = sqliteTable('clockState', {
   id: integer().primaryKey(),
+  /** The server's time minus the device's, at the last response. */
   offsetMs: integer().notNull(),
+  /** How far the device's clock has been set back since then. */
+  rewindMs: integer().notNull().default(0),
   latestTimeMs: integer().notNull(),
 });
 

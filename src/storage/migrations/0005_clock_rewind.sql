@@ -1,0 +1,1 @@
+ALTER TABLE `clockState` ADD `rewindMs` integer DEFAULT 0 NOT NULL;
