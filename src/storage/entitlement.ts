@@ -2,14 +2,16 @@ import { and, eq, sql } from 'drizzle-orm';
 import type { CachedEntitlement } from '@/domain/entitlement';
 import type { Database } from './database';
 import { settings } from './schema/records';
-import { syncState } from './schema/sync';
+import { syncOps, syncState } from './schema/sync';
 import type { Transaction } from './store';
 
 // The server sends no change when a subscription runs out. A pull that finishes after the cached expiry and brings no
-// later one is its confirmation, so the offline allowance never applies to a device that is online.
+// later one is its confirmation, so the offline allowance never applies to a device that is online. A pull skips the
+// settings while they have a queued op, so it then confirms nothing.
 const isExpiryConfirmed = and(
   eq(settings.entitlement, 'active'),
   sql`${settings.entitlementExpiresAt} <= (select lastSyncedAt from ${syncState})`,
+  sql`not exists (select 1 from ${syncOps} where entity = 'settings')`,
 );
 
 export async function hasConfirmedExpiry(db: Database): Promise<boolean> {
