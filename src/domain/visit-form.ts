@@ -41,6 +41,11 @@ export function isSameVisitContent(content: VisitContent, otherContent: VisitCon
   return JSON.stringify(toVisitContent(content)) === JSON.stringify(toVisitContent(otherContent));
 }
 
+/** Reports whether the visit was made by a photo assignment or a last-shod date, and has nothing typed into it. */
+export function isPlaceholderVisit({ origin, notes, chargeNote }: Visit): boolean {
+  return origin !== 'logged' && notes === '' && chargeNote === '';
+}
+
 /** Applies to `stored` the fields in which `edited` differs from `initial`, so that a concurrent edit survives. */
 export function mergeVisitEdit(stored: VisitContent, initial: VisitContent, edited: VisitContent): VisitContent {
   const initialContent = toVisitContent(initial);

@@ -3,7 +3,7 @@ import type { CalendarDate } from '@/domain/dates';
 import type { Horse, Photo, Shoe, Visit } from '@/domain/records';
 import type { Stop } from '@/domain/stops';
 import { toLocalDate } from '@/domain/time-zones';
-import { suggestVisit, toVisitFormValues, type VisitFormValues } from '@/domain/visit-form';
+import { isPlaceholderVisit, suggestVisit, toVisitFormValues, type VisitFormValues } from '@/domain/visit-form';
 import { toStopTarget, type VisitTarget } from '@/domain/visit-target';
 import type { Database } from './database';
 import type { LocalDay } from './due-horses';
@@ -94,9 +94,9 @@ export async function getExistingVisitFacts(
 ): Promise<ExistingVisitFacts> {
   if (editedVisitId) return { photos: await listVisitPhotos(db, [editedVisitId]), otherLoggedVisit: null };
   const sameDateVisits = await listVisitsOnDate(db, horseId, date);
-  const startedVisit = sameDateVisits.find(({ origin }) => origin !== 'logged');
+  const placeholderVisit = sameDateVisits.find(isPlaceholderVisit);
   return {
-    photos: startedVisit ? await listVisitPhotos(db, [startedVisit.id]) : [],
-    otherLoggedVisit: sameDateVisits.find(({ origin }) => origin === 'logged') ?? null,
+    photos: placeholderVisit ? await listVisitPhotos(db, [placeholderVisit.id]) : [],
+    otherLoggedVisit: sameDateVisits.find((visit) => !isPlaceholderVisit(visit)) ?? null,
   };
 }

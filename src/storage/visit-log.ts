@@ -3,6 +3,7 @@ import { createId } from '@/domain/ids';
 import type { Visit } from '@/domain/records';
 import type { Stop } from '@/domain/stops';
 import {
+  isPlaceholderVisit,
   isSameVisitContent,
   mergeVisitEdit,
   previewNextDueDate,
@@ -37,15 +38,13 @@ export interface SavedVisit {
 
 /**
  * Returns the stored visit that a save replaces: the edited one; else one of that date with the same content, which
- * makes a repeated save idempotent; else one of that date that a photo assignment or a last-shod date started.
+ * makes a repeated save idempotent; else a placeholder of that date.
  */
 async function findReplacedVisit(db: Database, { horseId, editedVisitId, values }: VisitInput): Promise<Visit | null> {
   if (editedVisitId) return (await listStoredRecords(db, 'visit', [editedVisitId]))[0] ?? null;
   const sameDateVisits = await listVisitsOnDate(db, horseId, values.date);
   return (
-    sameDateVisits.find((visit) => isSameVisitContent(visit, values)) ??
-    sameDateVisits.find((visit) => visit.origin !== 'logged') ??
-    null
+    sameDateVisits.find((visit) => isSameVisitContent(visit, values)) ?? sameDateVisits.find(isPlaceholderVisit) ?? null
   );
 }
 

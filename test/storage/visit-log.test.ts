@@ -92,6 +92,14 @@ describe('saveVisit', () => {
     expect(await listTodaysVisits(store)).toHaveLength(2);
   });
 
+  it('keeps the notes of a last-shod visit of the same date', async () => {
+    const fields = { date: DAY.today, origin: 'lastShod', workPerHoof: NO_WORK, notes: 'Shod by the last farrier' };
+    const lastShodVisit = buildVisit(horse.id, fields);
+    const store = await openStore({ visit: [lastShodVisit] });
+    await logVisit(store);
+    expect(await readRecord(store, 'visit', lastShodVisit.id)).toMatchObject({ notes: 'Shod by the last farrier' });
+  });
+
   it('completes the visit that a photo assignment made that day', async () => {
     const photoVisit = buildVisit(horse.id, {
       date: DAY.today,
