@@ -36,7 +36,9 @@ export function createSession(device: Device): Session {
   async function endSession(account: Account, expiredEmail: string | null): Promise<void> {
     if (findOpenAccount() !== account) return;
     state.setState({ status: 'signedOut', expiredEmail }, true);
-    await Promise.all([device.credentials.clear(), device.localAlerts.replaceScheduled([]), account.close()]);
+    // An alert that could not be cancelled is harmless, and must not stop a sign-out or a deletion.
+    const alertCancellation = device.localAlerts.replaceScheduled([]).catch(() => undefined);
+    await Promise.all([device.credentials.clear(), alertCancellation, account.close()]);
   }
 
   async function expireSession(account: Account): Promise<void> {
@@ -47,12 +49,12 @@ export function createSession(device: Device): Session {
     await endSession(account, settings?.email ?? null);
   }
 
-  async function open(credentials: Credentials): Promise<Account> {
+  async function openSessionAccount(credentials: Credentials): Promise<Account> {
     const account = await openAccount(device, credentials, () => void expireSession(account));
     return account;
   }
 
-  function activate(account: Account): void {
+  function activateAccount(account: Account): void {
     state.setState({ status: 'signedIn', account }, true);
     account.start();
   }
@@ -61,15 +63,20 @@ export function createSession(device: Device): Session {
     state,
     async restore() {
       const credentials = await device.credentials.read();
-      if (credentials) activate(await open(credentials));
+      if (credentials) activateAccount(await openSessionAccount(credentials));
       else state.setState({ status: 'signedOut', expiredEmail: null }, true);
     },
     async signIn({ token, farrier }) {
       const credentials = { farrierId: farrier.id, token };
-      const account = await open(credentials);
-      await saveSignedInFarrier(account, farrier);
-      await device.credentials.write(credentials);
-      activate(account);
+      const account = await openSessionAccount(credentials);
+      try {
+        await saveSignedInFarrier(account, farrier);
+        await device.credentials.write(credentials);
+      } catch (error) {
+        await account.close();
+        throw error;
+      }
+      activateAccount(account);
     },
     async signOut() {
       const account = findOpenAccount();
