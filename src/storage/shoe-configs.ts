@@ -5,7 +5,7 @@ import type { Shoe } from '@/domain/records';
 import { normalizeShoes } from '@/domain/shoes';
 import { isLive, isOneOf } from './conditions';
 import type { Database } from './database';
-import { saveRecords } from './records/write';
+import { restoreRecords, saveRecords } from './records/write';
 import { shoeConfigs } from './schema/records';
 import type { Transaction } from './store';
 
@@ -40,4 +40,13 @@ export async function listRecentShoeSizes(db: Database): Promise<string[]> {
 export function saveHorseShoes(transaction: Transaction, horseId: string, shoes: readonly Shoe[]): Promise<void> {
   const configs = normalizeShoes(shoes).map((shoe) => ({ id: getShoeConfigId(horseId, shoe.hoof), horseId, ...shoe }));
   return saveRecords(transaction, 'shoeConfig', configs);
+}
+
+/** Restores a horse that was deleted during the edit, even when `changedShoes` is empty. */
+export async function saveShoeEdit(
+  transaction: Transaction,
+  { horseId, changedShoes }: { horseId: string; changedShoes: readonly Shoe[] },
+): Promise<void> {
+  await restoreRecords(transaction, 'horse', [horseId]);
+  await saveHorseShoes(transaction, horseId, changedShoes);
 }

@@ -1,4 +1,6 @@
-import { listHorseShoes, listRecentShoeSizes, saveHorseShoes } from '@/storage/shoe-configs';
+import { findRecord } from '@/storage/records/find';
+import { deleteRecords } from '@/storage/records/write';
+import { listHorseShoes, listRecentShoeSizes, saveHorseShoes, saveShoeEdit } from '@/storage/shoe-configs';
 import { createFakeClock } from '../fakes/clock';
 import { buildClient, buildHorse, buildShoe } from '../support/factories';
 import { buildShoeSet } from '../support/shoe-factories';
@@ -24,4 +26,11 @@ it('lists distinct recent sizes, newest first', async () => {
   clock.advanceTime(1000);
   await store.write((transaction) => saveHorseShoes(transaction, horse.id, [buildShoe({ hoof: 'LH', size: '00' })]));
   expect(await store.read(listRecentShoeSizes)).toEqual(['00', '0']);
+});
+
+it('restores a deleted horse when an edit with no changed hoof is saved', async () => {
+  const store = await openTestStore({ client: [client], horse: [horse] });
+  await store.write((transaction) => deleteRecords(transaction, 'horse', [horse.id]));
+  await store.write((transaction) => saveShoeEdit(transaction, { horseId: horse.id, changedShoes: [] }));
+  expect(await store.read((db) => findRecord(db, 'horse', horse.id))).toMatchObject({ name: 'Bramble' });
 });

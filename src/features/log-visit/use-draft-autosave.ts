@@ -21,12 +21,13 @@ export function useDraftAutosave(draftKey: string, values: VisitFormValues | nul
   );
   const valuesJson = JSON.stringify(values);
   const latestJson = useRef(valuesJson);
-  const storedJson = useRef(valuesJson);
+  /** Null after a failed write, so that the next flush repeats it. */
+  const storedJson = useRef<string | null>(valuesJson);
 
   const flush = useCallback(() => {
     if (latestJson.current === storedJson.current) return;
     storedJson.current = latestJson.current;
-    mutate(latestJson.current);
+    mutate(latestJson.current, { onError: () => (storedJson.current = null) });
   }, [mutate]);
 
   useEffect(() => {

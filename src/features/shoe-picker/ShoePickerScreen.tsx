@@ -10,7 +10,7 @@ import { useStoreSnapshot } from '@/queries/store-snapshot';
 import { DeletedRecordBanner, useDiscardGuard, useJoiForm } from '@/shared/forms';
 import type { ScreenProps } from '@/shared/navigation/routes';
 import { Button, Header, QueryView, Screen, useToast } from '@/shared/ui';
-import { saveHorseShoes } from '@/storage/shoe-configs';
+import { saveShoeEdit } from '@/storage/shoe-configs';
 import { ShoeEditor } from './ShoeEditor';
 import { shoesSchema } from './shoes-schema';
 
@@ -36,14 +36,14 @@ function ShoePickerForm({ horse, shoes: storedShoes }: HorseShoes): ReactElement
   const { control, handleSubmit } = useJoiForm(formSchema, { shoes: initialShoes });
   const { field } = useController({ control, name: 'shoes' });
   const guard = useDiscardGuard(!areShoesEqual(field.value, initialShoes));
-  const save = useStoreWrite((transaction, shoes: Shoe[]) => saveHorseShoes(transaction, horse.id, shoes), {
+  const save = useStoreWrite(saveShoeEdit, {
     onSuccess: () => toast.show({ message: `${horse.name}'s shoes saved` }),
   });
 
   // Only changed hooves are written, so that another device's edit to a different hoof survives.
   const submit = handleSubmit(({ shoes }) => {
     const changedShoes = shoes.filter((shoe) => !storedShoes.some((stored) => areShoesEqual([stored], [shoe])));
-    save.mutate(changedShoes, { onSuccess: () => guard.leave() });
+    save.mutate({ horseId: horse.id, changedShoes }, { onSuccess: () => guard.leave() });
   });
 
   return (

@@ -1,4 +1,5 @@
 import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
+import { createFakeDevice, type FakeDevice } from '../../fakes/device';
 import { buildAppointment, buildClient, buildHorse, buildShoeConfig, buildVisit } from '../../support/factories';
 import { pressButton, pressControl, renderHorseDetail } from '../../support/horse-screens';
 import { buildShoeSet, buildWork } from '../../support/shoe-factories';
@@ -18,6 +19,21 @@ async function openLogVisit(extraRecords = {}) {
   await pressButton('Log visit');
   await screen.findByText('Work done');
   return device;
+}
+
+/** Inserts into the table of drafts fail while the result's `isFull` is true. */
+function failDraftWritesOnDemand({ sql }: FakeDevice) {
+  const disk = { isFull: false };
+  const openDatabase = sql.open;
+  sql.open = async (name) => {
+    const connection = await openDatabase(name);
+    const execute: typeof connection.execute = (statement, params) =>
+      disk.isFull && statement.startsWith('insert into "deviceValues"')
+        ? Promise.reject(new Error('database or disk is full'))
+        : connection.execute(statement, params);
+    return { ...connection, execute };
+  };
+  return disk;
 }
 
 test('a lost shoe keeps the due date and records only the chosen hoof', async () => {
@@ -54,6 +70,22 @@ test('a new shoe on an unshod hoof asks which shoe', async () => {
 test('a draft survives leaving the screen', async () => {
   await openLogVisit();
   await userEvent.paste(screen.getByLabelText('Charge note'), '£95');
+
+  await pressButton('Close');
+  await pressButton('Finish visit');
+
+  expect(await screen.findByLabelText('Charge note')).toHaveDisplayValue('£95');
+});
+
+test('a draft whose autosave failed is saved again on leaving', async () => {
+  const device = createFakeDevice();
+  const disk = failDraftWritesOnDemand(device);
+  await renderHorseDetail({ records, device });
+  await pressButton('Log visit');
+  disk.isFull = true;
+  await userEvent.paste(await screen.findByLabelText('Charge note'), '£95');
+  await screen.findByText(/^That didn't save/);
+  disk.isFull = false;
 
   await pressButton('Close');
   await pressButton('Finish visit');
