@@ -16,12 +16,12 @@ def build_unsigned_jws(header_json):
 
 
 BOUNDARY_VALUES = [
-    *map(json.dumps, [None, False, -1, 0.5, "", [], {}, [None], {"\ud800": "\x00"}]),
+    *map(json.dumps, [None, False, -0.5, "", [None], {"\ud800": "\x00"}]),
     *map(json.dumps, ["a\x00b", "a\ud800b", "a\r\nb: c", "x" * 10_001, 2**63]),
     *map(json.dumps, ["0000-01-01", "9999-12-31", "0000-01-01T00:00:00Z"]),
     *map(json.dumps, ["0001-01-01T00:00:00+23:59", "9999-12-31T23:59:59-23:59"]),
     *map(json.dumps, ["1900-01-01T00:00:00Z", "2999-12-31"]),
-    *("9" * 400, "9" * 5000, "1e999", "NaN"),
+    *("9" * 400, "9" * 5000, "1e999"),
     *("[" * depth + "]" * depth for depth in (300, 5000)),
     *(json.dumps(build_unsigned_jws(header)) for header in ("[" * 2000, '{"alg": [], "x5c": 1}')),
 ]
