@@ -77,7 +77,8 @@ function generateVisitPhoto(
   hasCrack: boolean,
 ): SeedPhoto {
   const hoofView = VIEWS[viewIndex]!;
-  const takenAt = addMinutes(visit.appointment.start, 30 + viewIndex);
+  // The dorsal view is the latest, so Compare opens on it.
+  const takenAt = addMinutes(visit.appointment.start, 30 + VIEWS.length - viewIndex);
   const fields = { horseId: visit.record.horseId, visitId: visit.record.id, section: 'LF', hoofView } as const;
   const crack = hasCrack && hoofView === 'dorsal' && CRACK_STAGES[visit.cycleIndex];
   if (crack) {

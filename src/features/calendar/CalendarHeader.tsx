@@ -7,8 +7,8 @@ import { StyleSheet, View } from 'react-native';
 import { getPeriodRange, type CalendarView } from '@/domain/calendar-periods';
 import { addDays, type CalendarDate } from '@/domain/dates';
 import { useFormatter } from '@/shared/format';
-import { sizes, spacing } from '@/shared/theme';
-import { Button, IconButton, SegmentedControl, TabHeader, type Option } from '@/shared/ui';
+import { MAX_BAR_FONT_SCALE, sizes, spacing } from '@/shared/theme';
+import { Button, IconButton, MaxFontScaleContext, SegmentedControl, TabHeader, type Option } from '@/shared/ui';
 import type { PagingProps } from './use-pager';
 
 const VIEW_OPTIONS: Option<CalendarView>[] = [
@@ -40,7 +40,8 @@ export function CalendarHeader({
   const isCurrentYear = titleDate.slice(0, 4) === today.slice(0, 4);
 
   return (
-    <>
+    <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+      {' '}
       <TabHeader
         title={formatMonth(titleDate, isCurrentYear ? 'long' : 'short')}
         trailing={<Button label="Today" variant="text" isCompact onPress={onToday} />}
@@ -57,7 +58,7 @@ export function CalendarHeader({
         <IconButton label={`Previous ${view}`} icon={ChevronLeft} onPress={() => onPeriodChange(periodIndex - 1)} />
         <IconButton label={`Next ${view}`} icon={ChevronRight} onPress={() => onPeriodChange(periodIndex + 1)} />
       </View>
-    </>
+    </MaxFontScaleContext>
   );
 }
 

@@ -6,8 +6,8 @@ import { recordQueries } from '@/queries/records';
 import { useStoreQuery } from '@/queries/store-query';
 import { formatCount } from '@/shared/format';
 import { PhotoBadge, PhotoThumbnail } from '@/shared/photos';
-import { createThemedStyles, radius, sizes, spacing } from '@/shared/theme';
-import { ChipGroup, IconButton, Text, Touchable } from '@/shared/ui';
+import { createThemedStyles, MAX_BAR_FONT_SCALE, radius, sizes, spacing } from '@/shared/theme';
+import { ChipGroup, IconButton, MaxFontScaleContext, Text, Touchable } from '@/shared/ui';
 
 const SHUTTER_SIZE = 84;
 const THUMBNAIL_SIZE = 56;
@@ -46,42 +46,45 @@ export function CaptureControls(props: CaptureControlsProps): ReactElement {
   const { hoof, photoIds, isReady, onHoofChange, onShutter, onReview, onAddFromLibrary, onDone } = props;
   const styles = useStyles();
   return (
-    <View style={styles.controls}>
-      <ChipGroup
-        label="Hoof"
-        isLabelHidden
-        options={HOOF_OPTIONS}
-        columnCount={HOOF_OPTIONS.length}
-        value={hoof ?? 'Any'}
-        onSelect={(value) => onHoofChange(value === 'Any' ? null : value)}
-      />
-      <View style={styles.row}>
-        <View style={styles.side}>
-          {photoIds.length > 0 ? (
-            <LastPhoto photoIds={photoIds} onReview={onReview} />
-          ) : (
-            <IconButton
-              label="Add from library"
-              icon={ImagePlus}
-              variant="filled"
-              tone="textPrimary"
-              onPress={onAddFromLibrary}
-              style={styles.libraryButton}
-            />
-          )}
-        </View>
-        <Touchable aria-label="Take photo" isDisabled={!isReady} onPress={onShutter} style={styles.shutter}>
-          <View style={styles.shutterFace} />
-        </Touchable>
-        <View style={[styles.side, styles.endSide]}>
-          <Touchable onPress={onDone} style={styles.done}>
-            <Text variant="section" tone="onMedia">
-              Done
-            </Text>
+    <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+      {' '}
+      <View style={styles.controls}>
+        <ChipGroup
+          label="Hoof"
+          isLabelHidden
+          options={HOOF_OPTIONS}
+          columnCount={HOOF_OPTIONS.length}
+          value={hoof ?? 'Any'}
+          onSelect={(value) => onHoofChange(value === 'Any' ? null : value)}
+        />
+        <View style={styles.row}>
+          <View style={styles.side}>
+            {photoIds.length > 0 ? (
+              <LastPhoto photoIds={photoIds} onReview={onReview} />
+            ) : (
+              <IconButton
+                label="Add from library"
+                icon={ImagePlus}
+                variant="filled"
+                tone="textPrimary"
+                onPress={onAddFromLibrary}
+                style={styles.libraryButton}
+              />
+            )}
+          </View>
+          <Touchable aria-label="Take photo" isDisabled={!isReady} onPress={onShutter} style={styles.shutter}>
+            <View style={styles.shutterFace} />
           </Touchable>
+          <View style={[styles.side, styles.endSide]}>
+            <Touchable onPress={onDone} style={styles.done}>
+              <Text variant="section" tone="onMedia">
+                Done
+              </Text>
+            </Touchable>
+          </View>
         </View>
       </View>
-    </View>
+    </MaxFontScaleContext>
   );
 }
 

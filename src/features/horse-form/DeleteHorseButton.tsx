@@ -1,6 +1,7 @@
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { TOMBSTONE_RETENTION_DAYS } from '@/domain/records';
 import { spacing } from '@/shared/theme';
 import { ConfirmSheet, ListRow } from '@/shared/ui';
 
@@ -18,7 +19,7 @@ export function DeleteHorseButton({ name, onConfirm }: { name: string; onConfirm
       <ConfirmSheet
         isOpen={isConfirming}
         title={`Delete ${name}?`}
-        message="This also deletes every visit and photo, on all your devices. To keep the history, archive the horse instead."
+        message={`This also deletes every visit and photo. You can restore them for ${TOMBSTONE_RETENTION_DAYS} days. To keep the history, archive the horse instead.`}
         confirmLabel="Delete"
         isDestructive
         onClose={() => setIsConfirming(false)}

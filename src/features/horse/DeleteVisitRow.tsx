@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
+import { TOMBSTONE_RETENTION_DAYS } from '@/domain/records';
 import { useStoreWrite } from '@/queries/store-query';
 import { formatCount } from '@/shared/format';
 import { useWriteGuard } from '@/shared/navigation/subscribe-prompt';
@@ -24,7 +25,7 @@ export function DeleteVisitRow({ details: { visit, horse, photos } }: { details:
   const consequences = [
     photos.length > 0 && `Its ${formatCount(photos.length, 'photo')} will be deleted too.`,
     !visit.keepsDueDate && `${horse.name}'s due date will follow the visits that are left.`,
-    'You can bring it back from Recently deleted for 30 days.',
+    `You can restore it for ${TOMBSTONE_RETENTION_DAYS} days.`,
   ];
   return (
     <>

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getAgeYears } from '@/domain/horse-age';
 import { usePendingIds } from '@/queries/sync';
-import { formatCount, joinDetails, useFormatter } from '@/shared/format';
+import { formatCount, joinCountsToNouns, joinDetails, useFormatter } from '@/shared/format';
 import { sizes, spacing } from '@/shared/theme';
 import { Avatar, Banner, PendingBadge, Text, Touchable } from '@/shared/ui';
 import type { HorseProfile } from '@/storage/horse-profile';
@@ -38,7 +38,7 @@ export function HorseSummary({ profile: { horse, due, shoes } }: { profile: Hors
               <Text weight="medium" tone="accent">
                 {due.clientName}
               </Text>
-              {!!details && ` · ${details}`}
+              {!!details && ` · ${joinCountsToNouns(details)}`}
             </Text>
           </Touchable>
         </View>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { Hoof } from '@/domain/hooves';
 import { formatVisitGap, type TimelineEntry } from '@/domain/visit-timeline';
 import { useFormatter } from '@/shared/format';
-import { createThemedStyles, radius, spacing } from '@/shared/theme';
+import { createThemedStyles, radius, sizes, spacing } from '@/shared/theme';
 import { Text, Touchable } from '@/shared/ui';
 import { PhotoGrid } from './PhotoGrid';
 import { describeHoofWork, describeVisitWork } from './visit-text';
@@ -62,7 +62,7 @@ const useStyles = createThemedStyles(({ colours }) => ({
   hollowDot: { borderWidth: 2, borderColor: colours.accent, backgroundColor: colours.background },
   line: { flex: 1, width: 2, marginTop: 5, marginLeft: DOT_DIAMETER / 2 - 1, backgroundColor: colours.divider },
   content: { flex: 1, gap: spacing.sm, paddingBottom: 20 },
-  summary: { gap: spacing.xs },
+  summary: { minHeight: sizes.touchTarget, gap: spacing.xs },
   title: {
     flexDirection: 'row',
     flexWrap: 'wrap',

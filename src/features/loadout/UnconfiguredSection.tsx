@@ -12,7 +12,7 @@ export function UnconfiguredSection({ horses }: { horses: readonly LoadoutHorse[
   const visibleHorses = isExpanded ? horses : horses.slice(0, COLLAPSED_HORSE_COUNT);
   return (
     <>
-      <SectionHeader title="No shoes recorded" />
+      <SectionHeader title="No shoes set" />
       <Text variant="secondary" tone="secondary">
         {horses.length === 1 ? "This horse isn't counted yet." : "These horses aren't counted yet."}
       </Text>

@@ -6,6 +6,7 @@ import { HOOF_NAMES, type Hoof } from '@/domain/hooves';
 import type { HoofWork, Shoe } from '@/domain/records';
 import { formatShoe } from '@/domain/shoes';
 import { HOOF_WORK_NAMES } from '@/domain/visit-work';
+import { joinCountsToNouns } from '@/shared/format';
 import { createThemedStyles, radius, sizes, spacing, useTheme } from '@/shared/theme';
 import { Card, Text, Touchable } from '@/shared/ui';
 
@@ -43,7 +44,7 @@ export function HoofCard({ hoof, work, shoe, onChooseWork, onTakePhoto, children
         </Touchable>
       </View>
       <Text variant="secondary" tone="secondary" style={styles.shoe}>
-        {shoe ? formatShoe(shoe) : 'No shoe set'}
+        {shoe ? joinCountsToNouns(formatShoe(shoe)) : 'No shoe set'}
       </Text>
       <View style={styles.photos}>
         {children}

@@ -9,7 +9,7 @@ import { AssignSheet } from '@/features/tray';
 import { useStoreWrite } from '@/queries/store-query';
 import { useWriteGuard } from '@/shared/navigation/subscribe-prompt';
 import { useDeletePhotos } from '@/shared/photos';
-import { radius, sizes, spacing, useTheme } from '@/shared/theme';
+import { MAX_BAR_FONT_SCALE, radius, sizes, spacing, useTheme } from '@/shared/theme';
 import { Text, Touchable, type Action, type Icon } from '@/shared/ui';
 import { rotatePhoto } from '@/storage/photo-viewer';
 
@@ -25,7 +25,7 @@ function ActionButton({ label, icon: ActionIcon, isPrimary, onPress }: Action & 
         variant="captionStrong"
         tone={isPrimary ? 'onAccent' : 'primary'}
         align="center"
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
       >
         {label}
       </Text>

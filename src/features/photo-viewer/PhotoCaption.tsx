@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { PHOTO_TAG_NAMES } from '@/domain/photo-tags';
 import { describeSection } from '@/domain/photos';
 import { useFormatter } from '@/shared/format';
-import { spacing } from '@/shared/theme';
+import { MAX_BAR_FONT_SCALE, spacing } from '@/shared/theme';
 import { Badge, IconButton, Text } from '@/shared/ui';
 import type { PhotoDetails } from '@/storage/photo-viewer';
 
@@ -29,7 +29,7 @@ function PageButtons({ index, photoCount, onIndexChange }: PageButtonsProps): Re
         variant="secondary"
         tone="secondary"
         isTabular
-        maxFontSizeMultiplier={1.3}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         aria-live="polite"
         style={styles.count}
       >
@@ -53,7 +53,7 @@ export function PhotoCaption({ details, ...pageProps }: PageButtonsProps & { det
   return (
     <View style={styles.caption}>
       <View style={styles.dateRow}>
-        <Text variant="section" numberOfLines={1} maxFontSizeMultiplier={1.3} style={styles.date}>
+        <Text variant="section" numberOfLines={1} maxFontSizeMultiplier={MAX_BAR_FONT_SCALE} style={styles.date}>
           {visitDate ? formatShortDateWithYear(visitDate) : formatDateTime(photo.takenAt)}
         </Text>
         {pageProps.photoCount > 1 && <PageButtons {...pageProps} />}

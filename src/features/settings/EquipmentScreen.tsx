@@ -65,6 +65,7 @@ export function EquipmentScreen(): ReactElement {
               icon={X}
               tone="textSecondary"
               onPress={guardWrite(() => removeItem.mutate(name))}
+              style={styles.removeButton}
             />
           }
         />
@@ -88,6 +89,7 @@ export function EquipmentScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  removeButton: { marginRight: -spacing.md },
   introduction: { paddingVertical: spacing.sm },
   suggestions: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
 });

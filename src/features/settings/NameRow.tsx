@@ -28,7 +28,7 @@ export function NameRow(): ReactElement {
         leading={<Avatar name={displayName || email} clientId={id} />}
         title={displayName || 'Add your name'}
         subtitle={email}
-        trailing={<Pencil size={20} color={colours.textSecondary} />}
+        indicator={<Pencil size={20} color={colours.textSecondary} />}
         hasDivider={false}
         onPress={editName}
       />

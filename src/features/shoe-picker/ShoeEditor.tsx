@@ -50,7 +50,7 @@ export function ShoeEditor({ shoes, initialHoof = 'LF', onChange }: ShoeEditorPr
               </>
             }
             subtitle={joinDetails([formatShoe(shoe), shoe.notes])}
-            trailing={<ChevronDown size={20} color={colours.textSecondary} />}
+            indicator={<ChevronDown size={20} color={colours.textSecondary} />}
             onPress={() => setExpandedHoof(shoe.hoof)}
           />
         ),

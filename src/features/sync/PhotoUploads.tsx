@@ -1,9 +1,10 @@
+import Check from 'lucide-react-native/icons/check';
 import ImageUp from 'lucide-react-native/icons/image-up';
 import type { ReactElement } from 'react';
 import { photoQueries } from '@/queries/photos';
 import { useStoreQuery } from '@/queries/store-query';
 import { formatCount } from '@/shared/format';
-import { ListRow, SectionHeader, Text } from '@/shared/ui';
+import { ListRow, SectionHeader } from '@/shared/ui';
 
 export function PhotoUploads(): ReactElement | null {
   const { data: uploads } = useStoreQuery(photoQueries.uploads());
@@ -13,7 +14,7 @@ export function PhotoUploads(): ReactElement | null {
     <>
       <SectionHeader title="Photo uploads" />
       {uploads.length === 0 ? (
-        <Text tone="secondary">Every photo taken on this phone is backed up.</Text>
+        <ListRow icon={Check} title="Nothing waiting" subtitle="Every photo taken on this phone is backed up" />
       ) : (
         <ListRow
           icon={ImageUp}

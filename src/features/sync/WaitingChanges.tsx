@@ -1,3 +1,4 @@
+import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { formatCount, joinDetails, useFormatter } from '@/shared/format';
@@ -12,7 +13,9 @@ export function WaitingChanges({ report: { waitingChanges, waitingCount } }: { r
   return (
     <>
       <SectionHeader title="Waiting to upload" />
-      {waitingCount === 0 && <Text tone="secondary">No changes are waiting.</Text>}
+      {waitingCount === 0 && (
+        <ListRow icon={Check} title="Nothing waiting" subtitle="Every change made on this phone is backed up" />
+      )}
       {waitingChanges.map(({ entityId, subject }) => {
         const { icon, title, detail } = describeSubject(subject, formatter);
         const isDeletion = subject.record.deleted && subject.entity !== 'syncConflict';

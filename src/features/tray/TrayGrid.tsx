@@ -98,14 +98,15 @@ export function TrayGrid({ photos, selectedIds, onSelect, onAssign, onPreview }:
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.xl },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, paddingTop: spacing.xs },
-  title: { flex: 1 },
-  actions: {
-    maxWidth: '60%',
+  header: {
     flexDirection: 'row',
     flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    columnGap: spacing.lg,
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+    paddingTop: spacing.xs,
   },
+  title: { flexShrink: 1 },
+  actions: { flexDirection: 'row', columnGap: spacing.lg },
   tiles: { flexDirection: 'row', gap: TILE_GAP, paddingBottom: TILE_GAP },
 });

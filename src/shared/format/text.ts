@@ -22,3 +22,8 @@ export function getInitials(name: string, maximumCount: 1 | 2 = 2): string {
   const [first = '', ...rest] = name.split(/\s+/).flatMap((word) => word.match(/[\p{L}\p{N}]/u)?.[0] ?? []);
   return (maximumCount === 2 ? first + (rest.at(-1) ?? '') : first).toUpperCase();
 }
+
+/** Joins each number to the word after it with a no-break space, so that "2 clips" wraps as one word. */
+export function joinCountsToNouns(text: string): string {
+  return text.replace(/(\d) (?=[a-z])/g, '$1\u00a0');
+}

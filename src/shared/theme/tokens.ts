@@ -33,3 +33,7 @@ export const typography = {
 } as const satisfies Record<string, TextStyle>;
 
 export const MAX_FONT_SCALE = 2;
+/** For `display` and `title`, which are large at the default size. */
+export const MAX_TITLE_FONT_SCALE = 1.5;
+/** For bars that do not scroll, whose height would otherwise leave no room for the content. */
+export const MAX_BAR_FONT_SCALE = 1.3;

@@ -3,12 +3,12 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '@/shared/theme';
+import { MAX_BAR_FONT_SCALE, sizes, spacing } from '@/shared/theme';
 import { HeaderAction, type HeaderActionProps } from './HeaderAction';
 import { IconButton } from './IconButton';
-import { Text } from './Text';
+import { MaxFontScaleContext, Text } from './Text';
 
-const SIDE_WIDTHS = { withAction: 72, withoutAction: 36 };
+const SIDE_WIDTHS = { text: 72, icon: 36 };
 const LEADING_BUTTONS = { back: { label: 'Back', icon: ChevronLeft }, close: { label: 'Close', icon: X } };
 
 export interface HeaderProps {
@@ -24,30 +24,33 @@ export interface HeaderProps {
 
 export function Header({ title, leading = 'back', onLeave, action, trailing }: HeaderProps): ReactElement {
   const navigation = useContext(NavigationContext);
-  const sideWidth = SIDE_WIDTHS[action || trailing ? 'withAction' : 'withoutAction'];
+  const sideWidth = SIDE_WIDTHS[trailing || (action && !action.icon) ? 'text' : 'icon'];
   // Both sides grow from sideWidth, which centres the title unless the trailing content is wider than that.
   return (
-    <View style={styles.header}>
-      <View style={[styles.side, { flexBasis: sideWidth }]}>
-        <IconButton
-          {...LEADING_BUTTONS[leading]}
-          tone="textPrimary"
-          onPress={onLeave ?? (() => navigation?.goBack())}
-          style={styles.leadingButton}
-        />
-      </View>
-      {!!title && (
-        <Text role="heading" variant="section" align="center" numberOfLines={2} style={styles.title}>
-          {title}
-        </Text>
-      )}
-      <View style={styles.side}>
-        <View style={[styles.trailing, { minWidth: sideWidth }]}>
-          {trailing}
-          {action && <HeaderAction {...action} />}
+    <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+      {' '}
+      <View style={styles.header}>
+        <View style={[styles.side, { flexBasis: sideWidth }]}>
+          <IconButton
+            {...LEADING_BUTTONS[leading]}
+            tone="textPrimary"
+            onPress={onLeave ?? (() => navigation?.goBack())}
+            style={styles.leadingButton}
+          />
+        </View>
+        {!!title && (
+          <Text role="heading" variant="section" align="center" numberOfLines={2} style={styles.title}>
+            {title}
+          </Text>
+        )}
+        <View style={styles.side}>
+          <View style={[styles.trailing, { minWidth: sideWidth }]}>
+            {trailing}
+            {action && <HeaderAction {...action} />}
+          </View>
         </View>
       </View>
-    </View>
+    </MaxFontScaleContext>
   );
 }
 
@@ -55,7 +58,7 @@ const styles = StyleSheet.create({
   header: { minHeight: 56, flexDirection: 'row', alignItems: 'center', paddingHorizontal: sizes.screenMargin },
   side: { flexGrow: 1 },
   leadingButton: { marginLeft: -spacing.md },
-  title: { flexShrink: 1 },
+  title: { flexShrink: 1, marginHorizontal: spacing.xs },
   trailing: {
     flexDirection: 'row',
     alignItems: 'center',

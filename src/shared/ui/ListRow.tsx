@@ -19,6 +19,8 @@ export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-label'
   value?: string;
   /** Non-interactive content at the end of the row, such as a Badge. */
   trailing?: ReactNode;
+  /** An icon at the end of the row. Unlike `trailing`, it stays there at large text sizes. */
+  indicator?: ReactNode;
   /** A control at the end of the row. It sits outside the row's own target, so screen readers reach both. */
   action?: ReactNode;
   hasChevron?: boolean;
@@ -36,6 +38,7 @@ export function ListRow({
   leading,
   value,
   trailing,
+  indicator,
   action,
   hasChevron = false,
   hasDivider = true,
@@ -51,7 +54,7 @@ export function ListRow({
       {LeadingIcon && <LeadingIcon size={sizes.icon} color={tone === 'danger' ? colours.danger : colours.accent} />}
       {leading}
       <View style={isLargeText ? styles.stackedBody : styles.body}>
-        <View style={!isLargeText && styles.lines}>
+        <View style={isLargeText ? styles.stackedLines : styles.lines}>
           <Text variant="bodyStrong" tone={tone} numberOfLines={3}>
             {title}
           </Text>
@@ -69,6 +72,7 @@ export function ListRow({
         )}
         {trailing && <View>{trailing}</View>}
       </View>
+      {indicator}
       {hasChevron && <ChevronRight size={20} color={colours.textSecondary} />}
     </>
   );
@@ -93,5 +97,6 @@ const useStyles = createThemedStyles(({ colours }) => ({
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   stackedBody: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
   lines: { flex: 1 },
+  stackedLines: { alignSelf: 'stretch' },
   value: { maxWidth: '55%', textAlign: 'right' },
 }));

@@ -47,7 +47,7 @@ export function OptionSheet<Value extends string | number>({
       icon={option.icon}
       leading={option.leading}
       tone={option.tone}
-      trailing={option.value === value && <Check size={sizes.icon} color={colours.accent} />}
+      indicator={option.value === value && <Check size={sizes.icon} color={colours.accent} />}
       hasDivider={hasDivider}
       onPress={() => {
         sheetProps.onClose();

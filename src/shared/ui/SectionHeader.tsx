@@ -27,8 +27,11 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     flexDirection: 'row',
     alignItems: 'center',
-    gap: spacing.md,
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    justifyContent: 'space-between',
+    columnGap: spacing.md,
     marginTop: spacing.xs,
   },
-  title: { flex: 1 },
+  title: { flexShrink: 1 },
 });

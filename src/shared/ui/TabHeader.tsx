@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { sizes, spacing } from '@/shared/theme';
+import { MAX_BAR_FONT_SCALE, sizes, spacing } from '@/shared/theme';
 import { HeaderAction, type HeaderActionProps } from './HeaderAction';
-import { Text } from './Text';
+import { MaxFontScaleContext, Text } from './Text';
 
 export interface TabHeaderProps {
   title: string;
@@ -15,22 +15,25 @@ export interface TabHeaderProps {
 
 export function TabHeader({ title, overline, action, trailing }: TabHeaderProps): ReactElement {
   return (
-    <View style={styles.header}>
-      <View style={styles.titles}>
-        {!!overline && (
-          <Text variant="secondary" tone="secondary">
-            {overline}
+    <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+      {' '}
+      <View style={styles.header}>
+        <View style={styles.titles}>
+          {!!overline && (
+            <Text variant="secondary" tone="secondary">
+              {overline}
+            </Text>
+          )}
+          <Text role="heading" variant="title">
+            {title}
           </Text>
-        )}
-        <Text role="heading" variant="title" maxFontSizeMultiplier={1.5}>
-          {title}
-        </Text>
+        </View>
+        <View style={styles.trailing}>
+          {trailing}
+          {action && <HeaderAction {...action} />}
+        </View>
       </View>
-      <View style={styles.trailing}>
-        {trailing}
-        {action && <HeaderAction {...action} />}
-      </View>
-    </View>
+    </MaxFontScaleContext>
   );
 }
 

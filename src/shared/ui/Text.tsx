@@ -1,6 +1,6 @@
 import { createContext, useContext, type ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { fonts, MAX_FONT_SCALE, typography, useTheme, type Colours } from '@/shared/theme';
+import { fonts, MAX_FONT_SCALE, MAX_TITLE_FONT_SCALE, typography, useTheme, type Colours } from '@/shared/theme';
 
 const TONE_TOKENS = {
   primary: 'textPrimary',
@@ -27,15 +27,20 @@ export interface TextProps extends NativeTextProps {
   'aria-live'?: 'polite' | 'assertive';
 }
 
+/** Limits the system text scale for every Text below it. */
+export const MaxFontScaleContext = createContext(MAX_FONT_SCALE);
+
 const IsNestedContext = createContext(false);
 
 export function Text({ variant, tone, weight, align, isTabular, style, ...textProps }: TextProps): ReactElement {
   const { colours } = useTheme();
   const isNested = useContext(IsNestedContext);
+  const maxFontScale = useContext(MaxFontScaleContext);
+  const isTitle = variant === 'title' || variant === 'display';
   return (
     <IsNestedContext value>
       <NativeText
-        maxFontSizeMultiplier={MAX_FONT_SCALE}
+        maxFontSizeMultiplier={isTitle ? Math.min(maxFontScale, MAX_TITLE_FONT_SCALE) : maxFontScale}
         // Unlike View, React Native's Text ignores `aria-live`.
         accessibilityLiveRegion={textProps['aria-live']}
         {...textProps}

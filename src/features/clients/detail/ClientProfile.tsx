@@ -14,11 +14,7 @@ export function ClientProfile({ client, horseCount }: { client: Client; horseCou
     <View style={styles.profile}>
       <Avatar name={client.name} clientId={client.id} size="large" />
       <View style={styles.lines}>
-        <Text
-          role="heading"
-          variant={client.name.length > MAX_TITLE_NAME_LENGTH ? 'heading' : 'title'}
-          maxFontSizeMultiplier={1.5}
-        >
+        <Text role="heading" variant={client.name.length > MAX_TITLE_NAME_LENGTH ? 'heading' : 'title'}>
           {client.name}
         </Text>
         <View style={styles.details}>
