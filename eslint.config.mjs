@@ -14,7 +14,10 @@ const SOURCE_RESTRICTIONS = [
 ];
 
 const LAYER_RESTRICTIONS = {
-  features: [{ regex: '^@/features/[^/]+/', message: "Import another feature's index, not its internals." }],
+  features: [
+    { regex: '^@/features/[^/]+/', message: "Import another feature's index, not its internals." },
+    { group: ['@shopify/flash-list'], message: 'Use VirtualList, which guards against shrinking data.' },
+  ],
   domain: [
     { group: ['react', 'react-native*', '@tanstack/*', 'drizzle-orm*'], message: 'domain has no React or I/O.' },
   ],

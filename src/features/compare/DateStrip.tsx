@@ -1,11 +1,10 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { formatTimeApart, selectFromStrip, type DatedPhoto } from '@/domain/photo-comparison';
 import { useFormatter } from '@/shared/format';
 import { PhotoThumbnail } from '@/shared/photos';
 import { createThemedStyles, radius, sizes, spacing } from '@/shared/theme';
-import { ListCell, Text } from '@/shared/ui';
+import { Text, VirtualList } from '@/shared/ui';
 import type { PairChoiceProps } from './PairCaptions';
 
 const THUMBNAIL_SIZE = 85;
@@ -49,9 +48,8 @@ export function DateStrip({ history, pair, onChoose }: PairChoiceProps): ReactEl
         {formatTimeApart(pair)}
       </Text>
       <View style={styles.list}>
-        <FlashList
+        <VirtualList
           horizontal
-          CellRendererComponent={ListCell}
           data={history}
           extraData={pair}
           initialScrollIndex={history.length - 1}

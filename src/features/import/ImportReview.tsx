@@ -1,4 +1,3 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
@@ -9,7 +8,16 @@ import type { ImportColumn, ImportField, ImportPreview, ImportProblem } from '@/
 import { useStoreWrite } from '@/queries/store-query';
 import { formatCount } from '@/shared/format';
 import { sizes, spacing } from '@/shared/theme';
-import { Banner, Button, EmptyState, ListCell, Screen, SegmentedControl, SwitchRow } from '@/shared/ui';
+import {
+  Banner,
+  Button,
+  EmptyState,
+  Screen,
+  SegmentedControl,
+  SwitchRow,
+  VirtualList,
+  type VirtualListRef,
+} from '@/shared/ui';
 import { saveImport, type ImportReceipt } from '@/storage/imports';
 import { formatNewRecords } from './count-text';
 import { isClientNameField } from './field-names';
@@ -55,7 +63,7 @@ export function ImportReview({ header, file, preview, existingClients, onSaved }
   const [tab, setTab] = useState<Tab>('columns');
   const [remindersOptIn, setRemindersOptIn] = useState(false);
   const [fieldSheet, setFieldSheet] = useState({ columnIndex: 0, isOpen: false });
-  const listRef = useRef<FlashListRef<ReviewItem>>(null);
+  const listRef = useRef<VirtualListRef<ReviewItem>>(null);
   const controlsOffsetRef = useRef(0);
   const save = useStoreWrite(saveImport, { onSuccess: onSaved });
   const plan = useMemo(() => planImport(preview.clients, existingClients), [preview, existingClients]);
@@ -123,10 +131,9 @@ export function ImportReview({ header, file, preview, existingClients, onSaved }
         />
       }
     >
-      <FlashList
+      <VirtualList
         ref={listRef}
         data={items}
-        CellRendererComponent={ListCell}
         renderItem={renderItem}
         getItemType={(item) => item.tab}
         ListHeaderComponent={listHeader}
@@ -137,7 +144,6 @@ export function ImportReview({ header, file, preview, existingClients, onSaved }
             <EmptyState tone="neutral" title="No clients found" message="Check the sheet and its columns." isCompact />
           )
         }
-        maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={styles.list}
       />
       <FieldSheet

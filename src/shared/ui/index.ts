@@ -20,7 +20,6 @@ export * from './Header';
 export * from './HeaderAction';
 export * from './Horseshoe';
 export * from './IconButton';
-export * from './ListCell';
 export * from './ListRow';
 export * from './OptionSheet';
 export * from './PickerField';

@@ -1,5 +1,5 @@
 import { render, screen } from '@testing-library/react-native';
-import { ListCell } from '@/shared/ui';
+import { ListCell } from '@/shared/ui/ListCell';
 
 const event = { nativeEvent: { layout: { x: 0, y: 0, width: 320, height: 80 } } };
 
