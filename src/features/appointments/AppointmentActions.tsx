@@ -33,10 +33,7 @@ export function AppointmentActions({ stop }: { stop: Stop }): ReactElement {
     {
       onSuccess() {
         navigation.goBack();
-        toaster.show({
-          message: 'Appointment deleted',
-          action: { label: 'Undo', onPress: () => restoreAppointment() },
-        });
+        toaster.showUndoable('Appointment deleted', () => restoreAppointment());
       },
     },
   );

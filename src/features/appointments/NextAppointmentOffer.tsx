@@ -35,11 +35,7 @@ export function OfferContent({ offer, onChange }: OfferProps): ReactElement {
     (transaction) =>
       createAppointment(transaction, { id, clientId, horseIds, start, durationMin, status: 'booked', notes: '' }),
     {
-      onSuccess: () =>
-        toaster.show({
-          message: describeBooking(start, formatter),
-          action: { label: 'Undo', onPress: () => undoBooking() },
-        }),
+      onSuccess: () => toaster.showUndoable(describeBooking(start, formatter), () => undoBooking()),
     },
   );
   const hasOverlap = overlappingStops.length > 0;

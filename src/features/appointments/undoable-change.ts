@@ -19,10 +19,7 @@ export function useUndoableChange(appointmentId: string): (change: UndoableChang
       updateAppointment(transaction, { id: appointmentId, ...fields }),
     {
       onSuccess: (_result, { message, previousFields }) =>
-        toaster.show({
-          message,
-          action: { label: 'Undo', onPress: () => undoChange({ id: appointmentId, ...previousFields }) },
-        }),
+        toaster.showUndoable(message, () => undoChange({ id: appointmentId, ...previousFields })),
     },
   );
   return useWriteGuard()(applyChange);

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { hasErrorCode } from '@/api/errors';
 import { useRequestCode, useVerifyCode, type AuthResponse } from '@/queries/auth';
 import { FormTextField, useJoiForm } from '@/shared/forms';
-import { Button, useToast } from '@/shared/ui';
+import { Button, toaster } from '@/shared/ui';
 import { AuthFailureBanner } from './AuthFailureBanner';
 import { AuthLayout } from './AuthLayout';
 import type { AuthScreenProps } from './routes';
@@ -23,7 +23,6 @@ interface EnterCodeScreenProps extends AuthScreenProps<'EnterCode'> {
 
 export function EnterCodeScreen({ route, onVerified }: EnterCodeScreenProps): ReactElement {
   const { email } = route.params;
-  const toast = useToast();
   const form = useJoiForm(schema, { code: '' });
   const verifyCode = useVerifyCode();
   const requestCode = useRequestCode();
@@ -48,7 +47,7 @@ export function EnterCodeScreen({ route, onVerified }: EnterCodeScreenProps): Re
     requestCode.mutate(email, {
       onSuccess() {
         form.reset();
-        toast.show({ message: 'A new code is on its way' });
+        toaster.show({ message: 'A new code is on its way' });
       },
     });
   }

@@ -47,10 +47,9 @@ export function MoveConfirmation({ ref, onFinish }: MoveConfirmationProps): Reac
           return;
         }
         haptics.trigger('success');
-        toaster.show({
-          message: `Moved · ${formatter.formatDateTime(move.start)}`,
-          action: { label: 'Undo', onPress: () => undoMove({ id: move.id, start: move.previousStart }) },
-        });
+        toaster.showUndoable(`Moved · ${formatter.formatDateTime(move.start)}`, () =>
+          undoMove({ id: move.id, start: move.previousStart }),
+        );
       },
       onSettled(overlappingStops) {
         if (!overlappingStops?.length) finishMove();

@@ -9,7 +9,7 @@ import { useExportSummary, useExportTask, type ExportedFile } from '@/queries/ex
 import { useStoreQuery } from '@/queries/store-query';
 import { syncQueries } from '@/queries/sync';
 import { spacing } from '@/shared/theme';
-import { Banner, EmptyState, ErrorState, Header, Screen, Skeleton, Text, useToast } from '@/shared/ui';
+import { Banner, EmptyState, ErrorState, Header, Screen, Skeleton, Text, toaster } from '@/shared/ui';
 import { describeWaitingWork } from './export-text';
 import { ExportContents } from './ExportContents';
 import { ExportFooter } from './ExportFooter';
@@ -19,7 +19,6 @@ const header = <Header title="Export" />;
 export function ExportScreen(): ReactElement {
   const navigation = useNavigation();
   const { share } = useDevice();
-  const toast = useToast();
   const [includesPhotos, setIncludesPhotos] = useState(false);
   const waitingCount = useStoreQuery(syncQueries.summary()).data?.pendingCount ?? 0;
   const { data: summary, error, isFetching, refetch } = useExportSummary(waitingCount === 0);
@@ -28,7 +27,7 @@ export function ExportScreen(): ReactElement {
   function shareFile({ path }: ExportedFile): void {
     share
       .shareFile({ path, mimeType: 'application/zip' })
-      .catch(() => toast.show({ message: "Couldn't open sharing" }));
+      .catch(() => toaster.show({ message: "Couldn't open sharing" }));
   }
 
   function changeIncludesPhotos(value: boolean): void {

@@ -4,7 +4,7 @@ import { useSettings } from '@/queries/account-context';
 import { useStoreWrite } from '@/queries/store-query';
 import { useFormatter } from '@/shared/format';
 import { DeletedRecordBanner, FormSwitch, pickDirtyValues, useDiscardGuard, useJoiForm } from '@/shared/forms';
-import { Button, Header, Screen, SectionHeader, useToast } from '@/shared/ui';
+import { Button, Header, Screen, SectionHeader, toaster } from '@/shared/ui';
 import { saveHorse, type EditableHorse } from '@/storage/horse-editing';
 import { DeleteHorseButton } from './DeleteHorseButton';
 import { previewDueDate, toHorseEdit } from './horse-edit';
@@ -21,7 +21,6 @@ interface HorseFormProps {
 }
 
 export function HorseForm({ clientId, stored, isDeleted = false }: HorseFormProps): ReactElement {
-  const toast = useToast();
   const { today, formatLongDate } = useFormatter();
   const { defaultIntervalWeeks } = useSettings();
   const [horseId] = useState(() => stored?.horse.id ?? createId());
@@ -47,7 +46,7 @@ export function HorseForm({ clientId, stored, isDeleted = false }: HorseFormProp
     const changedValues = stored ? pickDirtyValues(values, dirtyFields) : { ...values, addedOn: today };
     save.mutate(toHorseEdit(horseId, changedValues, today), {
       onSuccess() {
-        toast.show({ message: describeOutcome(values) });
+        toaster.show({ message: describeOutcome(values) });
         guard.leave();
       },
     });

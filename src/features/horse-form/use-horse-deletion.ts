@@ -2,7 +2,7 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { Horse } from '@/domain/records';
 import { useStoreWrite } from '@/queries/store-query';
 import type { DiscardGuard } from '@/shared/forms';
-import { useToast } from '@/shared/ui';
+import { toaster } from '@/shared/ui';
 import { deleteHorse, restoreHorse } from '@/storage/horse-editing';
 
 interface HorseDeletion {
@@ -12,7 +12,6 @@ interface HorseDeletion {
 
 export function useHorseDeletion(guard: DiscardGuard): HorseDeletion {
   const navigation = useNavigation();
-  const toast = useToast();
   const deletion = useStoreWrite(deleteHorse);
   const restoration = useStoreWrite(restoreHorse);
 
@@ -28,7 +27,7 @@ export function useHorseDeletion(guard: DiscardGuard): HorseDeletion {
       deletion.mutate(id, {
         onSuccess() {
           guard.leave(closeHorseScreens);
-          toast.show({ message: `${name} deleted`, action: { label: 'Undo', onPress: () => restoration.mutate(id) } });
+          toaster.showUndoable(`${name} deleted`, () => restoration.mutate(id));
         },
       }),
   };

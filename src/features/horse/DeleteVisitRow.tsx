@@ -5,20 +5,19 @@ import { TOMBSTONE_RETENTION_DAYS } from '@/domain/records';
 import { useStoreWrite } from '@/queries/store-query';
 import { formatCount } from '@/shared/format';
 import { useWriteGuard } from '@/shared/navigation/subscribe-prompt';
-import { ConfirmSheet, ListRow, useToast } from '@/shared/ui';
+import { ConfirmSheet, ListRow, toaster } from '@/shared/ui';
 import { deleteVisit, restoreVisit } from '@/storage/visit-deletion';
 import type { VisitDetails } from '@/storage/visit-details';
 
 export function DeleteVisitRow({ details: { visit, horse, photos } }: { details: VisitDetails }): ReactElement {
   const navigation = useNavigation();
-  const toast = useToast();
   const guardWrite = useWriteGuard();
   const [isConfirming, setIsConfirming] = useState(false);
-  const restore = useStoreWrite(restoreVisit, { onSuccess: () => toast.show({ message: 'Visit restored' }) });
+  const restore = useStoreWrite(restoreVisit, { onSuccess: () => toaster.show({ message: 'Visit restored' }) });
   const remove = useStoreWrite(deleteVisit, {
     onSuccess: (_result, visitId) => {
       navigation.goBack();
-      toast.show({ message: 'Visit deleted', action: { label: 'Undo', onPress: () => restore.mutate(visitId) } });
+      toaster.showUndoable('Visit deleted', () => restore.mutate(visitId));
     },
   });
 

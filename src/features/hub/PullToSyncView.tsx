@@ -3,16 +3,15 @@ import type { ReactElement, ReactNode } from 'react';
 import { RefreshControl, ScrollView, StyleSheet } from 'react-native';
 import { useAccount } from '@/queries/account-context';
 import { sizes, useTheme } from '@/shared/theme';
-import { FLOATING_BUTTON_CLEARANCE, useToast } from '@/shared/ui';
+import { FLOATING_BUTTON_CLEARANCE, toaster } from '@/shared/ui';
 
 /** A tab's scrolling content, which syncs when it is pulled down. */
 export function PullToSyncView({ children }: { children: ReactNode }): ReactElement {
   const { sync } = useAccount();
   const { colours } = useTheme();
-  const toast = useToast();
   const syncMutation = useMutation({
     mutationFn: () => sync.syncNow(),
-    onError: () => toast.show({ message: "Couldn't sync. Your work is safe on this phone." }),
+    onError: () => toaster.show({ message: "Couldn't sync. Your work is safe on this phone." }),
   });
   return (
     <ScrollView

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import type { ImportCounts } from '@/domain/import-plan';
 import { useStoreWrite } from '@/queries/store-query';
 import { formatCount } from '@/shared/format';
-import { Button, EmptyState, Header, Screen, useToast } from '@/shared/ui';
+import { Button, EmptyState, Header, Screen, toaster } from '@/shared/ui';
 import { undoImport, type ImportReceipt } from '@/storage/imports';
 import { formatNewRecords } from './count-text';
 
@@ -24,10 +24,9 @@ function describeOutcome({ visitCount, updatedCount }: ImportCounts): string {
 
 export function ImportResult({ receipt, hasOtherSheets, onReturnToPreview }: ImportResultProps): ReactElement {
   const navigation = useNavigation();
-  const toast = useToast();
   const undo = useStoreWrite(undoImport, {
     onSuccess() {
-      toast.show({ message: 'Import undone' });
+      toaster.show({ message: 'Import undone' });
       onReturnToPreview();
     },
   });

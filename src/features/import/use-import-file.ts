@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useDevice } from '@/queries/device-context';
 import { MAX_IMPORT_BYTE_COUNT, usePreviewImport, type ImportPreview, type ImportRequest } from '@/queries/imports';
-import { useToast } from '@/shared/ui';
+import { toaster } from '@/shared/ui';
 import { describeFailure, FileTooLargeError, UnreadableFileError } from './failure-text';
 
 export type PreviewChange = Omit<ImportRequest, 'content'>;
@@ -25,7 +25,6 @@ function rejectAsUnreadable(cause: unknown): Promise<never> {
 
 export function useImportFile(): ImportFile {
   const { documentPicker } = useDevice();
-  const toast = useToast();
   const previewImport = usePreviewImport();
   const [name, setName] = useState('');
   const [isReading, setIsReading] = useState(false);
@@ -61,7 +60,7 @@ export function useImportFile(): ImportFile {
     change: (change) =>
       parsed &&
       requestPreview({ ...parsed.request, ...change }, (error) =>
-        toast.show({ message: describeFailure(error).title }),
+        toaster.show({ message: describeFailure(error).title }),
       ),
   };
 }

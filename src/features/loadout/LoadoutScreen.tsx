@@ -11,7 +11,7 @@ import { useStoreQuery } from '@/queries/store-query';
 import { useFormatter } from '@/shared/format';
 import type { TabParams } from '@/shared/navigation/routes';
 import { sizes, spacing } from '@/shared/theme';
-import { QueryView, Screen, SegmentedControl, TabHeader, useToast, type Option } from '@/shared/ui';
+import { QueryView, Screen, SegmentedControl, TabHeader, toaster, type Option } from '@/shared/ui';
 import { LoadoutList } from './LoadoutList';
 import { formatLoadoutText } from './loadout-text';
 
@@ -25,7 +25,6 @@ export function LoadoutScreen({ navigation, route }: BottomTabScreenProps<TabPar
   const day = useLocalDay();
   const { formatRange } = useFormatter();
   const { share } = useDevice();
-  const toast = useToast();
   const rangeName = route.params?.range ?? 'tomorrow';
   const loadoutQuery = useStoreQuery(planningQueries.loadout(day, getLoadoutRange(rangeName, day.today)), {
     keepsPreviousValue: true,
@@ -36,7 +35,7 @@ export function LoadoutScreen({ navigation, route }: BottomTabScreenProps<TabPar
     const title = `Loadout for ${formatRange(sharedLoadout.range)}`;
     share
       .shareText({ title, text: formatLoadoutText(title, sharedLoadout) })
-      .catch(() => toast.show({ message: "Couldn't share the list. Try again." }));
+      .catch(() => toaster.show({ message: "Couldn't share the list. Try again." }));
   }
 
   const shareAction = {

@@ -10,7 +10,7 @@ import { visitQueries } from '@/queries/visits';
 import { useFormatter } from '@/shared/format';
 import { FormDateField, FormTextField } from '@/shared/forms';
 import { spacing } from '@/shared/theme';
-import { Button, Header, Screen, SwitchRow, useToast } from '@/shared/ui';
+import { Button, Header, Screen, SwitchRow, toaster } from '@/shared/ui';
 import { deleteDraft } from '@/storage/visit-drafts';
 import type { VisitFormContext } from '@/storage/visit-form-context';
 import type { SavedVisit } from '@/storage/visit-log';
@@ -35,7 +35,6 @@ export interface VisitFormProps {
 export function VisitForm({ target, context, onSelectTarget, onFinish }: VisitFormProps): ReactElement {
   const { horse, otherLastVisitDate, initialValues } = context;
   const navigation = useNavigation();
-  const toast = useToast();
   const { width, fontScale } = useWindowDimensions();
   const isNarrow = width / fontScale < MIN_WIDTH_FOR_INLINE_DUE_DATE;
   const { today, formatShortDate } = useFormatter();
@@ -80,7 +79,7 @@ export function VisitForm({ target, context, onSelectTarget, onFinish }: VisitFo
   }
 
   function close(): void {
-    if (hasDraft) toast.show({ message: `Draft kept for ${horse.name}` });
+    if (hasDraft) toaster.show({ message: `Draft kept for ${horse.name}` });
     navigation.goBack();
   }
 

@@ -9,7 +9,7 @@ import { useStoreQuery, useStoreWrite } from '@/queries/store-query';
 import { visitQueries } from '@/queries/visits';
 import { useFormatter } from '@/shared/format';
 import { useJoiForm } from '@/shared/forms';
-import { useToast } from '@/shared/ui';
+import { toaster } from '@/shared/ui';
 import { getVisitDraftKey } from '@/storage/visit-drafts';
 import type { VisitFormContext } from '@/storage/visit-form-context';
 import { saveVisit, type SavedVisit } from '@/storage/visit-log';
@@ -33,7 +33,6 @@ export function useVisitForm(
   target: VisitTarget,
   { horse, usualShoes, initialValues, draftValues }: VisitFormContext,
 ): VisitFormState {
-  const toast = useToast();
   const { today, formatLongDate } = useFormatter();
   const schema = useMemo(() => createVisitSchema(today), [today]);
   const form = useJoiForm(schema, draftValues ?? initialValues);
@@ -51,7 +50,7 @@ export function useVisitForm(
   const save = useStoreWrite(saveVisit, {
     onSuccess: ({ nextDueDate }) => {
       const outcome = target.editedVisitId ? 'Visit saved' : `${horse.name} logged`;
-      toast.show({ message: nextDueDate ? `${outcome}. Next due ${formatLongDate(nextDueDate)}` : outcome });
+      toaster.show({ message: nextDueDate ? `${outcome}. Next due ${formatLongDate(nextDueDate)}` : outcome });
     },
   });
 

@@ -8,16 +8,15 @@ import { syncReportQueries } from '@/queries/sync-report';
 import { useFormatter } from '@/shared/format';
 import { describeSubject } from '@/shared/records/describe-subject';
 import { sizes, spacing } from '@/shared/theme';
-import { EmptyState, Header, QueryView, Screen, Text, useToast, VirtualList } from '@/shared/ui';
+import { EmptyState, Header, QueryView, Screen, Text, toaster, VirtualList } from '@/shared/ui';
 import { restoreDeletion, type Deletion } from '@/storage/recently-deleted';
 import { DeletionRow } from './DeletionRow';
 
 export function RecentlyDeletedScreen(): ReactElement {
   const formatter = useFormatter();
-  const toast = useToast();
   const query = useStoreQuery(syncReportQueries.recentDeletions(useAccount().store.clock));
   const restore = useStoreWrite<Deletion>(restoreDeletion, {
-    onSuccess: (_, { subject }) => toast.show({ message: `${describeSubject(subject, formatter).title} restored` }),
+    onSuccess: (_, { subject }) => toaster.show({ message: `${describeSubject(subject, formatter).title} restored` }),
   });
 
   function renderDeletions(deletions: Deletion[]): ReactElement {

@@ -29,11 +29,7 @@ export function EquipmentScreen(): ReactElement {
   const [isAdding, setIsAdding] = useState(false);
   const addItem = useStoreWrite(addEquipmentItem);
   const removeItem = useStoreWrite(removeEquipmentItem, {
-    onSuccess: (index, name) =>
-      toaster.show({
-        message: `${name} removed`,
-        action: { label: 'Undo', onPress: () => addItem.mutate({ name, index }) },
-      }),
+    onSuccess: (index, name) => toaster.showUndoable(`${name} removed`, () => addItem.mutate({ name, index })),
   });
   const isFull = equipment.length >= MAX_EQUIPMENT_COUNT;
   const suggestions = isFull ? [] : SUGGESTED_EQUIPMENT.filter((name) => !hasEquipmentItem(equipment, name));

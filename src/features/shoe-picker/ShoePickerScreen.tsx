@@ -9,7 +9,7 @@ import { useStoreQuery, useStoreWrite } from '@/queries/store-query';
 import { useStoreSnapshot } from '@/queries/store-snapshot';
 import { DeletedRecordBanner, useDiscardGuard, useJoiForm } from '@/shared/forms';
 import type { ScreenProps } from '@/shared/navigation/routes';
-import { Button, Header, QueryView, Screen, useToast } from '@/shared/ui';
+import { Button, Header, QueryView, Screen, toaster } from '@/shared/ui';
 import { saveShoeEdit } from '@/storage/shoe-configs';
 import { ShoeEditor } from './ShoeEditor';
 import { shoesSchema } from './shoes-schema';
@@ -30,14 +30,13 @@ export function ShoePickerScreen({ route }: ScreenProps<'ShoePicker'>): ReactEle
 }
 
 function ShoePickerForm({ horse, shoes: storedShoes }: HorseShoes): ReactElement {
-  const toast = useToast();
   const isDeleted = useStoreQuery(recordQueries.byId('horse', horse.id)).data === null;
   const initialShoes = completeShoes(storedShoes);
   const { control, handleSubmit } = useJoiForm(formSchema, { shoes: initialShoes });
   const { field } = useController({ control, name: 'shoes' });
   const guard = useDiscardGuard(!areShoesEqual(field.value, initialShoes));
   const save = useStoreWrite(saveShoeEdit, {
-    onSuccess: () => toast.show({ message: `${horse.name}'s shoes saved` }),
+    onSuccess: () => toaster.show({ message: `${horse.name}'s shoes saved` }),
   });
 
   // Only changed hooves are written, so that another device's edit to a different hoof survives.

@@ -3,15 +3,14 @@ import { useLocalDay } from '@/queries/account-context';
 import { useStoreQuery, useStoreWrite } from '@/queries/store-query';
 import { syncReportQueries } from '@/queries/sync-report';
 import { useWriteGuard } from '@/shared/navigation/subscribe-prompt';
-import { Button, OptionSheet, useToast } from '@/shared/ui';
+import { Button, OptionSheet, toaster } from '@/shared/ui';
 import { moveOrphanedVisit } from '@/storage/sync-report';
 
 export function MoveVisitButton({ visitId }: { visitId: string }): ReactElement {
-  const toast = useToast();
   const guardWrite = useWriteGuard();
   const [isChoosing, setIsChoosing] = useState(false);
   const { data: horses = [] } = useStoreQuery(syncReportQueries.horses(useLocalDay()));
-  const move = useStoreWrite(moveOrphanedVisit, { onSuccess: () => toast.show({ message: 'Visit moved' }) });
+  const move = useStoreWrite(moveOrphanedVisit, { onSuccess: () => toaster.show({ message: 'Visit moved' }) });
   const options = horses.map(({ id, name, clientName }) => ({ value: id, label: name, description: clientName }));
   return (
     <>

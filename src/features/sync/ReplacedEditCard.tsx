@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { useStoreWrite } from '@/queries/store-query';
 import { useFormatter } from '@/shared/format';
 import { spacing } from '@/shared/theme';
-import { Button, ButtonRow, Divider, Text, useToast } from '@/shared/ui';
+import { Button, ButtonRow, Divider, Text, toaster } from '@/shared/ui';
 import {
   dismissReplacedEdit,
   restoreReplacedEdit,
@@ -14,15 +14,14 @@ import { ChangeCard } from './ChangeCard';
 import { listFieldDifferences, type FieldDifference } from './field-differences';
 
 export function ReplacedEditCard({ edit }: { edit: ReplacedEdit }): ReactElement {
-  const toast = useToast();
   const differences = listFieldDifferences(edit, useFormatter());
   const isDeleted = edit.subject.record.deleted;
   const dismiss = useStoreWrite(dismissReplacedEdit);
   const undo = useStoreWrite(undoEditRestoration);
   const restore = useStoreWrite(restoreReplacedEdit, {
     onSuccess(_, restoration) {
-      const undoAction = { label: 'Undo', onPress: () => undo.mutate(restoration) };
-      toast.show({ message: 'Edit restored', action: isDeleted ? undefined : undoAction });
+      if (isDeleted) toaster.show({ message: 'Edit restored' });
+      else toaster.showUndoable('Edit restored', () => undo.mutate(restoration));
     },
   });
 

@@ -5,7 +5,7 @@ import { ConnectionError } from '@/api/errors';
 import { useAccount } from '@/queries/account-context';
 import { useStoreQuery } from '@/queries/store-query';
 import { syncReportQueries } from '@/queries/sync-report';
-import { Button, Header, QueryView, Screen, useToast } from '@/shared/ui';
+import { Button, Header, QueryView, Screen, toaster } from '@/shared/ui';
 import { CardSection } from './CardSection';
 import { NoticeCard } from './NoticeCard';
 import { PhotoUploads } from './PhotoUploads';
@@ -16,7 +16,6 @@ import { WaitingChanges } from './WaitingChanges';
 
 export function SyncScreen(): ReactElement {
   const account = useAccount();
-  const toast = useToast();
   const query = useStoreQuery(syncReportQueries.report());
   const syncNow = useMutation({
     mutationFn() {
@@ -24,7 +23,7 @@ export function SyncScreen(): ReactElement {
       return account.sync.syncNow();
     },
     onError: (error) =>
-      toast.show({
+      toaster.show({
         message:
           error instanceof ConnectionError ? 'Needs connection' : "That didn't finish. It tries again by itself.",
       }),

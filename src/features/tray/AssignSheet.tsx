@@ -39,8 +39,7 @@ export function AssignSheet({ photos, isOpen, onClose, onAssigned }: AssignSheet
       (result) => {
         onClose();
         onAssigned?.();
-        const action = { label: 'Undo', onPress: () => undo.mutate(result) };
-        toaster.show({ message: outcomes.filter(Boolean).join('. '), action });
+        toaster.showUndoable(outcomes.filter(Boolean).join('. '), () => undo.mutate(result));
       },
       // The query client reports the failure, and the sheet stays open for another try.
       () => undefined,

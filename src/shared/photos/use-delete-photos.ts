@@ -9,9 +9,6 @@ export function useDeletePhotos(): UseMutationResult<void, Error, string[]> {
   const restore = useStoreWrite((transaction, photoIds: string[]) => restoreRecords(transaction, 'photo', photoIds));
   return useStoreWrite((transaction, photoIds: string[]) => deleteRecords(transaction, 'photo', photoIds), {
     onSuccess: (_result, photoIds) =>
-      toaster.show({
-        message: `${formatCount(photoIds.length, 'photo')} deleted`,
-        action: { label: 'Undo', onPress: () => restore.mutate(photoIds) },
-      }),
+      toaster.showUndoable(`${formatCount(photoIds.length, 'photo')} deleted`, () => restore.mutate(photoIds)),
   });
 }

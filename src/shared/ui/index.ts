@@ -46,4 +46,4 @@ export * from './action';
 export * from './icon';
 export * from './option';
 export { useControlSurface } from './control-surface';
-export { toaster, useToast, type Toast, type Toaster } from './toast-store';
+export { toaster } from './toast-store';

@@ -9,6 +9,8 @@ export interface Toast {
 export interface Toaster {
   /** Replaces the toast on screen, if any. */
   show(toast: Toast): void;
+  /** Shows `message` with an Undo action. */
+  showUndoable(message: string, onUndo: () => void): void;
   dismiss(): void;
 }
 
@@ -22,15 +24,11 @@ interface ToastState {
 
 export const useToastStore = create<ToastState>(() => ({ toast: null, clearance: 0, hostIds: [] }));
 
-/** Shows toasts from outside React. */
 export const toaster: Toaster = {
   show: (toast) => useToastStore.setState({ toast: { ...toast } }),
+  showUndoable: (message, onUndo) => toaster.show({ message, action: { label: 'Undo', onPress: onUndo } }),
   dismiss: () => useToastStore.setState({ toast: null }),
 };
-
-export function useToast(): Toaster {
-  return toaster;
-}
 
 export function setToastClearance(clearance: number): void {
   useToastStore.setState({ clearance });

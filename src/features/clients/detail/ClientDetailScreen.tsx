@@ -4,7 +4,7 @@ import { clientQueries } from '@/queries/clients';
 import { useStoreQuery, useStoreWrite } from '@/queries/store-query';
 import { useRetainedQuery } from '@/shared/forms';
 import type { ScreenProps } from '@/shared/navigation/routes';
-import { Button, Header, QueryView, Screen, useToast } from '@/shared/ui';
+import { Button, Header, QueryView, Screen, toaster } from '@/shared/ui';
 import { deleteClient, restoreClient, type ClientDetail } from '@/storage/clients';
 import { ClientHorses } from './ClientHorses';
 import { ClientInformation } from './ClientInformation';
@@ -15,7 +15,6 @@ import { UpcomingAppointments } from './UpcomingAppointments';
 
 export function ClientDetailScreen({ navigation, route }: ScreenProps<'ClientDetail'>): ReactElement {
   const { clientId } = route.params;
-  const toast = useToast();
   const query = useStoreQuery(clientQueries.detail(clientId, useLocalDay()));
   const retainedQuery = useRetainedQuery(query);
   const deletion = useStoreWrite(deleteClient);
@@ -27,10 +26,7 @@ export function ClientDetailScreen({ navigation, route }: ScreenProps<'ClientDet
       onSuccess() {
         // The screens below this one may show the client's horses or appointments, which are now deleted too.
         navigation.popToTop();
-        toast.show({
-          message: `${name} deleted`,
-          action: { label: 'Undo', onPress: () => restoration.mutate(clientId) },
-        });
+        toaster.showUndoable(`${name} deleted`, () => restoration.mutate(clientId));
       },
     });
   }

@@ -5,7 +5,7 @@ import type { Client } from '@/domain/records';
 import { useSettings } from '@/queries/account-context';
 import { useStoreWrite } from '@/queries/store-query';
 import { DeletedRecordBanner, pickDirtyValues, useDiscardGuard, useJoiForm } from '@/shared/forms';
-import { Button, Header, Screen, useToast } from '@/shared/ui';
+import { Button, Header, Screen, toaster } from '@/shared/ui';
 import { saveClient } from '@/storage/clients';
 import { createClientSchema, toClientFormValues } from './client-schema';
 import { ClientInputs } from './ClientInputs';
@@ -18,7 +18,6 @@ interface ClientFormProps {
 
 export function ClientForm({ client, isDeleted = false }: ClientFormProps): ReactElement {
   const navigation = useNavigation();
-  const toast = useToast();
   const { regionCode } = useSettings();
   const [clientId] = useState(() => client?.id ?? createId());
   const schema = useMemo(() => createClientSchema(regionCode), [regionCode]);
@@ -33,7 +32,7 @@ export function ClientForm({ client, isDeleted = false }: ClientFormProps): Reac
     const change = { id: clientId, ...(client ? pickDirtyValues(values, dirtyFields) : values) };
     save.mutate(change, {
       onSuccess() {
-        toast.show({ message: `${values.name} ${client ? 'saved' : 'added'}` });
+        toaster.show({ message: `${values.name} ${client ? 'saved' : 'added'}` });
         guard.leave(client ? undefined : openClientDetail);
       },
     });
