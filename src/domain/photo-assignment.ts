@@ -1,9 +1,8 @@
 import { getSlotEnd } from './appointments';
 import type { CalendarDate, Instant } from './dates';
-import { getNextDueDate } from './due-dates';
 import { toHoofAndView, toPhotoSection, type HoofAndView, type PhotoSection } from './photos';
-import type { Visit } from './records';
 import type { Stop } from './stops';
+import type { VisitSummary } from './visit-timeline';
 
 /** A farrier may arrive early or overrun, so a photo this close to an appointment was taken during it. */
 export const EARLY_MARGIN_MIN = 20;
@@ -15,8 +14,6 @@ export interface SectionChoice extends HoofAndView {
 }
 
 export type VisitChoice = { kind: 'existing'; id: string; date: CalendarDate } | { kind: 'new'; date: CalendarDate };
-
-export type VisitSummary = Pick<Visit, 'id' | 'date'>;
 
 function findCommonValue<Value>(values: readonly (Value | null)[]): Value | null {
   return new Set(values).size === 1 ? (values[0] ?? null) : null;
@@ -56,13 +53,4 @@ export function getDefaultVisitChoice(
 ): VisitChoice {
   const visit = visits.find(({ id }) => id === currentVisitId) ?? visits.find(({ date }) => date === takenDate);
   return visit ? { kind: 'existing', ...visit } : { kind: 'new', date: takenDate };
-}
-
-/** Returns the horse's due date once it has a visit on `visitDate`. */
-export function getDueDateAfterVisit(
-  horse: { lastVisitDate: CalendarDate | null; intervalWeeks: number },
-  visitDate: CalendarDate,
-): CalendarDate {
-  const { lastVisitDate, intervalWeeks } = horse;
-  return getNextDueDate(lastVisitDate !== null && lastVisitDate > visitDate ? lastVisitDate : visitDate, intervalWeeks);
 }

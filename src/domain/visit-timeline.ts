@@ -2,6 +2,8 @@ import { countDaysBetween, type CalendarDate } from './dates';
 import { HOOVES, isHoof, type Hoof } from './hooves';
 import type { Photo, PhotoTag, Shoe, Visit } from './records';
 
+export type VisitSummary = Pick<Visit, 'id' | 'date'>;
+
 export interface TimelineEntry {
   visit: Visit;
   photos: Photo[];

@@ -1,17 +1,16 @@
-import { and, eq, gt, gte, lt, ne } from 'drizzle-orm';
+import { and, eq, gt, lt, ne } from 'drizzle-orm';
 import { getSlotEnd, isOverlapping, MAX_DURATION_MIN, type TimeSlot } from '@/domain/appointments';
 import type { Booking } from '@/domain/booking-suggestions';
 import { indexById } from '@/domain/collections';
 import { addMinutes, type DateRange, type Instant } from '@/domain/dates';
 import { proposeNextAppointment, type NextAppointment } from '@/domain/next-appointment';
 import type { Stop } from '@/domain/stops';
-import { toInstantRange } from '@/domain/time-zones';
 import { isLive } from './conditions';
 import type { Database } from './database';
 import { listDueHorses, type LocalDay } from './due-horses';
 import { saveRecords, updateRecords, type RecordChange, type RecordInput } from './records/write';
 import { appointments, clients } from './schema/records';
-import { findStop, listStopsWhere } from './stops';
+import { findStop, listStopsWhere, startsInRange } from './stops';
 import type { Transaction } from './store';
 
 export type AppointmentInput = Omit<RecordInput<'appointment'>, 'remindedByHandFor'>;
@@ -32,12 +31,11 @@ export async function listOverlappingStops(db: Database, slot: TimeSlot & { id?:
 }
 
 export function listBookings(db: Database, range: DateRange, timeZone: string): Promise<Booking[]> {
-  const { start, end } = toInstantRange(range, timeZone);
   return db
     .select({ start: appointments.start, durationMin: appointments.durationMin, town: clients.town })
     .from(appointments)
     .innerJoin(clients, eq(clients.id, appointments.clientId))
-    .where(and(gte(appointments.start, start), lt(appointments.start, end), isLive(appointments), isNotCancelled))
+    .where(and(startsInRange(range, timeZone), isLive(appointments), isNotCancelled))
     .orderBy(appointments.start);
 }
 

@@ -1,9 +1,5 @@
-import { and, desc, eq } from 'drizzle-orm';
 import type { CalendarDate } from '@/domain/dates';
-import { createId } from '@/domain/ids';
 import type { Horse, Visit } from '@/domain/records';
-import { NO_WORK } from '@/domain/visit-work';
-import { isLive } from './conditions';
 import type { Database } from './database';
 import { findRecord } from './records/find';
 import {
@@ -14,15 +10,13 @@ import {
   type RecordChange,
   type RecordInput,
 } from './records/write';
-import { visits } from './schema/records';
 import type { Transaction } from './store';
-
-type LastVisit = Pick<Visit, 'id' | 'date' | 'origin'>;
+import { buildPlaceholderVisit, findLastVisit } from './visits';
 
 export interface EditableHorse {
   horse: Horse;
   /** The visit that the due date counts from. */
-  lastVisit: LastVisit | null;
+  lastVisit: Pick<Visit, 'id' | 'date' | 'origin'> | null;
 }
 
 export interface HorseEdit {
@@ -32,35 +26,13 @@ export interface HorseEdit {
   lastShodDate: CalendarDate | null;
 }
 
-async function findLastVisit(db: Database, horseId: string): Promise<LastVisit | null> {
-  const row = await db
-    .select({ id: visits.id, date: visits.date, origin: visits.origin })
-    .from(visits)
-    .where(and(eq(visits.horseId, horseId), isLive(visits), eq(visits.keepsDueDate, false)))
-    .orderBy(desc(visits.date))
-    .limit(1)
-    .get();
-  return row ?? null;
-}
-
 export async function findEditableHorse(db: Database, horseId: string): Promise<EditableHorse | null> {
   const horse = await findRecord(db, 'horse', horseId);
   return horse && { horse, lastVisit: await findLastVisit(db, horseId) };
 }
 
 export function buildLastShodVisit(horseId: string, date: CalendarDate): RecordInput<'visit'> {
-  return {
-    id: createId(),
-    horseId,
-    appointmentId: null,
-    date,
-    workPerHoof: NO_WORK,
-    shoesUsed: [],
-    notes: '',
-    chargeNote: '',
-    keepsDueDate: false,
-    origin: 'lastShod',
-  };
+  return buildPlaceholderVisit({ horseId, date, keepsDueDate: false, origin: 'lastShod' });
 }
 
 /** Corrects the date of an earlier last-shod visit, or adds one. It never changes a logged visit. */

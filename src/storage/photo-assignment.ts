@@ -1,7 +1,6 @@
 import { and, desc, eq, sql } from 'drizzle-orm';
 import { indexById } from '@/domain/collections';
 import { addMinutes, type CalendarDate, type Instant } from '@/domain/dates';
-import { createId } from '@/domain/ids';
 import {
   applySectionChoice,
   EARLY_MARGIN_MIN,
@@ -9,11 +8,11 @@ import {
   OVERRUN_MARGIN_MIN,
   type SectionChoice,
   type VisitChoice,
-  type VisitSummary,
 } from '@/domain/photo-assignment';
 import type { Photo } from '@/domain/records';
 import type { Stop } from '@/domain/stops';
-import { NO_WORK } from '@/domain/visit-work';
+import { isPlaceholderVisit } from '@/domain/visit-form';
+import type { VisitSummary } from '@/domain/visit-timeline';
 import { listOverlappingStops } from './appointments';
 import { isLive, isOneOf } from './conditions';
 import type { Database } from './database';
@@ -23,6 +22,7 @@ import { listStoredRecords } from './records/find';
 import { deleteRecords, saveRecords, updateRecords } from './records/write';
 import { horses, photos, visits } from './schema/records';
 import type { Transaction } from './store';
+import { buildPlaceholderVisit, listVisitSummaries } from './visits';
 
 const RECENT_HORSE_IDS_KEY = 'photoAssignment/recentHorseIds';
 const RECENT_HORSE_COUNT = 3;
@@ -89,15 +89,6 @@ export async function getHorseSuggestions(db: Database, day: LocalDay, takenAt: 
   return { stop, suggestedHorses };
 }
 
-/** Newest first. */
-export function listVisitSummaries(db: Database, horseId: string): Promise<VisitSummary[]> {
-  return db
-    .select({ id: visits.id, date: visits.date })
-    .from(visits)
-    .where(and(eq(visits.horseId, horseId), isLive(visits)))
-    .orderBy(desc(visits.date));
-}
-
 export async function findHorseWithVisits(
   db: Database,
   day: LocalDay,
@@ -111,10 +102,9 @@ async function createPhotoVisit(
   transaction: Transaction,
   fields: { horseId: string; date: CalendarDate; keepsDueDate: boolean },
 ): Promise<string> {
-  const id = createId();
-  const noWork = { appointmentId: null, workPerHoof: NO_WORK, shoesUsed: [], notes: '', chargeNote: '' };
-  await saveRecords(transaction, 'visit', [{ id, ...fields, ...noWork, origin: 'photos' }]);
-  return id;
+  const visit = buildPlaceholderVisit({ ...fields, origin: 'photos' });
+  await saveRecords(transaction, 'visit', [visit]);
+  return visit.id;
 }
 
 /** A visit that only ever held photos goes with its last one, or it would keep moving the wrong horse's due date. */
@@ -125,7 +115,7 @@ async function deleteEmptyPhotoVisits(transaction: Transaction, visitIds: (strin
     .from(photos)
     .where(and(isOneOf(photos.visitId, candidateIds), isLive(photos)));
   const emptyIds = (await listStoredRecords(transaction.db, 'visit', candidateIds))
-    .filter(({ origin, notes, chargeNote }) => origin === 'photos' && notes === '' && chargeNote === '')
+    .filter((visit) => visit.origin === 'photos' && isPlaceholderVisit(visit))
     .map(({ id }) => id)
     .filter((id) => !remainingPhotos.some(({ visitId }) => visitId === id));
   await deleteRecords(transaction, 'visit', emptyIds);

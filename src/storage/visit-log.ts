@@ -1,6 +1,7 @@
 import { getDayRange, type CalendarDate } from '@/domain/dates';
 import { createId } from '@/domain/ids';
 import type { Visit } from '@/domain/records';
+import { listUnloggedHorses } from '@/domain/stop-progress';
 import type { Stop } from '@/domain/stops';
 import {
   isPlaceholderVisit,
@@ -56,8 +57,7 @@ export async function findUnloggedStop(
   timeZone: string,
 ): Promise<Stop | null> {
   const stops = await listStops(db, getDayRange(date), timeZone);
-  const openStops = stops.filter(({ appointment }) => ['booked', 'done'].includes(appointment.status));
-  return openStops.find(({ horses }) => horses.some(({ id, visitId }) => id === horseId && visitId === null)) ?? null;
+  return stops.find((stop) => listUnloggedHorses(stop).some(({ id }) => id === horseId)) ?? null;
 }
 
 /** Saves the visit, its draft's photos, the configuration and the appointment's status, and deletes the draft. */

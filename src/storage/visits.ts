@@ -1,8 +1,12 @@
 import { and, desc, eq, ne, type SQL } from 'drizzle-orm';
 import type { CalendarDate } from '@/domain/dates';
+import { createId } from '@/domain/ids';
 import type { Photo, Visit } from '@/domain/records';
+import type { VisitSummary } from '@/domain/visit-timeline';
+import { NO_WORK } from '@/domain/visit-work';
 import { isLive, isOneOf } from './conditions';
 import type { Database } from './database';
+import type { RecordInput } from './records/write';
 import { photos, visits } from './schema/records';
 
 /** Ids are time-ordered, so they order the visits of one date. */
@@ -10,6 +14,15 @@ export const NEWEST_VISIT_FIRST = [desc(visits.date), desc(visits.id)];
 
 export function isVisitOfHorse(horseId: string): SQL | undefined {
   return and(eq(visits.horseId, horseId), isLive(visits));
+}
+
+/** Newest first. */
+export function listVisitSummaries(db: Database, horseId: string): Promise<VisitSummary[]> {
+  return db
+    .select({ id: visits.id, date: visits.date })
+    .from(visits)
+    .where(isVisitOfHorse(horseId))
+    .orderBy(...NEWEST_VISIT_FIRST);
 }
 
 export function listVisitsOnDate(db: Database, horseId: string, date: CalendarDate): Promise<Visit[]> {
@@ -35,15 +48,30 @@ export async function findNewestVisit(
   return visit ?? null;
 }
 
-/** Returns the date that the horse's due date would count from without the visit `excludedVisitId`. */
+/** Returns the visit that the horse's due date counts from, leaving out the visit `excludedVisitId`. */
+export function findLastVisit(
+  db: Database,
+  horseId: string,
+  excludedVisitId: string | null = null,
+): Promise<Visit | null> {
+  const isOtherVisit = excludedVisitId === null ? undefined : ne(visits.id, excludedVisitId);
+  return findNewestVisit(db, horseId, and(eq(visits.keepsDueDate, false), isOtherVisit));
+}
+
 export async function findLastVisitDate(
   db: Database,
   horseId: string,
   excludedVisitId: string | null,
 ): Promise<CalendarDate | null> {
-  const isOtherVisit = excludedVisitId === null ? undefined : ne(visits.id, excludedVisitId);
-  const visit = await findNewestVisit(db, horseId, and(eq(visits.keepsDueDate, false), isOtherVisit));
-  return visit?.date ?? null;
+  return (await findLastVisit(db, horseId, excludedVisitId))?.date ?? null;
+}
+
+/** Returns a new visit with no work, shoes or notes. */
+export function buildPlaceholderVisit(
+  fields: Pick<Visit, 'horseId' | 'date' | 'keepsDueDate' | 'origin'>,
+): RecordInput<'visit'> {
+  const emptyFields = { appointmentId: null, workPerHoof: NO_WORK, shoesUsed: [], notes: '', chargeNote: '' };
+  return { id: createId(), ...emptyFields, ...fields };
 }
 
 /** Lists the live photos of the visits, oldest first. */

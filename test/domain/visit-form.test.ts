@@ -81,3 +81,7 @@ describe('formatVisitGap', () => {
     expect(formatVisitGap('2026-03-01', date)).toBe(expectedText);
   });
 });
+
+test('a new visit that is older than the last one leaves the due date alone', () => {
+  expect(previewNextDueDate({ date: '2027-01-11', keepsDueDate: false }, '2027-03-01', 6)).toBe('2027-04-12');
+});

@@ -1,15 +1,10 @@
 import { listDueHorses } from '@/storage/due-horses';
-import {
-  assignPhotos,
-  getHorseSuggestions,
-  listVisitSummaries,
-  undoAssignment,
-  type Assignment,
-} from '@/storage/photo-assignment';
+import { assignPhotos, getHorseSuggestions, undoAssignment, type Assignment } from '@/storage/photo-assignment';
 import { createPhoto, listTrayPhotos } from '@/storage/photos';
 import { findRecord } from '@/storage/records/find';
 import { deleteRecords, updateRecords } from '@/storage/records/write';
 import type { Store } from '@/storage/store';
+import { listVisitSummaries } from '@/storage/visits';
 import { buildAppointment, buildClient, buildHorse, buildPhoto, buildVisit } from '../support/factories';
 import { openTestStore, type RecordInputs } from '../support/store';
 

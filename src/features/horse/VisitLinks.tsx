@@ -2,14 +2,14 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { VisitSummary } from '@/domain/visit-timeline';
 import { useFormatter } from '@/shared/format';
 import { sizes, spacing, useTheme } from '@/shared/theme';
 import { Text, Touchable } from '@/shared/ui';
-import type { VisitLink } from '@/storage/visit-details';
 
 interface VisitLinksProps {
-  earlierVisit: VisitLink | null;
-  laterVisit: VisitLink | null;
+  earlierVisit: VisitSummary | null;
+  laterVisit: VisitSummary | null;
   onSelect(visitId: string): void;
 }
 
@@ -23,7 +23,7 @@ export function VisitLinks({ earlierVisit, laterVisit, onSelect }: VisitLinksPro
 }
 
 interface VisitLinkButtonProps extends Pick<VisitLinksProps, 'onSelect'> {
-  visit: VisitLink;
+  visit: VisitSummary;
   isLater: boolean;
 }
 

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { sortByName } from '@/domain/search';
 import { useLocalDay } from '@/queries/account-context';
 import { useStoreQuery, useStoreWrite } from '@/queries/store-query';
 import { syncReportQueries } from '@/queries/sync-report';
@@ -11,7 +12,11 @@ export function MoveVisitButton({ visitId }: { visitId: string }): ReactElement 
   const [isChoosing, setIsChoosing] = useState(false);
   const { data: horses = [] } = useStoreQuery(syncReportQueries.horses(useLocalDay()));
   const move = useStoreWrite(moveOrphanedVisit, { onSuccess: () => toaster.show({ message: 'Visit moved' }) });
-  const options = horses.map(({ id, name, clientName }) => ({ value: id, label: name, description: clientName }));
+  const options = sortByName(horses).map(({ id, name, clientName }) => ({
+    value: id,
+    label: name,
+    description: clientName,
+  }));
   return (
     <>
       <Button label="Move to another horse" isCompact onPress={guardWrite(() => setIsChoosing(true))} />
@@ -19,7 +24,7 @@ export function MoveVisitButton({ visitId }: { visitId: string }): ReactElement 
         isOpen={isChoosing}
         title="Move visit to"
         searchPlaceholder="Horse or client"
-        options={options.sort((left, right) => left.label.localeCompare(right.label))}
+        options={options}
         onClose={() => setIsChoosing(false)}
         onSelect={(horseId) => move.mutate({ visitId, horseId })}
       />

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { TOMBSTONE_RETENTION_DAYS } from '@/domain/records';
 import { useAccount } from '@/queries/account-context';
 import { useStoreWrite } from '@/queries/store-query';
 import { Button, ButtonRow, ConfirmSheet, Text } from '@/shared/ui';
@@ -9,7 +10,7 @@ import { MoveVisitButton } from './MoveVisitButton';
 
 const REFUSAL_REASONS: Record<string, string> = {
   subscription_required: 'Made after your trial or subscription ended. It uploads as soon as you subscribe.',
-  record_purged: 'It was deleted on another device more than 30 days ago, so it can no longer be changed.',
+  record_purged: `It was deleted on another device more than ${TOMBSTONE_RETENTION_DAYS} days ago, so it can no longer be changed.`,
   parent_missing: 'The client or horse it belongs to is no longer in your book.',
 };
 

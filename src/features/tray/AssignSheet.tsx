@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { getDueDateAfterVisit } from '@/domain/photo-assignment';
 import type { Photo } from '@/domain/records';
+import { previewNextDueDate } from '@/domain/visit-form';
 import { useStoreWrite } from '@/queries/store-query';
 import { formatCount, useFormatter } from '@/shared/format';
 import { Button, Sheet, Skeleton, SwitchRow, Text, toaster } from '@/shared/ui';
@@ -28,7 +28,11 @@ export function AssignSheet({ photos, isOpen, onClose, onAssigned }: AssignSheet
 
   const photoCountText = formatCount(photos.length, 'photo');
   const isNewVisit = visit?.kind === 'new' && !horse?.archived;
-  const newDueText = horse && isNewVisit ? `Next due ${formatLongDate(getDueDateAfterVisit(horse, visit.date))}` : null;
+  const newDueDate =
+    horse &&
+    isNewVisit &&
+    previewNextDueDate({ date: visit.date, keepsDueDate: false }, horse.lastVisitDate, horse.intervalWeeks);
+  const newDueText = newDueDate ? `Next due ${formatLongDate(newDueDate)}` : null;
   const keptDueText = horse?.nextDueDate ? `Still due ${formatLongDate(horse.nextDueDate)}` : 'No due date yet';
 
   function submitAssignment(): void {

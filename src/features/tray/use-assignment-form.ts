@@ -5,10 +5,10 @@ import {
   getInitialSectionChoice,
   type SectionChoice,
   type VisitChoice,
-  type VisitSummary,
 } from '@/domain/photo-assignment';
 import type { Photo } from '@/domain/records';
 import { toLocalDate } from '@/domain/time-zones';
+import type { VisitSummary } from '@/domain/visit-timeline';
 import { useLocalDay } from '@/queries/account-context';
 import { assignmentQueries } from '@/queries/photo-assignment';
 import { useStoreQuery } from '@/queries/store-query';

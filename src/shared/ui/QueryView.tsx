@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import type { ReactNode } from 'react';
+import { TOMBSTONE_RETENTION_DAYS } from '@/domain/records';
 import { EmptyState } from './EmptyState';
 import { ErrorState } from './ErrorState';
 import { Skeleton } from './Skeleton';
@@ -32,7 +33,7 @@ export function QueryView<Data>({
         icon={Trash2}
         tone="neutral"
         title={`This ${recordName} has been deleted`}
-        message="It may have been deleted on another device. Recently deleted, in Settings, keeps it for 30 days."
+        message={`It may have been deleted on another device. Recently deleted, in Settings, keeps it for ${TOMBSTONE_RETENTION_DAYS} days.`}
       />,
     );
   }
