@@ -27,7 +27,7 @@ export interface ApiSession {
   onExpired(): void;
 }
 
-export function toRequestError(status: number, body: unknown): ApiError | ConnectionError {
+function toRequestError(status: number, body: unknown): ApiError | ConnectionError {
   const { code, message } = (body ?? {}) as { code?: unknown; message?: unknown };
   if (typeof code === 'string') return new ApiError(status, code, String(message));
   return new ConnectionError(`response with status ${status} has no error code`);

@@ -3,7 +3,7 @@ import { clampNumber, rotateUnitPoint, type PhotoShape, type Point } from './pho
 import type { Stroke } from './records';
 
 export const MAX_STROKE_COUNT = 200;
-export const MAX_POINT_COUNT = 1000;
+const MAX_POINT_COUNT = 1000;
 export const MAX_LABEL_LENGTH = 40;
 
 /** In markup units, like `MIN_SHAPE_LENGTH`. */

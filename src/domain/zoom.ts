@@ -1,7 +1,7 @@
 import { clampNumber, type Point } from './photo-geometry';
 import type { ImageSize } from './photos';
 
-export const MAX_ZOOM_SCALE = 6;
+const MAX_ZOOM_SCALE = 6;
 
 /** Content is scaled about the frame's centre, then translated by `x` and `y` points. */
 export interface ZoomTransform extends Point {

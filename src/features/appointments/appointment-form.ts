@@ -1,5 +1,5 @@
 import Joi from 'joi';
-import type { Control, UseFormReturn } from 'react-hook-form';
+import type { UseFormReturn } from 'react-hook-form';
 import { MAX_APPOINTMENT_HORSE_COUNT, MAX_DURATION_MIN, MIN_DURATION_MIN } from '@/domain/appointments';
 import { MAX_NOTES_LENGTH } from '@/domain/records';
 import { createTextSchema } from '@/shared/forms';
@@ -7,7 +7,6 @@ import type { AppointmentValues } from '@/storage/appointment-draft';
 
 export type ValidAppointmentValues = AppointmentValues & { clientId: string };
 export type AppointmentForm = UseFormReturn<AppointmentValues, unknown, ValidAppointmentValues>;
-export type AppointmentControl = Control<AppointmentValues, unknown, ValidAppointmentValues>;
 
 export const appointmentSchema = Joi.object<ValidAppointmentValues>({
   clientId: Joi.string().messages({ 'string.base': 'Choose a client.' }),

@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import {
-  ChipGroup,
   DateField,
   SelectField,
   Stepper,
   SwitchRow,
   TextField,
   TimeField,
-  type ChipGroupProps,
   type DateFieldProps,
   type SelectFieldProps,
   type StepperProps,
@@ -94,22 +92,4 @@ export function FormSelectField<Values extends FieldValues, Output>({
 }: Bound<SelectFieldProps<string | number>, Values, Output>): ReactElement {
   const { field, fieldState } = useController({ control, name });
   return <SelectField {...props} value={field.value} error={fieldState.error?.message} onChange={field.onChange} />;
-}
-
-/** A field that holds an array makes a multiple choice, in which each chip toggles its value. */
-export function FormChipGroup<Values extends FieldValues, Output>({
-  control,
-  name,
-  ...props
-}: Bound<ChipGroupProps<string | number>, Values, Output>): ReactElement {
-  const { field, fieldState } = useController({ control, name });
-  const selection: ChipGroupProps<string | number>['value'] = field.value;
-
-  function selectValue(value: string | number): void {
-    if (!Array.isArray(selection)) field.onChange(value);
-    else if (selection.includes(value)) field.onChange(selection.filter((selected) => selected !== value));
-    else field.onChange([...selection, value]);
-  }
-
-  return <ChipGroup {...props} value={selection} error={fieldState.error?.message} onSelect={selectValue} />;
 }

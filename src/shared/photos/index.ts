@@ -1,4 +1,3 @@
-export { usePhotoSource } from '@/queries/photos';
 export * from './PhotoBadge';
 export * from './PhotoImage';
 export * from './PhotoPlaceholder';

@@ -1,6 +1,5 @@
 export { DueHorseRow } from './DueHorseRow';
 export { DueText } from './DueText';
-export { HandlingWarnings } from './HandlingWarnings';
 export { useIsNarrowScreen } from './narrow-screen';
 export { createHorseSection, PlanningList, type PlanningItem } from './PlanningList';
 export { formatStopStatus } from './stop-status';
