@@ -1,7 +1,7 @@
 import { indexById } from './collections';
 import type { DueState } from './due-dates';
 import type { Client, Horse } from './records';
-import { createSearchMatcher, normaliseForSearch, sortByName } from './search';
+import { createSearchMatcher, normalizeForSearch, sortByName } from './search';
 
 type ListedClient = Pick<Client, 'id' | 'name' | 'town'>;
 type ListedHorse = Pick<Horse, 'clientId' | 'name' | 'archived'> & Pick<DueState, 'status'>;
@@ -21,12 +21,12 @@ export interface ClientMatch {
 }
 
 function getSectionLetter(name: string): string {
-  const [character = ''] = normaliseForSearch(name);
+  const [character = ''] = normalizeForSearch(name);
   return character.toUpperCase() === character ? '#' : character.toUpperCase();
 }
 
 /** Returns one summary per client, in alphabetical order. */
-export function summariseClients(clients: readonly ListedClient[], horses: readonly ListedHorse[]): ClientSummary[] {
+export function summarizeClients(clients: readonly ListedClient[], horses: readonly ListedHorse[]): ClientSummary[] {
   const summaries = sortByName(clients).map(({ id, name, town }): ClientSummary => {
     return { id, name, town, letter: getSectionLetter(name), horseNames: [], archivedHorseNames: [], overdueCount: 0 };
   });
@@ -44,10 +44,10 @@ export function summariseClients(clients: readonly ListedClient[], horses: reado
 export function createClientSearch(clients: readonly ClientSummary[]): (query: string) => ClientMatch[] {
   const entries = clients.map((client) => ({
     client,
-    text: normaliseForSearch(`${client.name} ${client.town}`),
+    text: normalizeForSearch(`${client.name} ${client.town}`),
     horses: [...client.horseNames, ...client.archivedHorseNames].map((name) => ({
       name,
-      text: normaliseForSearch(name),
+      text: normalizeForSearch(name),
     })),
   }));
   return (query) => {

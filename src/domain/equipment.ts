@@ -1,4 +1,4 @@
-import { normaliseForSearch } from './search';
+import { normalizeForSearch } from './search';
 
 export const MAX_EQUIPMENT_COUNT = 100;
 
@@ -16,5 +16,5 @@ export const SUGGESTED_EQUIPMENT = [
 
 /** Ignores case, accents and spacing. */
 export function hasEquipmentItem(equipment: readonly string[], name: string): boolean {
-  return equipment.map(normaliseForSearch).includes(normaliseForSearch(name));
+  return equipment.map(normalizeForSearch).includes(normalizeForSearch(name));
 }

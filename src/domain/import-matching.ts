@@ -1,7 +1,7 @@
 import { groupBy } from './collections';
 import type { CalendarDate } from './dates';
 import type { ClientFields, HorseFields } from './records';
-import { normaliseForSearch } from './search';
+import { normalizeForSearch } from './search';
 
 export interface ImportedHorse extends Omit<HorseFields, 'clientId'> {
   lastShodDate: CalendarDate | null;
@@ -36,7 +36,7 @@ interface Profile<Client> {
 
 /** Ignores case, accents, spacing, full stops and apostrophes. */
 export function getMatchKey(text: string): string {
-  return normaliseForSearch(text).replace(/[ .]/g, '');
+  return normalizeForSearch(text).replace(/[ .]/g, '');
 }
 
 function buildProfile<Client extends ComparableClient>(client: Client): Profile<Client> {

@@ -13,7 +13,7 @@ const REPLACEMENTS: Record<string, string> = {
 const REPLACEMENT_PATTERN = new RegExp(`[${Object.keys(REPLACEMENTS).join('')}]`, 'g');
 
 /** Returns `text` in lower case, without accents, apostrophes or extra spaces. The result also serves as a sort key. */
-export function normaliseForSearch(text: string): string {
+export function normalizeForSearch(text: string): string {
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')
@@ -23,16 +23,16 @@ export function normaliseForSearch(text: string): string {
     .trim();
 }
 
-/** Returns a predicate that accepts a result of `normaliseForSearch` when it contains every word of `query`. */
-export function createSearchMatcher(query: string): (normalisedText: string) => boolean {
-  const words = normaliseForSearch(query).split(' ');
-  return (normalisedText) => words.every((word) => normalisedText.includes(word));
+/** Returns a predicate that accepts a result of `normalizeForSearch` when it contains every word of `query`. */
+export function createSearchMatcher(query: string): (normalizedText: string) => boolean {
+  const words = normalizeForSearch(query).split(' ');
+  return (normalizedText) => words.every((word) => normalizedText.includes(word));
 }
 
 /** Sorts alphabetically, ignoring case and accents. It avoids `localeCompare`, which is slow on Hermes. */
 export function sortByName<Item extends { name: string }>(items: readonly Item[]): Item[] {
   return items
-    .map((item) => ({ item, sortKey: normaliseForSearch(item.name) }))
+    .map((item) => ({ item, sortKey: normalizeForSearch(item.name) }))
     .sort((first, second) => Number(first.sortKey > second.sortKey) - Number(first.sortKey < second.sortKey))
     .map(({ item }) => item);
 }

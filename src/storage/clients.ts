@@ -1,5 +1,5 @@
 import { and, eq, gte } from 'drizzle-orm';
-import { summariseClients, type ClientSummary } from '@/domain/client-list';
+import { summarizeClients, type ClientSummary } from '@/domain/client-list';
 import { getDayRange } from '@/domain/dates';
 import type { Client } from '@/domain/records';
 import { sortByName } from '@/domain/search';
@@ -34,7 +34,7 @@ export async function listClientNames(db: Database): Promise<ClientName[]> {
 }
 
 export async function listClientSummaries(db: Database, day: LocalDay): Promise<ClientSummary[]> {
-  return summariseClients(await selectClientNames(db), await listDueHorses(db, day));
+  return summarizeClients(await selectClientNames(db), await listDueHorses(db, day));
 }
 
 export async function findClientDetail(db: Database, clientId: string, day: LocalDay): Promise<ClientDetail | null> {

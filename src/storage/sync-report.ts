@@ -23,7 +23,7 @@ export interface SyncReport {
   /** The most recently changed of the `waitingCount` records. */
   waitingChanges: ListedChange[];
   waitingCount: number;
-  refusedChanges: FlaggedChange[];
+  rejectedChanges: FlaggedChange[];
   notices: FlaggedChange[];
   replacedEdits: ReplacedEdit[];
 }
@@ -38,14 +38,14 @@ export async function getSyncReport(db: Database): Promise<SyncReport> {
   return {
     waitingChanges: await attachSubjects(db, waitingKeys.slice(0, MAX_LISTED_WAITING_COUNT)),
     waitingCount: waitingKeys.length,
-    refusedChanges: await listRefusedChanges(db),
+    rejectedChanges: await listRejectedChanges(db),
     notices: await listNotices(db),
     replacedEdits: await listReplacedEdits(db),
   };
 }
 
 /** Lists each record with a rejected op once, with its latest reason. */
-export async function listRefusedChanges(db: Database): Promise<FlaggedChange[]> {
+export async function listRejectedChanges(db: Database): Promise<FlaggedChange[]> {
   const ops = await listRejectedOps(db);
   const changes = ops.map(({ entity, entityId, rejectionCode }) => ({ entity, entityId, code: String(rejectionCode) }));
   return attachSubjects(db, [...new Map(changes.map((change) => [change.entityId, change])).values()]);

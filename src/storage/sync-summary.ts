@@ -4,7 +4,7 @@ import { countUploadsWithoutOp } from './photo-uploads';
 import { countPendingRecords } from './queue/read-queue';
 import { listReplacedEdits } from './replaced-edits';
 import { getPullState } from './replica/pull-state';
-import { listNotices, listRefusedChanges } from './sync-report';
+import { listNotices, listRejectedChanges } from './sync-report';
 
 export interface SyncSummary {
   /** Records with something still to upload. */
@@ -16,7 +16,7 @@ export interface SyncSummary {
 }
 
 export async function getSyncSummary(db: Database): Promise<SyncSummary> {
-  const attentionItems = [await listRefusedChanges(db), await listReplacedEdits(db), await listNotices(db)];
+  const attentionItems = [await listRejectedChanges(db), await listReplacedEdits(db), await listNotices(db)];
   const { lastSyncedAt } = await getPullState(db);
   const pendingCount = (await countPendingRecords(db)) + (await countUploadsWithoutOp(db));
   return { pendingCount, attentionCount: attentionItems.flat().length, lastSyncedAt };

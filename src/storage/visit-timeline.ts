@@ -2,7 +2,7 @@ import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { groupBy } from '@/domain/collections';
 import type { CalendarDate } from '@/domain/dates';
 import type { Photo, Shoe } from '@/domain/records';
-import { createSearchMatcher, normaliseForSearch } from '@/domain/search';
+import { createSearchMatcher, normalizeForSearch } from '@/domain/search';
 import { NO_TIMELINE_FILTER, sortPhotosByHoof, type TimelineEntry, type TimelineFilter } from '@/domain/visit-timeline';
 import { isLive, isOneOf } from './conditions';
 import type { Database } from './database';
@@ -44,7 +44,7 @@ async function getSearchCondition(db: Database, horseId: string, searchText: str
   const rows = await db.select({ id, notes, chargeNote }).from(visits).where(isVisitOfHorse(horseId));
   const matchesSearch = createSearchMatcher(searchText);
   const matchingIds = rows
-    .filter((row) => matchesSearch(normaliseForSearch(`${row.notes} ${row.chargeNote}`)))
+    .filter((row) => matchesSearch(normalizeForSearch(`${row.notes} ${row.chargeNote}`)))
     .map((row) => row.id);
   return isOneOf(visits.id, matchingIds);
 }

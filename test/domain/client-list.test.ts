@@ -1,4 +1,4 @@
-import { createClientSearch, summariseClients } from '@/domain/client-list';
+import { createClientSearch, summarizeClients } from '@/domain/client-list';
 
 const CLIENTS = [
   { id: 'zoe', name: 'Zoë Hart', town: 'Upton' },
@@ -13,7 +13,7 @@ const HORSES = [
   { clientId: 'ada', name: 'Bluebell', archived: false, status: 'notDue' },
 ] as const;
 
-const summaries = summariseClients(CLIENTS, HORSES);
+const summaries = summarizeClients(CLIENTS, HORSES);
 const searchClients = createClientSearch(summaries);
 
 test('clients are sorted and lettered ignoring case and accents', () => {

@@ -1,4 +1,4 @@
-import { createSearchMatcher, normaliseForSearch } from '@/domain/search';
+import { createSearchMatcher, normalizeForSearch } from '@/domain/search';
 
 test.each([
   ['zoe', 'Zoë Hart', true],
@@ -10,5 +10,5 @@ test.each([
   ['hart ledbury', 'Zoë Hart Upton', false],
   ['%', 'Zoë Hart', false],
 ])('the query %p against %p gives %p', (query, text, expected) => {
-  expect(createSearchMatcher(query)(normaliseForSearch(text))).toBe(expected);
+  expect(createSearchMatcher(query)(normalizeForSearch(text))).toBe(expected);
 });

@@ -39,7 +39,7 @@ interface AppointmentEditorProps {
 
 interface SaveRequest {
   values: ValidAppointmentValues;
-  allowsOverlap: boolean;
+  isOverlapAllowed: boolean;
 }
 
 export function AppointmentEditor(props: AppointmentEditorProps): ReactElement {
@@ -54,12 +54,12 @@ export function AppointmentEditor(props: AppointmentEditorProps): ReactElement {
   const isNew = appointmentId === null;
 
   /** Returns the appointments that stopped the save. An overlap that was accepted earlier does not stop it again. */
-  async function saveAppointment(transaction: Transaction, { values, allowsOverlap }: SaveRequest): Promise<Stop[]> {
+  async function saveAppointment(transaction: Transaction, { values, isOverlapAllowed }: SaveRequest): Promise<Stop[]> {
     const { date, time, ...fields } = values;
     const start = fromWallClock({ date, time }, formatter.timeZone);
     const hasMoved = date !== initialValues.date || time !== initialValues.time;
     const takesNewSlot = isNew || hasMoved || dirtyFields.durationMin || initialValues.status === 'cancelled';
-    if (!allowsOverlap && takesNewSlot && fields.status !== 'cancelled') {
+    if (!isOverlapAllowed && takesNewSlot && fields.status !== 'cancelled') {
       const stops = await listOverlappingStops(transaction.db, { id, start, durationMin: fields.durationMin });
       if (stops.length > 0) return stops;
     }
@@ -78,7 +78,8 @@ export function AppointmentEditor(props: AppointmentEditorProps): ReactElement {
       guard.leave();
     },
   });
-  const submitForm = (allowsOverlap: boolean) => void form.handleSubmit((values) => save({ values, allowsOverlap }))();
+  const submitForm = (isOverlapAllowed: boolean) =>
+    void form.handleSubmit((values) => save({ values, isOverlapAllowed }))();
 
   return (
     <Screen

@@ -1,6 +1,6 @@
 import { getAllCountries, getAllTimezones, getCountry, getTimezone, type Timezone } from 'countries-and-timezones';
 import { isSupportedCountry } from 'libphonenumber-js';
-import { normaliseForSearch } from '@/domain/search';
+import { normalizeForSearch } from '@/domain/search';
 import type { SheetOption } from '@/shared/ui';
 
 export function getRegionName(regionCode: string): string {
@@ -15,7 +15,7 @@ export function getTimeZoneName(timeZone: string): string {
 /** Sorts by label, with the options that `isPreferred` accepts first. */
 function sortOptions(options: SheetOption<string>[], isPreferred: (value: string) => boolean): SheetOption<string>[] {
   return options
-    .map((option) => ({ option, sortKey: `${isPreferred(option.value) ? 0 : 1}${normaliseForSearch(option.label)}` }))
+    .map((option) => ({ option, sortKey: `${isPreferred(option.value) ? 0 : 1}${normalizeForSearch(option.label)}` }))
     .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
     .map(({ option }) => option);
 }

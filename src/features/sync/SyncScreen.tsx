@@ -9,7 +9,7 @@ import { Button, Header, QueryView, Screen, toaster } from '@/shared/ui';
 import { CardSection } from './CardSection';
 import { NoticeCard } from './NoticeCard';
 import { PhotoUploads } from './PhotoUploads';
-import { RefusedChangeCard } from './RefusedChangeCard';
+import { RejectedChangeCard } from './RejectedChangeCard';
 import { ReplacedEditCard } from './ReplacedEditCard';
 import { SyncStatusCard } from './SyncStatusCard';
 import { WaitingChanges } from './WaitingChanges';
@@ -41,9 +41,9 @@ export function SyncScreen(): ReactElement {
             <CardSection
               title="Not accepted"
               explanation="These changes are still on this phone only."
-              items={report.refusedChanges}
+              items={report.rejectedChanges}
             >
-              {(change) => <RefusedChangeCard key={change.entityId} change={change} />}
+              {(change) => <RejectedChangeCard key={change.entityId} change={change} />}
             </CardSection>
             <CardSection
               title="Replaced edits"

@@ -1,5 +1,5 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { normaliseForSearch } from '@/domain/search';
+import { normalizeForSearch } from '@/domain/search';
 import { Button } from './Button';
 import { Sheet, type SheetProps } from './Sheet';
 import { Text } from './Text';
@@ -33,7 +33,7 @@ export function ConfirmSheet({
   const [typedText, setTypedText] = useState('');
   if (!sheetProps.isOpen && typedText !== '') setTypedText('');
   const isConfirmable =
-    confirmationText === undefined || normaliseForSearch(typedText) === normaliseForSearch(confirmationText);
+    confirmationText === undefined || normalizeForSearch(typedText) === normalizeForSearch(confirmationText);
   return (
     <Sheet
       {...sheetProps}

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { createSearchMatcher, normaliseForSearch } from '@/domain/search';
+import { createSearchMatcher, normalizeForSearch } from '@/domain/search';
 import { sizes, useTheme } from '@/shared/theme';
 import { ListRow, type ListRowProps } from './ListRow';
 import type { Option } from './option';
@@ -76,7 +76,7 @@ interface SearchableOptionsProps<Value> {
 function SearchableOptions<Value>({ options, placeholder, renderOption }: SearchableOptionsProps<Value>): ReactElement {
   const [query, setQuery] = useState('');
   const searchTexts = useMemo(
-    () => options.map((option) => normaliseForSearch(`${option.label} ${option.description ?? ''}`)),
+    () => options.map((option) => normalizeForSearch(`${option.label} ${option.description ?? ''}`)),
     [options],
   );
   const isMatch = createSearchMatcher(query);

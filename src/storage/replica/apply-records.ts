@@ -7,16 +7,16 @@ import { getEntityTable } from '@/storage/records/entities';
 import { provisionalDeletions, staleRecords, syncOps } from '@/storage/schema/sync';
 import type { Transaction } from '@/storage/store';
 
-/** Deletes the entries for `ids` from a table of marks, which is usually empty. */
-async function clearMarks(
+/** Deletes the entries for `ids` from a table of record keys, which is usually empty. */
+async function deleteRecordKeys(
   { db }: Transaction,
   table: typeof provisionalDeletions | typeof staleRecords,
   entity: Entity,
   ids: string[],
 ): Promise<void> {
   const hasEntity = eq(table.entity, entity);
-  const hasMarks = await db.select({ id: table.entityId }).from(table).where(hasEntity).limit(1).get();
-  if (hasMarks) await db.delete(table).where(and(hasEntity, isOneOf(table.entityId, ids)));
+  const hasEntries = await db.select({ id: table.entityId }).from(table).where(hasEntity).limit(1).get();
+  if (hasEntries) await db.delete(table).where(and(hasEntity, isOneOf(table.entityId, ids)));
 }
 
 /** Stores the server's version of each record, except where the device has a queued op for it. */
@@ -38,8 +38,8 @@ export async function applyServerRecords(
   const settledRecords = records.filter(({ id }) => !pendingIds.has(id));
   const settledIds = settledRecords.map(({ id }) => id);
   await upsertRows(transaction, getEntityTable(entity), settledRecords);
-  await clearMarks(transaction, provisionalDeletions, entity, settledIds);
-  await clearMarks(transaction, staleRecords, entity, settledIds);
+  await deleteRecordKeys(transaction, provisionalDeletions, entity, settledIds);
+  await deleteRecordKeys(transaction, staleRecords, entity, settledIds);
 }
 
 /** Removes the rows of records that the server does not have, except where the device has a queued op for one. */

@@ -11,7 +11,7 @@ export interface PhotoCache {
   /** Downloads the file if this device has none. Never rejects. */
   getSource(photo: Pick<Photo, 'id' | 'remotePath'>, size: PhotoSize): Promise<PhotoSource>;
   /** Marks the file as just used, or downloads it if it is missing. */
-  keepFile(photoId: string, size: PhotoSize): Promise<void>;
+  cacheFile(photoId: string, size: PhotoSize): Promise<void>;
   /** Removes the least recently used files over `maxByteCount`, but none of a photo that is waiting to upload. */
   evictFiles(maxByteCount: number): Promise<void>;
 }
@@ -35,7 +35,7 @@ export function createPhotoCache(context: PhotoContext, onDownloaded: () => void
     onDownloaded();
   }
 
-  async function keepFile(photoId: string, size: PhotoSize): Promise<void> {
+  async function cacheFile(photoId: string, size: PhotoSize): Promise<void> {
     const path = paths.getImagePath(photoId, size);
     if (await files.exists(path)) return files.setModifiedAt(path, clock.now());
     const download =
@@ -48,7 +48,7 @@ export function createPhotoCache(context: PhotoContext, onDownloaded: () => void
   async function loadSource(photo: Pick<Photo, 'id' | 'remotePath'>, size: PhotoSize): Promise<PhotoSource> {
     const path = paths.getImagePath(photo.id, size);
     if (photo.remotePath !== null || (await files.exists(path))) {
-      await keepFile(photo.id, size);
+      await cacheFile(photo.id, size);
       return { status: 'ready', uri: await files.getUri(path) };
     }
     const rawPath = paths.getRawPath(photo.id);
@@ -58,7 +58,7 @@ export function createPhotoCache(context: PhotoContext, onDownloaded: () => void
   }
 
   return {
-    keepFile,
+    cacheFile,
     getSource: (photo, size) =>
       loadSource(photo, size).catch((error: unknown) => ({
         status: error instanceof ConnectionError ? 'needsConnection' : 'failed',

@@ -20,13 +20,13 @@ export interface Prefetcher {
 export function createPrefetcher(context: PhotoContext, cache: PhotoCache): Prefetcher {
   const { clock, closeSignal, connectivity, store } = context;
   /** Files found or downloaded since launch. */
-  const keptKeys = new Set<string>();
+  const cachedKeys = new Set<string>();
 
   async function prefetchFile(photoId: string, size: PhotoSize): Promise<void> {
-    if (keptKeys.has(photoId + size)) return;
+    if (cachedKeys.has(photoId + size)) return;
     try {
-      await cache.keepFile(photoId, size);
-      keptKeys.add(photoId + size);
+      await cache.cacheFile(photoId, size);
+      cachedKeys.add(photoId + size);
     } catch (error) {
       // A file that the server refuses must not block the others; the next prefetch requests it again.
       if (error instanceof ConnectionError) throw error;

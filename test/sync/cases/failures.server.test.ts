@@ -55,7 +55,7 @@ test('case 11: one invalid op among 500 is refused alone', async () => {
   await syncInOrder(deviceA, deviceB);
 
   expect(await deviceB.listRows('client')).toHaveLength(1 + 499);
-  expect((await deviceA.getReport()).refusedChanges).toMatchObject([
+  expect((await deviceA.getReport()).rejectedChanges).toMatchObject([
     { entityId: clients[250].id, code: 'invalid_payload' },
   ]);
 });
@@ -189,7 +189,7 @@ test('work refused for a lapsed plan uploads by itself after subscribing', async
   await deviceA.update('horse', { id: horse.id, notes: 'Thin soles' });
   await expireEntitlement(account);
   await deviceA.sync();
-  expect((await deviceA.getReport()).refusedChanges).toMatchObject([{ code: 'subscription_required' }]);
+  expect((await deviceA.getReport()).rejectedChanges).toMatchObject([{ code: 'subscription_required' }]);
 
   await setEntitlement(account, {
     trialEndsAt: '2020-01-01T00:00:00.000Z',

@@ -8,15 +8,15 @@ import type { FlaggedChange } from '@/storage/sync-report';
 import { ChangeCard } from './ChangeCard';
 import { MoveVisitButton } from './MoveVisitButton';
 
-const REFUSAL_REASONS: Record<string, string> = {
+const REJECTION_REASONS: Record<string, string> = {
   subscription_required: 'Made after your trial or subscription ended. It uploads as soon as you subscribe.',
   record_purged: `It was deleted on another device more than ${TOMBSTONE_RETENTION_DAYS} days ago, so it can no longer be changed.`,
   parent_missing: 'The client or horse it belongs to is no longer in your book.',
 };
 
-const DEFAULT_REFUSAL_REASON = "Something in it couldn't be accepted. Open it, check it and save it again.";
+const DEFAULT_REJECTION_REASON = "Something in it couldn't be accepted. Open it, check it and save it again.";
 
-export function RefusedChangeCard({ change }: { change: FlaggedChange }): ReactElement {
+export function RejectedChangeCard({ change }: { change: FlaggedChange }): ReactElement {
   const { sync } = useAccount();
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const retry = useStoreWrite(retryRejectedOps, { onSuccess: sync.scheduleSync });
@@ -24,7 +24,7 @@ export function RefusedChangeCard({ change }: { change: FlaggedChange }): ReactE
   return (
     <ChangeCard subject={change.subject}>
       <Text variant="secondary" tone="danger">
-        {REFUSAL_REASONS[change.code] ?? DEFAULT_REFUSAL_REASON}
+        {REJECTION_REASONS[change.code] ?? DEFAULT_REJECTION_REASON}
       </Text>
       {change.entity === 'visit' && change.code === 'parent_missing' && <MoveVisitButton visitId={change.entityId} />}
       <ButtonRow>
