@@ -22,6 +22,7 @@ import {
   ButtonRow,
   EmptyState,
   Header,
+  ProfileSkeleton,
   QueryView,
   Screen,
   Skeleton,
@@ -95,6 +96,7 @@ function HorseDetail({ horseId }: { horseId: string }): ReactElement {
     <QueryView
       query={profileQuery}
       recordName="horse"
+      skeleton={<ProfileSkeleton />}
       renderFallback={(state) => <Screen header={<Header />}>{state}</Screen>}
     >
       {(profile) => {

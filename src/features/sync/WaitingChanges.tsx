@@ -13,9 +13,7 @@ export function WaitingChanges({ report: { waitingChanges, waitingCount } }: { r
   return (
     <>
       <SectionHeader title="Waiting to upload" />
-      {waitingCount === 0 && (
-        <ListRow icon={Check} title="Nothing waiting" subtitle="Every change made on this phone is backed up" />
-      )}
+      {waitingCount === 0 && <ListRow icon={Check} title="No changes waiting" />}
       {waitingChanges.map(({ entityId, subject }) => {
         const { icon, title, detail } = describeSubject(subject, formatter);
         const isDeletion = subject.record.deleted && subject.entity !== 'syncConflict';

@@ -1,9 +1,11 @@
 import { useEffect, useRef, type ReactElement } from 'react';
 import { Keyboard, Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { MAX_FONT_SCALE } from '@/shared/theme';
 import { IsOnCardContext } from './control-surface';
 import { useSheetPresentation } from './sheet-presentation';
 import { SheetPanel, type SheetPanelProps } from './SheetPanel';
+import { MaxFontScaleContext } from './Text';
 import { ToastHost } from './ToastHost';
 
 export interface SheetProps extends SheetPanelProps {
@@ -32,7 +34,9 @@ export function Sheet({ onDismissed, ...panelProps }: SheetProps): ReactElement 
     >
       <GestureHandlerRootView style={styles.root}>
         <IsOnCardContext value={false}>
-          <SheetPanel {...lastOpenProps} isOpen={isOpen} />
+          <MaxFontScaleContext value={MAX_FONT_SCALE}>
+            <SheetPanel {...lastOpenProps} isOpen={isOpen} />
+          </MaxFontScaleContext>
         </IsOnCardContext>
         {isOpen && <ToastHost placement="top" />}
       </GestureHandlerRootView>

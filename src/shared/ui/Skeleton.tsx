@@ -31,7 +31,29 @@ interface SkeletonBlockProps {
 }
 
 export function SkeletonBlock({ width, height, borderRadius = radius.control }: SkeletonBlockProps): ReactElement {
-  return <View style={{ width, height, borderRadius, backgroundColor: useTheme().colours.surface }} />;
+  return <View style={{ width, height, borderRadius, backgroundColor: useTheme().colours.divider }} />;
+}
+
+/** The shape of a client's or a horse's screen: an avatar and a name above cards. */
+export function ProfileSkeleton(): ReactElement {
+  const styles = useStyles();
+  return (
+    <Skeleton>
+      <View style={styles.profile}>
+        <View style={styles.identity}>
+          <SkeletonBlock width={56} height={56} borderRadius={radius.round} />
+          <View style={styles.lines}>
+            <SkeletonBlock width="50%" height={24} />
+            <SkeletonBlock width="80%" height={14} />
+          </View>
+        </View>
+        <SkeletonBlock height={68} borderRadius={radius.card} />
+        <SkeletonBlock height={68} borderRadius={radius.card} />
+        <SkeletonBlock width="35%" height={18} />
+        <SkeletonBlock height={140} borderRadius={radius.card} />
+      </View>
+    </Skeleton>
+  );
 }
 
 function SkeletonRow(): ReactElement {
@@ -56,5 +78,7 @@ const useStyles = createThemedStyles(({ colours }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colours.divider,
   },
+  profile: { gap: spacing.lg },
+  identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   lines: { flex: 1, gap: spacing.sm },
 }));

@@ -4,7 +4,7 @@ import { clientQueries } from '@/queries/clients';
 import { useStoreQuery, useStoreWrite } from '@/queries/store-query';
 import { useRetainedQuery } from '@/shared/forms';
 import type { ScreenProps } from '@/shared/navigation/routes';
-import { Button, Header, QueryView, Screen, toaster } from '@/shared/ui';
+import { Button, Header, ProfileSkeleton, QueryView, Screen, toaster } from '@/shared/ui';
 import { deleteClient, restoreClient, type ClientDetail } from '@/storage/clients';
 import { ClientHorses } from './ClientHorses';
 import { ClientInformation } from './ClientInformation';
@@ -65,6 +65,7 @@ export function ClientDetailScreen({ navigation, route }: ScreenProps<'ClientDet
     <QueryView
       query={isDeleting ? retainedQuery : query}
       recordName="client"
+      skeleton={<ProfileSkeleton />}
       renderFallback={(state) => <Screen header={<Header />}>{state}</Screen>}
     >
       {renderDetail}
