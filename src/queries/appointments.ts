@@ -12,6 +12,7 @@ import {
 } from '@/storage/appointment-draft';
 import { findNextAppointment, listOverlappingStops } from '@/storage/appointments';
 import { listDueHorses, type DueHorse, type LocalDay } from '@/storage/due-horses';
+import { findRecord } from '@/storage/records/find';
 import type { StoreQuery } from './store-query';
 
 export interface NextAppointmentOffer extends NextAppointment {
@@ -27,9 +28,10 @@ export const appointmentQueries = {
     key: ['appointments', 'draft', day, now, request],
     read: (db) => findAppointmentDraft(db, day, now, request),
   }),
-  horseChoices: (day: LocalDay, clientId: string): StoreQuery<DueHorse[]> => ({
+  /** The value is null when the client is deleted. */
+  horseChoices: (day: LocalDay, clientId: string): StoreQuery<DueHorse[] | null> => ({
     key: ['appointments', 'horses', day, clientId],
-    read: (db) => listDueHorses(db, day, { clientId }),
+    read: async (db) => (await findRecord(db, 'client', clientId)) && listDueHorses(db, day, { clientId }),
   }),
   schedule: (firstDate: CalendarDate): StoreQuery<Omit<Schedule, 'now'>> => ({
     key: ['appointments', 'schedule', firstDate],

@@ -88,7 +88,7 @@ export function AppointmentEditor(props: AppointmentEditorProps): ReactElement {
       contentStyle={styles.content}
     >
       {isDeleted && <DeletedRecordBanner recordName="appointment" />}
-      <ClientFields form={form} draft={draft} clients={clients} />
+      <ClientFields form={form} draft={draft} clients={clients} isNew={isNew} />
       <TimeFields form={form} appointmentId={id} clients={clients} initialDate={initialValues.date} isNew={isNew} />
       <FormTextField control={form.control} name="notes" label="Notes" multiline maxLength={MAX_NOTES_LENGTH} />
       <FormSelectField control={form.control} name="status" label="Status" options={STATUS_OPTIONS} />

@@ -1,39 +1,36 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { getDefaultDurationMin } from '@/domain/appointments';
 import { selectHorsesToBook } from '@/domain/booking-suggestions';
 import { countDaysBetween } from '@/domain/dates';
 import { useAccount, useLocalDay } from '@/queries/account-context';
-import { appointmentQueries } from '@/queries/appointments';
+import { recordQueries } from '@/queries/records';
 import { useStoreQuery } from '@/queries/store-query';
 import { formatCount, useFormatter } from '@/shared/format';
+import { DeletedRecordBanner, useRetainedQuery } from '@/shared/forms';
 import { Checkbox, FieldMessage, SectionHeader, SelectField, Text } from '@/shared/ui';
 import type { AppointmentDraft } from '@/storage/appointment-draft';
 import type { ClientName } from '@/storage/clients';
 import { listDueHorses, type DueHorse } from '@/storage/due-horses';
 import type { AppointmentForm } from './appointment-form';
+import { setHorseIds, useHorseChoices } from './use-horse-choices';
 
 interface ClientFieldsProps {
   form: AppointmentForm;
   draft: AppointmentDraft;
   clients: ClientName[];
+  isNew: boolean;
 }
 
-/** The duration follows the number of horses until the farrier sets another. */
-function setHorseIds(form: AppointmentForm, horseIds: string[]): void {
-  const previous = form.getValues();
-  if (previous.durationMin === getDefaultDurationMin(previous.horseIds.length)) {
-    form.setValue('durationMin', getDefaultDurationMin(horseIds.length), { shouldDirty: true });
-  }
-  form.setValue('horseIds', horseIds, { shouldDirty: true, shouldValidate: form.getFieldState('horseIds').invalid });
-}
-
-export function ClientFields({ form, draft, clients }: ClientFieldsProps): ReactElement {
+export function ClientFields({ form, draft, clients, isNew }: ClientFieldsProps): ReactElement {
   const { store } = useAccount();
   const day = useLocalDay();
   const { field, fieldState } = useController({ control: form.control, name: 'clientId' });
+  const clientQuery = useRetainedQuery(useStoreQuery(recordQueries.byId('client', field.value ?? '')));
+  const deletedClient = clientQuery.isDeleted ? clientQuery.data : null;
+  const clientChoices = deletedClient
+    ? [deletedClient, ...clients.filter(({ id }) => id !== deletedClient.id)]
+    : clients;
 
   async function selectClient(clientId: string): Promise<void> {
     if (clientId === field.value) return;
@@ -44,11 +41,12 @@ export function ClientFields({ form, draft, clients }: ClientFieldsProps): React
 
   return (
     <View>
+      {isNew && deletedClient && <DeletedRecordBanner recordName="client" />}
       <SelectField
         label="Client"
         placeholder="Who is it for?"
         searchPlaceholder="Search by name or town"
-        options={clients.map(({ id, name, town }) => ({ value: id, label: name, description: town }))}
+        options={clientChoices.map(({ id, name, town }) => ({ value: id, label: name, description: town }))}
         value={field.value}
         error={fieldState.error?.message}
         hint={draft.isClientFixed ? 'For another client, book a new appointment.' : undefined}
@@ -56,7 +54,7 @@ export function ClientFields({ form, draft, clients }: ClientFieldsProps): React
         onChange={(clientId) => void selectClient(clientId)}
       />
       {field.value !== null && (
-        <HorseChecklist form={form} clientId={field.value} loggedHorseIds={draft.loggedHorseIds} />
+        <HorseChecklist key={field.value} form={form} clientId={field.value} loggedHorseIds={draft.loggedHorseIds} />
       )}
     </View>
   );
@@ -69,16 +67,11 @@ interface HorseChecklistProps {
 }
 
 function HorseChecklist({ form, clientId, loggedHorseIds }: HorseChecklistProps): ReactElement {
-  const navigation = useNavigation();
   const { field, fieldState } = useController({ control: form.control, name: 'horseIds' });
-  const { data } = useStoreQuery(appointmentQueries.horseChoices(useLocalDay(), clientId));
-  const horses = data?.filter(({ id, archived }) => !archived || loggedHorseIds.includes(id));
+  const { horses, addHorse } = useHorseChoices(form, clientId, loggedHorseIds);
   return (
     <>
-      <SectionHeader
-        title="Horses"
-        action={{ label: 'Add horse', onPress: () => navigation.navigate('HorseForm', { clientId }) }}
-      />
+      <SectionHeader title="Horses" action={{ label: 'Add horse', onPress: addHorse }} />
       {horses?.length === 0 && <Text tone="secondary">This client has no horses yet.</Text>}
       {horses?.map((horse) => (
         <Checkbox

@@ -1,4 +1,4 @@
-import { act, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
 import { createFakeClock } from '../../fakes/clock';
 import { createFakeDevice } from '../../fakes/device';
 import { renderApp } from '../../support/render-app';
@@ -41,6 +41,22 @@ describe('the appointment form', () => {
     await press(/Pip/, 'checkbox');
 
     expect(await screen.findByText('Ends 09:45')).toBeOnTheScreen();
+  });
+
+  test('selects a horse that is added from the form', async () => {
+    await press('Add horse');
+    fireEvent.changeText(await screen.findByLabelText('Name'), 'Dot');
+    await press('Save horse');
+
+    expect(await screen.findByRole('checkbox', { name: /Dot/, checked: true })).toBeOnTheScreen();
+  });
+
+  test('an appointment shows "Pending" on the Hub until it syncs', async () => {
+    await press('Save appointment');
+    await screen.findByText(/^Booked ·/);
+    await press('Back');
+
+    expect(await screen.findByRole('button', { name: /Hannah Price.*Pending/ })).toBeOnTheScreen();
   });
 
   test('requires a horse', async () => {
