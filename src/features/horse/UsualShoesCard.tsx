@@ -2,11 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getShoeConfigId } from '@/domain/ids';
 import type { Shoe } from '@/domain/records';
 import { findShoe, formatHoofGroupLine, groupHoofLines, isShod, summarizeShoes } from '@/domain/shoes';
+import { usePendingIds } from '@/queries/sync';
 import { useWriteGuard } from '@/shared/navigation/subscribe-prompt';
 import { spacing, useTheme } from '@/shared/theme';
-import { Card, Horseshoe, Text } from '@/shared/ui';
+import { Card, Horseshoe, PendingBadge, Text } from '@/shared/ui';
 
 const EMPTY_TEXT = 'Set the usual shoes';
 
@@ -14,12 +16,14 @@ export function UsualShoesCard({ horseId, shoes }: { horseId: string; shoes: Sho
   const navigation = useNavigation();
   const guardWrite = useWriteGuard();
   const { colours } = useTheme();
+  const pendingIds = usePendingIds('shoeConfig');
+  const isPending = shoes.some(({ hoof }) => pendingIds.has(getShoeConfigId(horseId, hoof)));
   const shoeLines = summarizeShoes(shoes);
   const noteLines = groupHoofLines((hoof) => findShoe(shoes, hoof)?.notes ?? null).map(formatHoofGroupLine);
   const spokenText = [...shoeLines.map(formatHoofGroupLine), ...noteLines].join('. ');
   return (
     <Card
-      aria-label={`Shoes, ${spokenText || EMPTY_TEXT}`}
+      aria-label={`Shoes, ${spokenText || EMPTY_TEXT}${isPending ? ', Pending' : ''}`}
       onPress={guardWrite(() => navigation.navigate('ShoePicker', { horseId }))}
       style={styles.card}
     >
@@ -41,6 +45,7 @@ export function UsualShoesCard({ horseId, shoes }: { horseId: string; shoes: Sho
           </Text>
         )}
       </View>
+      {isPending && <PendingBadge style={styles.pending} />}
       <ChevronRight size={20} color={colours.textSecondary} />
     </Card>
   );
@@ -49,4 +54,5 @@ export function UsualShoesCard({ horseId, shoes }: { horseId: string; shoes: Sho
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   lines: { flex: 1 },
+  pending: { alignSelf: 'center' },
 });

@@ -6,9 +6,10 @@ import { addMinutes } from '@/domain/dates';
 import { isActiveStop, listUnloggedHorses } from '@/domain/stop-progress';
 import type { Stop } from '@/domain/stops';
 import { toLocalDate } from '@/domain/time-zones';
+import { usePendingIds } from '@/queries/sync';
 import { useFormatter } from '@/shared/format';
 import { spacing } from '@/shared/theme';
-import { Badge, Text } from '@/shared/ui';
+import { Badge, PendingBadge, Text } from '@/shared/ui';
 import { HandlingWarnings } from './HandlingWarnings';
 import { useIsNarrowScreen } from './narrow-screen';
 import { StopStatusBadge } from './StopStatusBadge';
@@ -21,6 +22,8 @@ export function StopDetails({ stop, badge }: { stop: Stop; badge?: ReactNode }):
   const { appointment, client, horses } = stop;
   const isBadgeBeside = !useIsNarrowScreen() && client.name.length <= MAX_BADGED_NAME_LENGTH;
   const statusBadge = badge ?? (appointment.status !== 'booked' && <StopStatusBadge stop={stop} />);
+  const isPending = usePendingIds('appointment').has(appointment.id);
+  const firstBadge = statusBadge || (isPending && <PendingBadge />);
   const tone = isActiveStop(stop) ? 'primary' : 'secondary';
   const address = [client.addressLine1, client.town].filter(Boolean).join(', ');
   const end = getSlotEnd(appointment);
@@ -36,7 +39,7 @@ export function StopDetails({ stop, badge }: { stop: Stop; badge?: ReactNode }):
         >
           {client.name}
         </Text>
-        {isBadgeBeside && !!statusBadge && <View style={styles.badgeBeside}>{statusBadge}</View>}
+        {isBadgeBeside && !!firstBadge && <View style={styles.badgeBeside}>{firstBadge}</View>}
       </View>
       {horses.length > 0 && (
         <Text variant="secondary" tone={tone} numberOfLines={3}>
@@ -53,7 +56,8 @@ export function StopDetails({ stop, badge }: { stop: Stop; badge?: ReactNode }):
           Ends {formatTime(end)} next day
         </Text>
       )}
-      {!isBadgeBeside && !!statusBadge && <View style={styles.badgeBelow}>{statusBadge}</View>}
+      {!isBadgeBeside && !!firstBadge && <View style={styles.badgeBelow}>{firstBadge}</View>}
+      {isPending && !!statusBadge && <PendingBadge style={styles.badgeBelow} />}
       {horses.length === 0 && appointment.status === 'booked' && (
         <Badge label="No horses booked" tone="danger" icon={TriangleAlert} style={styles.badgeBelow} />
       )}

@@ -20,7 +20,7 @@ test('a recent size is copied to the paired hoof', async () => {
   await pressButton('Copy to RF');
   await pressButton('Save shoes');
 
-  expect(await screen.findByRole('button', { name: 'Shoes, All four: Steel 1' })).toBeOnTheScreen();
+  expect(await screen.findByRole('button', { name: 'Shoes, All four: Steel 1, Pending' })).toBeOnTheScreen();
 });
 
 test('barefoot hides the size and the fittings', async () => {

@@ -2,12 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import Calendar from 'lucide-react-native/icons/calendar';
 import type { ReactElement } from 'react';
 import type { Stop } from '@/domain/stops';
+import { usePendingIds } from '@/queries/sync';
 import { formatDuration, joinDetails, useFormatter } from '@/shared/format';
-import { ListRow, SectionHeader } from '@/shared/ui';
+import { ListRow, PendingBadge, SectionHeader } from '@/shared/ui';
 
 export function UpcomingAppointments({ stops }: { stops: Stop[] }): ReactElement | null {
   const navigation = useNavigation();
   const formatter = useFormatter();
+  const pendingIds = usePendingIds('appointment');
   if (stops.length === 0) return null;
   return (
     <>
@@ -21,6 +23,7 @@ export function UpcomingAppointments({ stops }: { stops: Stop[] }): ReactElement
             horses.map(({ name }) => name).join(', ') || 'No horses',
             formatDuration(appointment.durationMin),
           ])}
+          trailing={pendingIds.has(appointment.id) && <PendingBadge />}
           hasChevron
           onPress={() => navigation.navigate('AppointmentDetail', { appointmentId: appointment.id })}
         />
