@@ -11,7 +11,7 @@ export function LoadoutProgress({ loadout }: { loadout: Loadout }): ReactElement
   const variant = useIsNarrowScreen() ? 'caption' : 'secondary';
   const { range, bookedHorses, checklist } = loadout;
   const tickedCount = checklist.filter(({ isTicked }) => isTicked).length;
-  const isComplete = tickedCount === checklist.length;
+  const isComplete = tickedCount === checklist.length && bookedHorses.every(({ shoes }) => shoes.length > 0);
   return (
     <View style={styles.container}>
       <View style={styles.labels}>

@@ -56,6 +56,7 @@ export function ReminderRow({ reminder, isInFlight, onSend }: ReminderRowProps):
       onPress: editClient,
     },
     noHorses: { label: 'Add', 'aria-label': `Add horses for ${client.name}`, onPress: editAppointment },
+    optedOut: { label: 'Change', 'aria-label': `Change reminders for ${client.name}`, onPress: editClient },
   };
   const button = buttons[state.kind];
   const problem = PROBLEMS[state.kind];

@@ -1,6 +1,7 @@
 import Joi from 'joi';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import type { Shoe } from '@/domain/records';
 import { areShoesEqual, completeShoes } from '@/domain/shoes';
 import { recordQueries } from '@/queries/records';
@@ -9,7 +10,8 @@ import { useStoreQuery, useStoreWrite } from '@/queries/store-query';
 import { useStoreSnapshot } from '@/queries/store-snapshot';
 import { DeletedRecordBanner, useDiscardGuard, useJoiForm } from '@/shared/forms';
 import type { ScreenProps } from '@/shared/navigation/routes';
-import { Button, Header, QueryView, Screen, toaster } from '@/shared/ui';
+import { spacing } from '@/shared/theme';
+import { Button, Header, QueryView, Screen, Text, toaster } from '@/shared/ui';
 import { saveShoeEdit } from '@/storage/shoe-configs';
 import { ShoeEditor } from './ShoeEditor';
 import { shoesSchema } from './shoes-schema';
@@ -51,8 +53,17 @@ function ShoePickerForm({ horse, shoes: storedShoes }: HorseShoes): ReactElement
       footer={<Button label="Save shoes" isLoading={save.isPending} onPress={() => void submit()} />}
     >
       {isDeleted && <DeletedRecordBanner recordName="horse" />}
+      {/* An import keeps a sheet's shoe columns in the horse's notes. */}
+      {storedShoes.length === 0 && horse.notes !== '' && (
+        <Text variant="secondary" tone="secondary" numberOfLines={6} style={styles.notes}>
+          <Text weight="semibold">Your notes</Text>
+          {`\n${horse.notes}`}
+        </Text>
+      )}
       <ShoeEditor shoes={field.value} onChange={field.onChange} />
       {guard.sheet}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ notes: { marginBottom: spacing.md } });

@@ -25,6 +25,16 @@ describe('the Reminders screen', () => {
     expect(await screen.findByRole('button', { name: 'Send to Ada Okoro' })).toBeOnTheScreen();
   });
 
+  test("an opted-out row opens the client's form", async () => {
+    const client = records.client.map((fields) => ({ ...fields, remindersOptIn: false }));
+    await renderApp({ records: { ...records, client } });
+    await press(/Tomorrow's reminders/);
+
+    await press('Change reminders for Ada Okoro');
+
+    expect(await screen.findByText('Edit client')).toBeOnTheScreen();
+  });
+
   describe('for a time that changed after the text', () => {
     const booking = { start: '2027-01-12T10:00:00.000Z', remindedByHandFor: '2027-01-12T09:00:00.000Z' };
     let device;
