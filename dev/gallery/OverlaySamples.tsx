@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { HOOVES } from '@/domain/hooves';
+import { HOOVES } from '@/domain/horses/hooves';
 import { Button, ChipGroup, ConfirmSheet, OptionSheet, Sheet, toaster } from '@/shared/ui';
 import { GalleryRow, GallerySection, showPressedToast } from './GallerySection';
 

@@ -1,7 +1,7 @@
 import { addDays, addMinutes, type Instant } from '@/domain/dates';
-import type { HoofView } from '@/domain/hooves';
+import type { HoofView } from '@/domain/horses/hooves';
+import { isShod } from '@/domain/horses/shoes';
 import type { PhotoFields, Stroke } from '@/domain/records';
-import { isShod } from '@/domain/shoes';
 import { fromWallClock } from '@/domain/time-zones';
 import type { GeneratorContext, SeedPhoto, SeedVisit } from './practice';
 import { getCyclicItem } from './random';

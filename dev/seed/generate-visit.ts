@@ -1,7 +1,7 @@
 import type { CalendarDate } from '@/domain/dates';
-import type { Hoof } from '@/domain/hooves';
+import type { Hoof } from '@/domain/horses/hooves';
+import { isShod } from '@/domain/horses/shoes';
 import type { HoofWork, Shoe } from '@/domain/records';
-import { isShod } from '@/domain/shoes';
 import type { GeneratorContext, SeedVisit } from './practice';
 import { getCyclicItem } from './random';
 import { PAYMENT_NOTES, SHOEING_NOTES, TRIM_NOTES } from './visit-notes';

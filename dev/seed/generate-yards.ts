@@ -1,7 +1,7 @@
 import { addDays } from '@/domain/dates';
-import { HOOVES, isFrontHoof } from '@/domain/hooves';
+import { HOOVES, isFrontHoof } from '@/domain/horses/hooves';
+import { isShod } from '@/domain/horses/shoes';
 import type { Shoe } from '@/domain/records';
-import { isShod } from '@/domain/shoes';
 import { CLIENT_PROFILES, type ClientProfile } from './client-profiles';
 import {
   COATS,

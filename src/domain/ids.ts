@@ -1,5 +1,5 @@
 import { v5, v7 } from 'uuid';
-import type { Hoof } from './hooves';
+import type { Hoof } from './horses/hooves';
 
 /** Namespace of the ids that two offline devices must agree on. Changing it would duplicate stored records. */
 const DERIVED_ID_NAMESPACE = '6f0c1f5e-8a52-4c0b-9d57-3b1e7a24c9d1';

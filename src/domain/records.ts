@@ -1,5 +1,5 @@
 import type { CalendarDate, Instant, TimeOfDay } from './dates';
-import type { Hoof, HoofSection, HoofView } from './hooves';
+import type { Hoof, HoofSection, HoofView } from './horses/hooves';
 
 export const MAX_SHORT_TEXT_LENGTH = 200;
 export const MAX_NOTES_LENGTH = 10_000;

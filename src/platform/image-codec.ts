@@ -1,4 +1,4 @@
-import type { ImageSize } from '@/domain/photos';
+import type { ImageSize } from '@/domain/photos/photos';
 
 export interface ImageCodec {
   /** Returns the upright size from the file's header, or null when the file is not a supported image. */

@@ -1,5 +1,5 @@
 import { FilterMode, ImageFormat, MipmapMode, Skia, type SkData } from '@shopify/react-native-skia';
-import type { ImageSize } from '@/domain/photos';
+import type { ImageSize } from '@/domain/photos/photos';
 import type { FileSystem } from './file-system';
 import type { ImageCodec } from './image-codec';
 

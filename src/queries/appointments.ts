@@ -1,17 +1,17 @@
-import type { TimeSlot } from '@/domain/appointments';
-import type { Schedule } from '@/domain/booking-suggestions';
+import type { TimeSlot } from '@/domain/appointments/appointments';
+import type { Schedule } from '@/domain/appointments/booking-suggestions';
+import type { NextAppointment } from '@/domain/appointments/next-appointment';
+import type { Stop } from '@/domain/appointments/stops';
 import type { CalendarDate, Instant } from '@/domain/dates';
-import type { NextAppointment } from '@/domain/next-appointment';
-import type { Stop } from '@/domain/stops';
-import { findAppointmentDetail, type AppointmentDetail } from '@/storage/appointment-detail';
+import { findAppointmentDetail, type AppointmentDetail } from '@/storage/appointments/appointment-detail';
 import {
   findAppointmentDraft,
   getSchedule,
   type AppointmentDraft,
   type DraftRequest,
-} from '@/storage/appointment-draft';
-import { findNextAppointment, listOverlappingStops } from '@/storage/appointments';
-import { listDueHorses, type DueHorse, type LocalDay } from '@/storage/due-horses';
+} from '@/storage/appointments/appointment-draft';
+import { findNextAppointment, listOverlappingStops } from '@/storage/appointments/appointments';
+import { listDueHorses, type DueHorse, type LocalDay } from '@/storage/horses/due-horses';
 import { findRecord } from '@/storage/records/find';
 import type { StoreQuery } from './store-query';
 

@@ -1,9 +1,15 @@
-import type { Block } from '@/domain/calendar-layout';
-import type { CalendarView } from '@/domain/calendar-periods';
+import type { Block } from '@/domain/appointments/calendar-layout';
+import type { CalendarView } from '@/domain/appointments/calendar-periods';
 import type { CalendarDate, DateRange } from '@/domain/dates';
-import { getDayAgenda, getMonthLoad, listBlocks, type DayAgenda, type MonthLoad } from '@/storage/calendar';
+import {
+  getDayAgenda,
+  getMonthLoad,
+  listBlocks,
+  type DayAgenda,
+  type MonthLoad,
+} from '@/storage/appointments/calendar';
 import { findDeviceValue, saveDeviceValue } from '@/storage/device-values';
-import type { LocalDay } from '@/storage/due-horses';
+import type { LocalDay } from '@/storage/horses/due-horses';
 import type { Transaction } from '@/storage/store';
 import type { StoreQuery } from './store-query';
 

@@ -1,4 +1,4 @@
-import type { ClientSummary } from '@/domain/client-list';
+import type { ClientSummary } from '@/domain/clients/client-list';
 import {
   findClientDetail,
   listClientNames,
@@ -6,7 +6,7 @@ import {
   type ClientDetail,
   type ClientName,
 } from '@/storage/clients';
-import type { LocalDay } from '@/storage/due-horses';
+import type { LocalDay } from '@/storage/horses/due-horses';
 import type { StoreQuery } from './store-query';
 
 export const clientQueries = {

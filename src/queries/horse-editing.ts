@@ -1,4 +1,4 @@
-import { findEditableHorse, type EditableHorse } from '@/storage/horse-editing';
+import { findEditableHorse, type EditableHorse } from '@/storage/horses/horse-editing';
 import type { StoreQuery } from './store-query';
 
 export const horseEditingQueries = {

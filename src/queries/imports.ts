@@ -1,6 +1,6 @@
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
 import type { Schemas } from '@/api/client';
-import type { ExistingClient } from '@/domain/import-matching';
+import type { ExistingClient } from '@/domain/imports/import-matching';
 import { listExistingClients } from '@/storage/imports';
 import { useAccount } from './account-context';
 import type { StoreQuery } from './store-query';

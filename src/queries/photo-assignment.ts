@@ -1,11 +1,11 @@
 import type { Instant } from '@/domain/dates';
-import { listDueHorses, type DueHorse, type LocalDay } from '@/storage/due-horses';
+import { listDueHorses, type DueHorse, type LocalDay } from '@/storage/horses/due-horses';
 import {
   findHorseWithVisits,
   getHorseSuggestions,
   type HorseSuggestions,
   type HorseWithVisits,
-} from '@/storage/photo-assignment';
+} from '@/storage/photos/photo-assignment';
 import type { StoreQuery } from './store-query';
 
 export const assignmentQueries = {

@@ -1,6 +1,6 @@
-import type { DatedPhoto, SectionSummary } from '@/domain/photo-comparison';
-import type { PhotoSection } from '@/domain/photos';
-import { listSectionHistory, listSectionSummaries } from '@/storage/photo-comparison';
+import type { DatedPhoto, SectionSummary } from '@/domain/photos/photo-comparison';
+import type { PhotoSection } from '@/domain/photos/photos';
+import { listSectionHistory, listSectionSummaries } from '@/storage/photos/photo-comparison';
 import { findRecord } from '@/storage/records/find';
 import type { StoreQuery } from './store-query';
 

@@ -1,4 +1,4 @@
-import { findPhotoDetails, listLivePhotoIds, type PhotoDetails } from '@/storage/photo-viewer';
+import { findPhotoDetails, listLivePhotoIds, type PhotoDetails } from '@/storage/photos/photo-viewer';
 import type { StoreQuery } from './store-query';
 
 export const photoViewerQueries = {

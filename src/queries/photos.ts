@@ -1,9 +1,9 @@
 import { useQuery } from '@tanstack/react-query';
 import { useStore } from 'zustand';
-import type { PhotoSize, PhotoSource, UploadState } from '@/domain/photos';
+import type { PhotoSize, PhotoSource, UploadState } from '@/domain/photos/photos';
 import type { Photo } from '@/domain/records';
-import { listPhotoUploads, type PhotoUpload } from '@/storage/photo-uploads';
-import { getTraySummary, listTrayPhotos, type TraySummary } from '@/storage/photos';
+import { listPhotoUploads, type PhotoUpload } from '@/storage/photos/photo-uploads';
+import { getTraySummary, listTrayPhotos, type TraySummary } from '@/storage/photos/photos';
 import { useAccount } from './account-context';
 import { useIsOnline } from './device-context';
 import { useStoreQuery, type StoreQuery } from './store-query';

@@ -1,9 +1,9 @@
 import type { DateRange } from '@/domain/dates';
-import type { DueLists } from '@/domain/due-lists';
-import type { Loadout } from '@/domain/loadout';
-import { getDueLists, type DueHorse, type LocalDay } from '@/storage/due-horses';
-import { getLoadout } from '@/storage/loadout';
-import { getHub, getRestOfWeek, type Hub, type RestOfWeek } from '@/storage/planning';
+import type { DueLists } from '@/domain/horses/due-lists';
+import type { Loadout } from '@/domain/loadout/loadout';
+import { getDueLists, type DueHorse, type LocalDay } from '@/storage/horses/due-horses';
+import { getLoadout } from '@/storage/planning/loadout';
+import { getHub, getRestOfWeek, type Hub, type RestOfWeek } from '@/storage/planning/planning';
 import type { StoreQuery } from './store-query';
 
 export const planningQueries = {

@@ -1,7 +1,7 @@
 import type { Entity, RecordByEntity, Settings } from '@/domain/records';
+import { findSettings } from '@/storage/account/settings';
 import { findDeviceValue } from '@/storage/device-values';
 import { findRecord } from '@/storage/records/find';
-import { findSettings } from '@/storage/settings';
 import type { StoreQuery } from './store-query';
 
 export const recordQueries = {

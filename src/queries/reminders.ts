@@ -1,10 +1,10 @@
 import { useMutation, useMutationState, type UseMutationOptions } from '@tanstack/react-query';
 import type { Schemas } from '@/api/client';
 import { addDays } from '@/domain/dates';
-import { EVENING_ALERT_DAY_COUNT } from '@/domain/evening-alerts';
-import type { Reminder } from '@/domain/reminders';
-import type { LocalDay } from '@/storage/due-horses';
-import { listReminders, listSyncedAppointmentIds, listTomorrowsReminders } from '@/storage/reminders';
+import { EVENING_ALERT_DAY_COUNT } from '@/domain/reminders/evening-alerts';
+import type { Reminder } from '@/domain/reminders/reminders';
+import { listReminders, listSyncedAppointmentIds, listTomorrowsReminders } from '@/storage/appointments/reminders';
+import type { LocalDay } from '@/storage/horses/due-horses';
 import type { Account } from '@/sync/account';
 import { useAccount } from './account-context';
 import type { StoreQuery } from './store-query';

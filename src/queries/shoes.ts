@@ -1,6 +1,6 @@
 import type { Horse, Shoe } from '@/domain/records';
+import { listHorseShoes, listRecentShoeSizes } from '@/storage/horses/shoe-configs';
 import { findRecord } from '@/storage/records/find';
-import { listHorseShoes, listRecentShoeSizes } from '@/storage/shoe-configs';
 import type { StoreQuery } from './store-query';
 
 export interface HorseShoes {

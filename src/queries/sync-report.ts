@@ -1,7 +1,7 @@
-import { listDueHorses, type DueHorse, type LocalDay } from '@/storage/due-horses';
+import { listDueHorses, type DueHorse, type LocalDay } from '@/storage/horses/due-horses';
 import type { ServerClock } from '@/storage/server-clock';
-import { listRecentDeletions, type Deletion } from '@/storage/recently-deleted';
-import { getSyncReport, type SyncReport } from '@/storage/sync-report';
+import { listRecentDeletions, type Deletion } from '@/storage/sync-reports/recently-deleted';
+import { getSyncReport, type SyncReport } from '@/storage/sync-reports/sync-report';
 import type { StoreQuery } from './store-query';
 
 export const syncReportQueries = {

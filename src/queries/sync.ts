@@ -4,7 +4,7 @@ import type { Entity } from '@/domain/records';
 import { getSyncStatus, type SyncStatus } from '@/domain/sync-status';
 import { listPendingIds } from '@/storage/queue/read-queue';
 import { getPullState } from '@/storage/replica/pull-state';
-import { getSyncSummary, type SyncSummary } from '@/storage/sync-summary';
+import { getSyncSummary, type SyncSummary } from '@/storage/sync-reports/sync-summary';
 import { useAccount } from './account-context';
 import { useIsOnline } from './device-context';
 import { useStoreQuery, type StoreQuery } from './store-query';

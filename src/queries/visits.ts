@@ -1,13 +1,13 @@
 import type { CalendarDate } from '@/domain/dates';
-import type { Hoof, HoofView } from '@/domain/hooves';
+import type { Hoof, HoofView } from '@/domain/horses/hooves';
 import type { Photo } from '@/domain/records';
-import type { VisitTarget } from '@/domain/visit-target';
-import type { TimelineFilter } from '@/domain/visit-timeline';
-import type { LocalDay } from '@/storage/due-horses';
-import { getLatestPhotoIds, listHoofHistory, type HoofHistoryEntry } from '@/storage/hoof-history';
-import { findHorseProfile, type HorseProfile } from '@/storage/horse-profile';
-import { findVisitDetails, type VisitDetails } from '@/storage/visit-details';
-import { listDraftPhotos } from '@/storage/visit-drafts';
+import type { VisitTarget } from '@/domain/visits/visit-target';
+import type { TimelineFilter } from '@/domain/visits/visit-timeline';
+import type { LocalDay } from '@/storage/horses/due-horses';
+import { findHorseProfile, type HorseProfile } from '@/storage/horses/horse-profile';
+import { getLatestPhotoIds, listHoofHistory, type HoofHistoryEntry } from '@/storage/photos/hoof-history';
+import { findVisitDetails, type VisitDetails } from '@/storage/visits/visit-details';
+import { listDraftPhotos } from '@/storage/visits/visit-drafts';
 import {
   findVisitFormContext,
   findVisitTarget,
@@ -15,8 +15,8 @@ import {
   type ExistingVisitFacts,
   type VisitFormContext,
   type VisitRequest,
-} from '@/storage/visit-form-context';
-import { getTimeline, type Timeline } from '@/storage/visit-timeline';
+} from '@/storage/visits/visit-form-context';
+import { getTimeline, type Timeline } from '@/storage/visits/visit-timeline';
 import type { StoreQuery } from './store-query';
 
 export const visitQueries = {

@@ -1,17 +1,17 @@
 import { and, eq, gte } from 'drizzle-orm';
-import { summarizeClients, type ClientSummary } from '@/domain/client-list';
+import type { Stop } from '@/domain/appointments/stops';
+import { summarizeClients, type ClientSummary } from '@/domain/clients/client-list';
 import { getDayRange } from '@/domain/dates';
 import type { Client } from '@/domain/records';
 import { sortByName } from '@/domain/search';
-import type { Stop } from '@/domain/stops';
 import { toInstantRange } from '@/domain/time-zones';
+import { listStopsWhere } from './appointments/stops';
 import { isLive } from './conditions';
 import type { Database } from './database';
-import { listDueHorses, type DueHorse, type LocalDay } from './due-horses';
+import { listDueHorses, type DueHorse, type LocalDay } from './horses/due-horses';
 import { findRecord } from './records/find';
 import { deleteRecords, restoreRecords, updateRecords, type RecordChange } from './records/write';
 import { appointments, clients } from './schema/records';
-import { listStopsWhere } from './stops';
 import type { Transaction } from './store';
 
 export type ClientName = Pick<Client, 'id' | 'name' | 'town'>;

@@ -1,11 +1,11 @@
 import { and, eq, exists } from 'drizzle-orm';
 import { groupBy } from '@/domain/collections';
 import { createId } from '@/domain/ids';
-import type { ExistingClient, ImportedClient } from '@/domain/import-matching';
-import { countPlan, planImport, type ImportCounts } from '@/domain/import-plan';
+import type { ExistingClient, ImportedClient } from '@/domain/imports/import-matching';
+import { countPlan, planImport, type ImportCounts } from '@/domain/imports/import-plan';
 import { isLive } from './conditions';
 import type { Database } from './database';
-import { buildLastShodVisit } from './horse-editing';
+import { buildLastShodVisit } from './horses/horse-editing';
 import { deleteRecords, saveRecords, updateRecords, type RecordChange, type RecordInput } from './records/write';
 import { clients, horses, visits } from './schema/records';
 import type { Transaction } from './store';

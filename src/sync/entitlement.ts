@@ -3,9 +3,9 @@ import type { Api } from '@/api/client';
 import { getPlanStatus } from '@/domain/entitlement';
 import type { Receipt } from '@/platform/billing';
 import type { Device } from '@/platform/device';
-import { hasConfirmedExpiry, saveConfirmedExpiry, saveEntitlement } from '@/storage/entitlement';
+import { hasConfirmedExpiry, saveConfirmedExpiry, saveEntitlement } from '@/storage/account/entitlement';
+import { findSettings } from '@/storage/account/settings';
 import { syncState } from '@/storage/schema/sync';
-import { findSettings } from '@/storage/settings';
 import type { Store } from '@/storage/store';
 import type { SyncEngine } from './engine';
 

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import type { Settings } from '@/domain/records';
 import type { Credentials } from '@/platform/credentials';
 import type { Device } from '@/platform/device';
-import { findSettings } from '@/storage/settings';
+import { findSettings } from '@/storage/account/settings';
 import { eraseAccountFiles, openAccount, saveSignedInFarrier, type Account } from './account';
 
 export type SessionState =

@@ -10,7 +10,7 @@ import {
   toMinuteOfDay,
   toTimeOfDay,
 } from '@/domain/dates';
-import { getLoadoutRange } from '@/domain/loadout-ranges';
+import { getLoadoutRange } from '@/domain/loadout/loadout-ranges';
 import { createTimeArbitrary, dateArbitrary, PROPERTY_OPTIONS } from './date-arbitraries';
 
 const dayCountArbitrary = fc.integer({ min: -800, max: 800 });

@@ -1,4 +1,4 @@
-import type { ImportedClient } from '@/domain/import-matching';
+import type { ImportedClient } from '@/domain/imports/import-matching';
 import { isLive } from '@/storage/conditions';
 import { saveImport, undoImport } from '@/storage/imports';
 import { deleteRecords } from '@/storage/records/write';

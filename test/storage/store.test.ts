@@ -1,7 +1,7 @@
+import { listDueHorses } from '@/storage/horses/due-horses';
 import { countPendingRecords } from '@/storage/queue/read-queue';
 import { findRecord } from '@/storage/records/find';
 import { saveRecords } from '@/storage/records/write';
-import { listDueHorses } from '@/storage/due-horses';
 import { buildClient } from '../support/factories';
 import { openTestStore, saveAllRecords } from '../support/store';
 

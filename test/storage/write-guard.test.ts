@@ -2,7 +2,7 @@
 import { readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 import { SubscriptionRequiredError } from '@/domain/entitlement';
-import { saveEntitlement } from '@/storage/entitlement';
+import { saveEntitlement } from '@/storage/account/entitlement';
 import { ENTITIES, getEntityTable } from '@/storage/records/entities';
 import * as writePath from '@/storage/records/write';
 import * as syncedTables from '@/storage/schema/records';
@@ -27,7 +27,7 @@ const SYNCED_TABLE_WRITERS = [
   /^storage\/records\/(write|cascade)\.ts$/,
   /^storage\/replica\//,
   /^storage\/queue\/(settle|rejected)-ops\.ts$/,
-  /^storage\/entitlement\.ts$/,
+  /^storage\/account\/entitlement\.ts$/,
   /^sync\/account\.ts$/,
 ];
 

@@ -1,4 +1,4 @@
-import type { ImportedClient, ImportedHorse } from '@/domain/import-matching';
+import type { ImportedClient, ImportedHorse } from '@/domain/imports/import-matching';
 import { buildClient, buildHorse } from './factories';
 
 export function buildImportedHorse(name: string, overrides: Partial<ImportedHorse> = {}): ImportedHorse {

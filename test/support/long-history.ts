@@ -1,5 +1,5 @@
 import { addDays } from '@/domain/dates';
-import { HOOVES } from '@/domain/hooves';
+import { HOOVES } from '@/domain/horses/hooves';
 import { buildPhoto, buildVisit } from './factories';
 import { buildShoeSet, buildWork } from './shoe-factories';
 

@@ -1,5 +1,5 @@
-import { listPhotoUploads } from '@/storage/photo-uploads';
-import type { PhotoTarget } from '@/storage/photos';
+import { listPhotoUploads } from '@/storage/photos/photo-uploads';
+import type { PhotoTarget } from '@/storage/photos/photos';
 import { createPhotoPaths } from '@/sync/photos/photo-paths';
 import type { Account } from '../../dev/api-client';
 import { writeTemporaryPhoto } from '../fakes/photo-devices';

@@ -1,6 +1,6 @@
-import { HOOVES, isFrontHoof } from '@/domain/hooves';
+import { HOOVES, isFrontHoof } from '@/domain/horses/hooves';
 import type { HoofWork, Shoe } from '@/domain/records';
-import type { WorkPerHoof } from '@/domain/visit-work';
+import type { WorkPerHoof } from '@/domain/visits/visit-work';
 import { buildShoe } from './factories';
 
 /** Returns four steel size 2 shoes with the overrides applied. */

@@ -1,5 +1,5 @@
+import type { Stop } from '@/domain/appointments/stops';
 import type { Instant } from '@/domain/dates';
-import type { Stop } from '@/domain/stops';
 import { buildAppointment, buildClient } from './factories';
 
 /** A booked appointment with no horses and no sync metadata, for rules that read only its time. */

@@ -1,12 +1,12 @@
 import { toInstant } from '@/domain/dates';
 import type { Entity } from '@/domain/records';
 import type { Network } from '@/platform/network';
-import { listDueHorses } from '@/storage/due-horses';
+import { listDueHorses } from '@/storage/horses/due-horses';
 import { getEntityTable } from '@/storage/records/entities';
 import { findRecord } from '@/storage/records/find';
 import { deleteRecords, restoreRecords, updateRecords, type RecordChange } from '@/storage/records/write';
-import { getSyncReport } from '@/storage/sync-report';
-import { getSyncSummary } from '@/storage/sync-summary';
+import { getSyncReport } from '@/storage/sync-reports/sync-report';
+import { getSyncSummary } from '@/storage/sync-reports/sync-summary';
 import { eraseAccountFiles, openAccount, type Account } from '@/sync/account';
 import type { Account as ServerAccount } from '../../dev/api-client';
 import { createFakeDevice } from '../fakes/device';

@@ -1,5 +1,5 @@
 import { addDays, type CalendarDate, type Instant } from '@/domain/dates';
-import { HOOVES } from '@/domain/hooves';
+import { HOOVES } from '@/domain/horses/hooves';
 import type { Shoe } from '@/domain/records';
 import type { RecordInput } from '@/storage/records/write';
 import { buildAppointment, buildClient, buildHorse, buildShoeConfig, buildVisit } from './factories';

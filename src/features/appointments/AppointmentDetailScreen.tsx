@@ -6,9 +6,9 @@ import NotebookText from 'lucide-react-native/icons/notebook-text';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatPhone } from '@/domain/phone';
-import { isActiveStop, listUnloggedHorses } from '@/domain/stop-progress';
-import { formatAddress, type Stop } from '@/domain/stops';
+import { isActiveStop, listUnloggedHorses } from '@/domain/appointments/stop-progress';
+import { formatAddress, type Stop } from '@/domain/appointments/stops';
+import { formatPhone } from '@/domain/clients/phone';
 import { toLocalDate } from '@/domain/time-zones';
 import { ReminderStatusRow } from '@/features/reminders';
 import { appointmentQueries } from '@/queries/appointments';
@@ -32,7 +32,7 @@ import {
   SectionHeader,
   Text,
 } from '@/shared/ui';
-import type { AppointmentDetail } from '@/storage/appointment-detail';
+import type { AppointmentDetail } from '@/storage/appointments/appointment-detail';
 import { AppointmentActions } from './AppointmentActions';
 import { AppointmentHorseCard } from './AppointmentHorseCard';
 import { NextAppointmentCard } from './NextAppointmentOffer';

@@ -1,9 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { APPOINTMENT_STATUS_NAMES } from '@/domain/appointments';
+import { APPOINTMENT_STATUS_NAMES } from '@/domain/appointments/appointments';
+import type { Stop } from '@/domain/appointments/stops';
 import { createId } from '@/domain/ids';
 import { MAX_NOTES_LENGTH } from '@/domain/records';
-import type { Stop } from '@/domain/stops';
 import { fromWallClock } from '@/domain/time-zones';
 import { useStoreWrite } from '@/queries/store-query';
 import { useFormatter } from '@/shared/format';
@@ -17,8 +17,8 @@ import {
 } from '@/shared/forms';
 import { spacing } from '@/shared/theme';
 import { Button, ConfirmSheet, Screen, toaster } from '@/shared/ui';
-import type { AppointmentDraft, AppointmentValues } from '@/storage/appointment-draft';
-import { createAppointment, listOverlappingStops, updateAppointment } from '@/storage/appointments';
+import type { AppointmentDraft, AppointmentValues } from '@/storage/appointments/appointment-draft';
+import { createAppointment, listOverlappingStops, updateAppointment } from '@/storage/appointments/appointments';
 import type { ClientName } from '@/storage/clients';
 import type { Transaction } from '@/storage/store';
 import { appointmentSchema, type ValidAppointmentValues } from './appointment-form';

@@ -3,13 +3,13 @@ import Check from 'lucide-react-native/icons/check';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatHoofGroupLine, summarizeShoes } from '@/domain/shoes';
-import { isActiveStop } from '@/domain/stop-progress';
-import type { Stop } from '@/domain/stops';
+import { isActiveStop } from '@/domain/appointments/stop-progress';
+import type { Stop } from '@/domain/appointments/stops';
+import { formatHoofGroupLine, summarizeShoes } from '@/domain/horses/shoes';
 import { useFormatter } from '@/shared/format';
 import { spacing } from '@/shared/theme';
 import { Badge, Button, ButtonRow, Card, ListRow, Text } from '@/shared/ui';
-import type { AppointmentHorse } from '@/storage/appointment-detail';
+import type { AppointmentHorse } from '@/storage/appointments/appointment-detail';
 import { useUndoableChange } from './undoable-change';
 
 export function AppointmentHorseCard({ stop, horse }: { stop: Stop; horse: AppointmentHorse }): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
-import { selectHorsesToBook } from '@/domain/booking-suggestions';
+import { selectHorsesToBook } from '@/domain/appointments/booking-suggestions';
 import { countDaysBetween } from '@/domain/dates';
 import { useAccount, useLocalDay } from '@/queries/account-context';
 import { recordQueries } from '@/queries/records';
@@ -9,9 +9,9 @@ import { useStoreQuery } from '@/queries/store-query';
 import { formatCount, useFormatter } from '@/shared/format';
 import { DeletedRecordBanner, useRetainedQuery } from '@/shared/forms';
 import { Checkbox, FieldMessage, SectionHeader, SelectField, Text } from '@/shared/ui';
-import type { AppointmentDraft } from '@/storage/appointment-draft';
+import type { AppointmentDraft } from '@/storage/appointments/appointment-draft';
 import type { ClientName } from '@/storage/clients';
-import { listDueHorses, type DueHorse } from '@/storage/due-horses';
+import { listDueHorses, type DueHorse } from '@/storage/horses/due-horses';
 import type { AppointmentForm } from './appointment-form';
 import { setHorseIds, useHorseChoices } from './use-horse-choices';
 

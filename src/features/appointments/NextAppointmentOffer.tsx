@@ -3,7 +3,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { createId } from '@/domain/ids';
-import { joinNames } from '@/domain/reminder-template';
+import { joinNames } from '@/domain/reminders/reminder-template';
 import { toLocalDate, toWallClock } from '@/domain/time-zones';
 import { useLocalDay } from '@/queries/account-context';
 import { appointmentQueries, type NextAppointmentOffer } from '@/queries/appointments';
@@ -13,7 +13,7 @@ import type { StackParams } from '@/shared/navigation/routes';
 import { useWriteGuard } from '@/shared/navigation/subscribe-prompt';
 import { spacing } from '@/shared/theme';
 import { Banner, Button, ButtonRow, Card, Text, toaster } from '@/shared/ui';
-import { createAppointment } from '@/storage/appointments';
+import { createAppointment } from '@/storage/appointments/appointments';
 import { deleteRecords } from '@/storage/records/write';
 import { describeBooking, describeOverlaps } from './appointment-text';
 

@@ -1,9 +1,9 @@
 import Joi from 'joi';
 import type { UseFormReturn } from 'react-hook-form';
-import { MAX_APPOINTMENT_HORSE_COUNT, MAX_DURATION_MIN, MIN_DURATION_MIN } from '@/domain/appointments';
+import { MAX_APPOINTMENT_HORSE_COUNT, MAX_DURATION_MIN, MIN_DURATION_MIN } from '@/domain/appointments/appointments';
 import { MAX_NOTES_LENGTH } from '@/domain/records';
 import { createTextSchema } from '@/shared/forms';
-import type { AppointmentValues } from '@/storage/appointment-draft';
+import type { AppointmentValues } from '@/storage/appointments/appointment-draft';
 
 export type ValidAppointmentValues = AppointmentValues & { clientId: string };
 export type AppointmentForm = UseFormReturn<AppointmentValues, unknown, ValidAppointmentValues>;

@@ -1,6 +1,6 @@
+import type { Stop } from '@/domain/appointments/stops';
 import type { Instant } from '@/domain/dates';
-import { joinNames } from '@/domain/reminder-template';
-import type { Stop } from '@/domain/stops';
+import { joinNames } from '@/domain/reminders/reminder-template';
 import type { Formatter } from '@/shared/format';
 
 /** Returns "Overlaps Hannah Price (10:30–13:00)." */

@@ -2,7 +2,7 @@ import type { AppointmentFields } from '@/domain/records';
 import { useStoreWrite } from '@/queries/store-query';
 import { useWriteGuard } from '@/shared/navigation/subscribe-prompt';
 import { toaster } from '@/shared/ui';
-import { updateAppointment } from '@/storage/appointments';
+import { updateAppointment } from '@/storage/appointments/appointments';
 import type { Transaction } from '@/storage/store';
 
 interface UndoableChange {

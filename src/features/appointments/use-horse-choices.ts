@@ -1,11 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
-import { getDefaultDurationMin } from '@/domain/appointments';
+import { getDefaultDurationMin } from '@/domain/appointments/appointments';
 import { useLocalDay } from '@/queries/account-context';
 import { appointmentQueries } from '@/queries/appointments';
 import { useStoreQuery } from '@/queries/store-query';
 import { useRetainedQuery } from '@/shared/forms';
-import type { DueHorse } from '@/storage/due-horses';
+import type { DueHorse } from '@/storage/horses/due-horses';
 import type { AppointmentForm } from './appointment-form';
 
 interface HorseChoices {

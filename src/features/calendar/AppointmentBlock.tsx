@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
-import type { Block } from '@/domain/calendar-layout';
+import type { Block } from '@/domain/appointments/calendar-layout';
 import { useFormatter } from '@/shared/format';
 import { sizes, useTheme } from '@/shared/theme';
 import { Touchable } from '@/shared/ui';

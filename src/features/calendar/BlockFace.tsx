@@ -5,7 +5,7 @@ import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { clamp } from 'react-native-reanimated';
-import type { Stop } from '@/domain/stops';
+import type { Stop } from '@/domain/appointments/stops';
 import { getInitials, useFormatter } from '@/shared/format';
 import { getClientColour, spacing, useTheme } from '@/shared/theme';
 import { Text, type Icon } from '@/shared/ui';

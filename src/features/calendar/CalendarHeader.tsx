@@ -4,7 +4,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Plus from 'lucide-react-native/icons/plus';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getPeriodRange, type CalendarView } from '@/domain/calendar-periods';
+import { getPeriodRange, type CalendarView } from '@/domain/appointments/calendar-periods';
 import { addDays, type CalendarDate } from '@/domain/dates';
 import { useFormatter } from '@/shared/format';
 import { MAX_BAR_FONT_SCALE, sizes, spacing } from '@/shared/theme';

@@ -1,6 +1,11 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useState, type ReactElement } from 'react';
-import { getDefaultDate, getPeriodIndex, getPeriodRange, type CalendarView } from '@/domain/calendar-periods';
+import {
+  getDefaultDate,
+  getPeriodIndex,
+  getPeriodRange,
+  type CalendarView,
+} from '@/domain/appointments/calendar-periods';
 import type { CalendarDate } from '@/domain/dates';
 import { useLocalDay } from '@/queries/account-context';
 import { calendarQueries, saveCalendarView } from '@/queries/calendar';

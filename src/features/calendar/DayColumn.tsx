@@ -1,7 +1,7 @@
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef, useState, type ReactElement } from 'react';
 import { Pressable, View, type GestureResponderEvent } from 'react-native';
-import { MINUTES_PER_DAY } from '@/domain/calendar-layout';
+import { MINUTES_PER_DAY } from '@/domain/appointments/calendar-layout';
 import { toTimeOfDay, type TimeOfDay } from '@/domain/dates';
 import { createThemedStyles, sizes, useTheme } from '@/shared/theme';
 import { BLOCK_RADIUS } from './block-appearance';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import Animated, { useAnimatedStyle, withTiming, type SharedValue } from 'react-native-reanimated';
 import { useStore } from 'zustand';
-import type { Block } from '@/domain/calendar-layout';
+import type { Block } from '@/domain/appointments/calendar-layout';
 import type { CalendarDate, Instant } from '@/domain/dates';
 import { toLocalDate } from '@/domain/time-zones';
 import { useFormatter } from '@/shared/format';

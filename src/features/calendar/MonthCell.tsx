@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { TimeSlot } from '@/domain/appointments';
+import type { TimeSlot } from '@/domain/appointments/appointments';
 import { toMinuteOfDay, type CalendarDate } from '@/domain/dates';
 import { useSettings } from '@/queries/account-context';
 import { formatCount, formatDuration, useFormatter } from '@/shared/format';

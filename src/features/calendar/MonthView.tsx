@@ -2,7 +2,7 @@ import { useRef, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
-import { getPeriodRange } from '@/domain/calendar-periods';
+import { getPeriodRange } from '@/domain/appointments/calendar-periods';
 import { getWeekRange, listDates, type CalendarDate } from '@/domain/dates';
 import { useFormatter } from '@/shared/format';
 import { createThemedStyles, radius, sizes, spacing, useTheme } from '@/shared/theme';

@@ -6,8 +6,8 @@ import { useDevice } from '@/queries/device-context';
 import { useStoreWrite } from '@/queries/store-query';
 import { useFormatter } from '@/shared/format';
 import { ConfirmSheet, toaster } from '@/shared/ui';
-import { rescheduleAppointment } from '@/storage/appointments';
-import { moveAppointment, type AppointmentMove } from '@/storage/calendar';
+import { rescheduleAppointment } from '@/storage/appointments/appointments';
+import { moveAppointment, type AppointmentMove } from '@/storage/appointments/calendar';
 import type { Transaction } from '@/storage/store';
 
 interface UndoableMove extends AppointmentMove {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Block } from '@/domain/calendar-layout';
-import { getPeriodRange } from '@/domain/calendar-periods';
+import type { Block } from '@/domain/appointments/calendar-layout';
+import { getPeriodRange } from '@/domain/appointments/calendar-periods';
 import { getWeekRange, listDates, type CalendarDate, type DateRange } from '@/domain/dates';
 import { joinDetails, useFormatter } from '@/shared/format';
 import { formatWorkload } from '@/shared/planning';

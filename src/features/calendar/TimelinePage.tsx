@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import type { Block } from '@/domain/calendar-layout';
+import type { Block } from '@/domain/appointments/calendar-layout';
 import { listDates, type CalendarDate, type DateRange, type TimeOfDay } from '@/domain/dates';
 import { useLocalDay } from '@/queries/account-context';
 import { calendarQueries } from '@/queries/calendar';

@@ -1,6 +1,6 @@
-import type { Block } from '@/domain/calendar-layout';
-import { getClientShortName } from '@/domain/client-short-name';
-import { formatAddress, type Stop } from '@/domain/stops';
+import type { Block } from '@/domain/appointments/calendar-layout';
+import { formatAddress, type Stop } from '@/domain/appointments/stops';
+import { getClientShortName } from '@/domain/clients/client-short-name';
 import { formatCount, joinDetails, type Formatter } from '@/shared/format';
 import { formatStopStatus } from '@/shared/planning';
 

@@ -1,5 +1,5 @@
 import { createStore, type StoreApi } from 'zustand';
-import { getMovedStart, type Block } from '@/domain/calendar-layout';
+import { getMovedStart, type Block } from '@/domain/appointments/calendar-layout';
 import { addDays, type CalendarDate, type Instant } from '@/domain/dates';
 import type { DropTarget } from './grid-geometry';
 

@@ -1,5 +1,5 @@
-import { SLOT_STEP_MIN } from '@/domain/appointments';
-import type { Block, HourRange } from '@/domain/calendar-layout';
+import { SLOT_STEP_MIN } from '@/domain/appointments/appointments';
+import type { Block, HourRange } from '@/domain/appointments/calendar-layout';
 
 // A function marked as a worklet also runs on the UI thread, so it must be declared after the worklets that it calls.
 

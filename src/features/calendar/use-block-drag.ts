@@ -1,7 +1,7 @@
 import { GestureStateManager, usePanGesture, type PanGesture } from 'react-native-gesture-handler';
 import { clamp, scrollTo, useFrameCallback, useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { Block } from '@/domain/calendar-layout';
+import type { Block } from '@/domain/appointments/calendar-layout';
 import { usePlan } from '@/queries/account-context';
 import { useDevice } from '@/queries/device-context';
 import { openSubscribePrompt } from '@/shared/navigation/subscribe-prompt';

@@ -1,7 +1,7 @@
 import { useMemo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import type { HourRange } from '@/domain/calendar-layout';
+import type { HourRange } from '@/domain/appointments/calendar-layout';
 import { useFormatter } from '@/shared/format';
 import type { GridMetrics } from './grid-geometry';
 

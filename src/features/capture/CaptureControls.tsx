@@ -1,7 +1,7 @@
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { HOOVES, type Hoof } from '@/domain/hooves';
+import { HOOVES, type Hoof } from '@/domain/horses/hooves';
 import { recordQueries } from '@/queries/records';
 import { useStoreQuery } from '@/queries/store-query';
 import { formatCount } from '@/shared/format';

@@ -1,7 +1,7 @@
 import { useIsFocused } from '@react-navigation/native';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import { useRef, useState, type ReactElement } from 'react';
-import { toHoofAndView, toPhotoSection } from '@/domain/photos';
+import { toHoofAndView, toPhotoSection } from '@/domain/photos/photos';
 import type { CameraStatus, ViewfinderHandle } from '@/platform/camera';
 import { useDevice } from '@/queries/device-context';
 import { recordQueries } from '@/queries/records';

@@ -1,7 +1,7 @@
 import Layers2 from 'lucide-react-native/icons/layers-2';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ImageSize } from '@/domain/photos';
+import type { ImageSize } from '@/domain/photos/photos';
 import type { Photo } from '@/domain/records';
 import { PhotoImage, useDisplaySource } from '@/shared/photos';
 import { spacing } from '@/shared/theme';

@@ -8,7 +8,7 @@ import Animated, {
   withSequence,
   withTiming,
 } from 'react-native-reanimated';
-import type { ImageSize } from '@/domain/photos';
+import type { ImageSize } from '@/domain/photos/photos';
 import type { Photo } from '@/domain/records';
 import { createThemedStyles, durationsMs, radius, sizes, spacing } from '@/shared/theme';
 import { Text, Touchable } from '@/shared/ui';

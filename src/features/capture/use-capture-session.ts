@@ -5,7 +5,7 @@ import type { ViewfinderHandle } from '@/platform/camera';
 import { useAccount } from '@/queries/account-context';
 import { useDevice } from '@/queries/device-context';
 import { useLibraryImport } from '@/shared/photos';
-import type { PhotoTarget } from '@/storage/photos';
+import type { PhotoTarget } from '@/storage/photos/photos';
 
 /** Room for a few raw photos and for the database to grow. */
 const MIN_FREE_BYTE_COUNT = 30 * 1024 * 1024;

@@ -1,10 +1,10 @@
 import Share from 'lucide-react-native/icons/share';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { HoofSection } from '@/domain/hooves';
-import { chooseSection, formatTimeApart, getPhotoPair, type PhotoPair } from '@/domain/photo-comparison';
-import { formatTagNames } from '@/domain/photo-tags';
-import { describeSection } from '@/domain/photos';
+import type { HoofSection } from '@/domain/horses/hooves';
+import { chooseSection, formatTimeApart, getPhotoPair, type PhotoPair } from '@/domain/photos/photo-comparison';
+import { formatTagNames } from '@/domain/photos/photo-tags';
+import { describeSection } from '@/domain/photos/photos';
 import { useSettings } from '@/queries/account-context';
 import { comparisonQueries, type ComparedHorse } from '@/queries/photo-comparison';
 import { useStoreQuery } from '@/queries/store-query';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatTimeApart, selectFromStrip, type DatedPhoto } from '@/domain/photo-comparison';
+import { formatTimeApart, selectFromStrip, type DatedPhoto } from '@/domain/photos/photo-comparison';
 import { useFormatter } from '@/shared/format';
 import { PhotoThumbnail } from '@/shared/photos';
 import { createThemedStyles, radius, sizes, spacing } from '@/shared/theme';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
-import { chooseSection, type DatedPhoto } from '@/domain/photo-comparison';
-import { describeSection, type PhotoSection } from '@/domain/photos';
+import { chooseSection, type DatedPhoto } from '@/domain/photos/photo-comparison';
+import { describeSection, type PhotoSection } from '@/domain/photos/photos';
 import type { ComparedHorse } from '@/queries/photo-comparison';
 import { useFormatter } from '@/shared/format';
 import { EmptyState } from '@/shared/ui';

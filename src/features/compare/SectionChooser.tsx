@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { HOOF_VIEW_NAMES, HOOF_VIEWS, HOOVES, isHoof } from '@/domain/hooves';
-import { changeSection, type SectionSummary } from '@/domain/photo-comparison';
-import { toHoofAndView, type PhotoSection } from '@/domain/photos';
+import { HOOF_VIEW_NAMES, HOOF_VIEWS, HOOVES, isHoof } from '@/domain/horses/hooves';
+import { changeSection, type SectionSummary } from '@/domain/photos/photo-comparison';
+import { toHoofAndView, type PhotoSection } from '@/domain/photos/photos';
 import { formatCount } from '@/shared/format';
 import { spacing } from '@/shared/theme';
 import { Chip, OptionSheet } from '@/shared/ui';

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { GestureDetector, usePanGesture } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { clampNumber } from '@/domain/photo-geometry';
+import { clampNumber } from '@/domain/photos/photo-geometry';
 import { useFormatter } from '@/shared/format';
 import { createThemedStyles, durationsMs, radius, sizes, spacing, useTheme } from '@/shared/theme';
 import { OverlayButton, useZoom, ZoomButton, ZoomedPhoto } from '@/shared/zoom';

@@ -5,9 +5,9 @@ import {
   useSimultaneousGestures,
   type ComposedGesture,
 } from 'react-native-gesture-handler';
-import type { PhotoPair } from '@/domain/photo-comparison';
-import { fitRectangle, getUprightSize } from '@/domain/photo-geometry';
-import type { ZoomBounds } from '@/domain/zoom';
+import type { PhotoPair } from '@/domain/photos/photo-comparison';
+import { fitRectangle, getUprightSize } from '@/domain/photos/photo-geometry';
+import type { ZoomBounds } from '@/domain/photos/zoom';
 import { useDisplaySource } from '@/shared/photos';
 import { sizes, spacing } from '@/shared/theme';
 import { useZoomDoubleTap, useZoomPinch, type Zoom } from '@/shared/zoom';

@@ -5,7 +5,7 @@ import { useStoreWrite } from '@/queries/store-query';
 import { useFormatter } from '@/shared/format';
 import { DeletedRecordBanner, FormSwitch, pickDirtyValues, useDiscardGuard, useJoiForm } from '@/shared/forms';
 import { Button, Header, Screen, SectionHeader, toaster } from '@/shared/ui';
-import { saveHorse, type EditableHorse } from '@/storage/horse-editing';
+import { saveHorse, type EditableHorse } from '@/storage/horses/horse-editing';
 import { DeleteHorseButton } from './DeleteHorseButton';
 import { previewDueDate, toHorseEdit } from './horse-edit';
 import { createHorseSchema, getNewHorseValues, toHorseFormValues, type HorseFormOutput } from './horse-schema';

@@ -6,7 +6,7 @@ import { formatCount, useFormatter } from '@/shared/format';
 import { chainFocus, FormDateField, FormStepper, FormTextField } from '@/shared/forms';
 import { spacing, useIsLargeText } from '@/shared/theme';
 import { Card, SectionHeader, Text } from '@/shared/ui';
-import type { EditableHorse } from '@/storage/horse-editing';
+import type { EditableHorse } from '@/storage/horses/horse-editing';
 import { isLastShodEditable, previewDueDate } from './horse-edit';
 import type { HorseFormOutput, HorseFormValues } from './horse-schema';
 

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@/domain/dates';
-import { getNextDueDate } from '@/domain/due-dates';
-import type { EditableHorse, HorseEdit } from '@/storage/horse-editing';
+import { getNextDueDate } from '@/domain/horses/due-dates';
+import type { EditableHorse, HorseEdit } from '@/storage/horses/horse-editing';
 import type { HorseFormOutput } from './horse-schema';
 
 /** An age among `values` is taken to be the horse's age today. */

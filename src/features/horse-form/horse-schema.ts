@@ -1,9 +1,9 @@
 import Joi from 'joi';
 import type { CalendarDate } from '@/domain/dates';
-import { getAgeYears, MAX_AGE_YEARS } from '@/domain/horse-age';
+import { getAgeYears, MAX_AGE_YEARS } from '@/domain/horses/horse-age';
 import { MAX_INTERVAL_WEEKS, MAX_NOTES_LENGTH, type HorseFields } from '@/domain/records';
 import { createNullableTextSchema, createRequiredTextSchema, createTextSchema } from '@/shared/forms';
-import type { EditableHorse } from '@/storage/horse-editing';
+import type { EditableHorse } from '@/storage/horses/horse-editing';
 
 export interface HorseFormOutput extends Omit<HorseFields, 'ageRecordedOn' | 'addedOn'> {
   lastShodDate: CalendarDate | null;

@@ -3,7 +3,7 @@ import type { Horse } from '@/domain/records';
 import { useStoreWrite } from '@/queries/store-query';
 import type { DiscardGuard } from '@/shared/forms';
 import { toaster } from '@/shared/ui';
-import { deleteHorse, restoreHorse } from '@/storage/horse-editing';
+import { deleteHorse, restoreHorse } from '@/storage/horses/horse-editing';
 
 interface HorseDeletion {
   isDeleting: boolean;

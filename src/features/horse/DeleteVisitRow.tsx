@@ -6,8 +6,8 @@ import { useStoreWrite } from '@/queries/store-query';
 import { formatCount } from '@/shared/format';
 import { useWriteGuard } from '@/shared/navigation/subscribe-prompt';
 import { ConfirmSheet, ListRow, toaster } from '@/shared/ui';
-import { deleteVisit, restoreVisit } from '@/storage/visit-deletion';
-import type { VisitDetails } from '@/storage/visit-details';
+import { deleteVisit, restoreVisit } from '@/storage/visits/visit-deletion';
+import type { VisitDetails } from '@/storage/visits/visit-details';
 
 export function DeleteVisitRow({ details: { visit, horse, photos } }: { details: VisitDetails }): ReactElement {
   const navigation = useNavigation();

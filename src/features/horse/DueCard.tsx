@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { countDaysBetween } from '@/domain/dates';
-import type { DueStatus } from '@/domain/due-dates';
+import type { DueStatus } from '@/domain/horses/due-dates';
 import { formatCount, joinDetails, useFormatter } from '@/shared/format';
 import { spacing } from '@/shared/theme';
 import { Card, Divider, Text, type TextTone } from '@/shared/ui';
-import type { DueHorse } from '@/storage/due-horses';
+import type { DueHorse } from '@/storage/horses/due-horses';
 
 const DUE_TONES: Record<DueStatus, TextTone> = {
   overdue: 'danger',

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { HOOF_NAMES, HOOF_VIEW_NAMES, HOOF_VIEWS, HOOVES, type Hoof, type HoofView } from '@/domain/hooves';
+import { HOOF_NAMES, HOOF_VIEW_NAMES, HOOF_VIEWS, HOOVES, type Hoof, type HoofView } from '@/domain/horses/hooves';
 import type { Horse, Photo } from '@/domain/records';
 import { recordQueries } from '@/queries/records';
 import { useStoreQuery } from '@/queries/store-query';
@@ -21,7 +21,7 @@ import {
   Text,
   VirtualList,
 } from '@/shared/ui';
-import type { HoofHistoryEntry } from '@/storage/hoof-history';
+import type { HoofHistoryEntry } from '@/storage/photos/hoof-history';
 import { PhotoGrid } from './PhotoGrid';
 import { describeHoofWork } from './visit-text';
 

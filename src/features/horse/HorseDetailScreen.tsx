@@ -8,7 +8,7 @@ import {
   NO_TIMELINE_FILTER,
   type TimelineEntry,
   type TimelineFilter,
-} from '@/domain/visit-timeline';
+} from '@/domain/visits/visit-timeline';
 import { useLocalDay } from '@/queries/account-context';
 import { recordQueries } from '@/queries/records';
 import { useStoreQuery } from '@/queries/store-query';
@@ -29,7 +29,7 @@ import {
   VirtualList,
   type VirtualListRef,
 } from '@/shared/ui';
-import { getVisitDraftKey } from '@/storage/visit-drafts';
+import { getVisitDraftKey } from '@/storage/visits/visit-drafts';
 import { HorseSummary } from './HorseSummary';
 import { TimelineHeader } from './TimelineHeader';
 import { TimelineRow } from './TimelineRow';

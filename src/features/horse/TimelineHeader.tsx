@@ -4,9 +4,9 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { HOOVES } from '@/domain/hooves';
-import { PHOTO_TAG_NAMES, PHOTO_TAGS } from '@/domain/photo-tags';
-import type { TimelineFilter } from '@/domain/visit-timeline';
+import { HOOVES } from '@/domain/horses/hooves';
+import { PHOTO_TAG_NAMES, PHOTO_TAGS } from '@/domain/photos/photo-tags';
+import type { TimelineFilter } from '@/domain/visits/visit-timeline';
 import { sizes, spacing } from '@/shared/theme';
 import { Button, ChipGroup, IconButton, SearchField, Text } from '@/shared/ui';
 

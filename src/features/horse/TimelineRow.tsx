@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Hoof } from '@/domain/hooves';
-import { formatVisitGap, type TimelineEntry } from '@/domain/visit-timeline';
+import type { Hoof } from '@/domain/horses/hooves';
+import { formatVisitGap, type TimelineEntry } from '@/domain/visits/visit-timeline';
 import { useFormatter } from '@/shared/format';
 import { createThemedStyles, radius, sizes, spacing } from '@/shared/theme';
 import { Text, Touchable } from '@/shared/ui';

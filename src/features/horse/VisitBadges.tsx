@@ -1,10 +1,10 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Hoof } from '@/domain/hooves';
-import { PHOTO_TAG_NAMES } from '@/domain/photo-tags';
-import { describeShoeChanges } from '@/domain/shoe-changes';
-import { listPhotoTags, type TimelineEntry } from '@/domain/visit-timeline';
+import type { Hoof } from '@/domain/horses/hooves';
+import { describeShoeChanges } from '@/domain/horses/shoe-changes';
+import { PHOTO_TAG_NAMES } from '@/domain/photos/photo-tags';
+import { listPhotoTags, type TimelineEntry } from '@/domain/visits/visit-timeline';
 import { Badge, PendingBadge } from '@/shared/ui';
 
 interface VisitBadgesProps {

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { HOOF_NAMES, type Hoof } from '@/domain/hooves';
+import { HOOF_NAMES, type Hoof } from '@/domain/horses/hooves';
+import { findShoe } from '@/domain/horses/shoes';
 import type { Photo, Visit } from '@/domain/records';
-import { findShoe } from '@/domain/shoes';
 import { createThemedStyles, spacing } from '@/shared/theme';
 import { Button, Text } from '@/shared/ui';
 import { PhotoGrid } from './PhotoGrid';

@@ -2,7 +2,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { VisitSummary } from '@/domain/visit-timeline';
+import type { VisitSummary } from '@/domain/visits/visit-timeline';
 import { useFormatter } from '@/shared/format';
 import { sizes, spacing, useTheme } from '@/shared/theme';
 import { Text, Touchable } from '@/shared/ui';

@@ -1,7 +1,7 @@
-import type { Hoof } from '@/domain/hooves';
+import type { Hoof } from '@/domain/horses/hooves';
+import { findShoe, formatHoofGroupLine, formatShoe } from '@/domain/horses/shoes';
 import type { Visit } from '@/domain/records';
-import { findShoe, formatHoofGroupLine, formatShoe } from '@/domain/shoes';
-import { hasWork, HOOF_WORK_NAMES, summarizeWork } from '@/domain/visit-work';
+import { hasWork, HOOF_WORK_NAMES, summarizeWork } from '@/domain/visits/visit-work';
 import { joinDetails } from '@/shared/format';
 
 const NO_WORK_TEXTS: Record<Visit['origin'], string> = {

@@ -5,8 +5,8 @@ import { StyleSheet, View } from 'react-native';
 import { useIsNarrowScreen } from '@/shared/planning';
 import { sizes, spacing, useTheme } from '@/shared/theme';
 import { Card, Text } from '@/shared/ui';
-import type { DueCounts } from '@/storage/due-horses';
-import type { TraySummary } from '@/storage/photos';
+import type { DueCounts } from '@/storage/horses/due-horses';
+import type { TraySummary } from '@/storage/photos/photos';
 
 export function CountTiles({ counts, tray }: { counts: DueCounts; tray: TraySummary }): ReactElement {
   const navigation = useNavigation();

@@ -3,7 +3,7 @@ import Images from 'lucide-react-native/icons/images';
 import type { ReactElement } from 'react';
 import { formatCount, joinDetails } from '@/shared/format';
 import { Banner, EmptyState } from '@/shared/ui';
-import type { TraySummary } from '@/storage/photos';
+import type { TraySummary } from '@/storage/photos/photos';
 
 export function EmptyHub({ tray }: { tray: TraySummary }): ReactElement {
   const navigation = useNavigation();

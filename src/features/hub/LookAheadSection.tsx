@@ -3,7 +3,7 @@ import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import Truck from 'lucide-react-native/icons/truck';
 import type { ReactElement } from 'react';
 import { ListRow, SectionHeader } from '@/shared/ui';
-import type { Hub } from '@/storage/planning';
+import type { Hub } from '@/storage/planning/planning';
 import { summarizeLoadout, summarizeReminders } from './summaries';
 
 export function LookAheadSection({ hub, hasHeading }: { hub: Hub; hasHeading: boolean }): ReactElement {

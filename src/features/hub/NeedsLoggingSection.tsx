@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { listUnloggedHorses } from '@/domain/stop-progress';
-import type { Stop } from '@/domain/stops';
+import { listUnloggedHorses } from '@/domain/appointments/stop-progress';
+import type { Stop } from '@/domain/appointments/stops';
 import { joinDetails, useFormatter } from '@/shared/format';
 import { Avatar, Button, ListRow, SectionHeader, Text } from '@/shared/ui';
-import type { UnloggedStops } from '@/storage/unlogged-stops';
+import type { UnloggedStops } from '@/storage/appointments/unlogged-stops';
 import { LogVisitButton } from './StopActions';
 
 type NeedsLoggingSectionProps = UnloggedStops & { onShowMore(): void };

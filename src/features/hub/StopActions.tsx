@@ -3,7 +3,7 @@ import Navigation from 'lucide-react-native/icons/navigation';
 import Phone from 'lucide-react-native/icons/phone';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatAddress, type Stop } from '@/domain/stops';
+import { formatAddress, type Stop } from '@/domain/appointments/stops';
 import { useLinks } from '@/shared/links';
 import { spacing } from '@/shared/theme';
 import { Button, IconButton, type ButtonProps } from '@/shared/ui';

@@ -3,15 +3,15 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { findNextStop, hasStopEnded, listUnloggedHorses } from '@/domain/stop-progress';
-import type { Stop } from '@/domain/stops';
+import { findNextStop, hasStopEnded, listUnloggedHorses } from '@/domain/appointments/stop-progress';
+import type { Stop } from '@/domain/appointments/stops';
 import { toLocalDate } from '@/domain/time-zones';
 import { useNow } from '@/queries/use-now';
 import { formatCount, useFormatter } from '@/shared/format';
 import { formatWorkload, StopRow } from '@/shared/planning';
 import { spacing } from '@/shared/theme';
 import { Badge, Divider, EmptyState, ListRow, SectionHeader, Text } from '@/shared/ui';
-import type { Hub } from '@/storage/planning';
+import type { Hub } from '@/storage/planning/planning';
 import { LogVisitButton, NextStopActions } from './StopActions';
 
 /** More finished stops than this collapse into one row, which keeps the next stop on screen. */

@@ -1,7 +1,7 @@
-import { formatLineLabel } from '@/domain/loadout-lines';
-import type { ReminderCounts } from '@/domain/reminders';
+import { formatLineLabel } from '@/domain/loadout/loadout-lines';
+import type { ReminderCounts } from '@/domain/reminders/reminders';
 import { formatCount, joinDetails } from '@/shared/format';
-import type { LoadoutSummary } from '@/storage/loadout-summary';
+import type { LoadoutSummary } from '@/storage/planning/loadout-summary';
 
 const NAMED_LINE_COUNT = 2;
 

@@ -1,7 +1,7 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import Check from 'lucide-react-native/icons/check';
 import type { ReactElement } from 'react';
-import type { ImportCounts } from '@/domain/import-plan';
+import type { ImportCounts } from '@/domain/imports/import-plan';
 import { useStoreWrite } from '@/queries/store-query';
 import { formatCount } from '@/shared/format';
 import { Button, EmptyState, Header, Screen, toaster } from '@/shared/ui';

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getNextDueDate } from '@/domain/due-dates';
-import type { PlannedClient, PlannedHorse } from '@/domain/import-plan';
-import { formatPhone } from '@/domain/phone';
+import { formatPhone } from '@/domain/clients/phone';
+import { getNextDueDate } from '@/domain/horses/due-dates';
+import type { PlannedClient, PlannedHorse } from '@/domain/imports/import-plan';
 import type { ImportColumn, ImportProblem } from '@/queries/imports';
 import { formatCount, joinDetails, useFormatter } from '@/shared/format';
 import { spacing } from '@/shared/theme';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ImportCounts } from '@/domain/import-plan';
+import type { ImportCounts } from '@/domain/imports/import-plan';
 import type { ImportPreview } from '@/queries/imports';
 import { formatCount, joinDetails, useFormatter } from '@/shared/format';
 import { spacing } from '@/shared/theme';

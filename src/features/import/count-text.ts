@@ -1,4 +1,4 @@
-import type { ImportCounts } from '@/domain/import-plan';
+import type { ImportCounts } from '@/domain/imports/import-plan';
 import { formatCount } from '@/shared/format';
 
 /** Returns "3 clients and 7 horses", "1 horse", or "" when nothing is new. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { ChecklistLine } from '@/domain/loadout';
-import { formatLineLabel } from '@/domain/loadout-lines';
+import type { ChecklistLine } from '@/domain/loadout/loadout';
+import { formatLineLabel } from '@/domain/loadout/loadout-lines';
 import { createThemedStyles, sizes, spacing } from '@/shared/theme';
 import { Checkbox, CheckMark, Text, Touchable } from '@/shared/ui';
 import { LineRow } from './LineRow';

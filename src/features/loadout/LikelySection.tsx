@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import type { Loadout } from '@/domain/loadout';
-import type { LoadoutLine } from '@/domain/loadout-lines';
+import type { Loadout } from '@/domain/loadout/loadout';
+import type { LoadoutLine } from '@/domain/loadout/loadout-lines';
 import { formatCount } from '@/shared/format';
 import { SectionHeader, Text } from '@/shared/ui';
 import { LineRow } from './LineRow';

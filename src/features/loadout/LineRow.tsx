@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { formatHoofSplit, formatLineLabel, type LoadoutLine } from '@/domain/loadout-lines';
+import { formatHoofSplit, formatLineLabel, type LoadoutLine } from '@/domain/loadout/loadout-lines';
 import { formatCount } from '@/shared/format';
 import { ListRow, Text, type ListRowProps } from '@/shared/ui';
 

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import type { Loadout } from '@/domain/loadout';
-import { formatLineLabel, type LineShare } from '@/domain/loadout-lines';
+import type { Loadout } from '@/domain/loadout/loadout';
+import { formatLineLabel, type LineShare } from '@/domain/loadout/loadout-lines';
 import { joinDetails, useFormatter } from '@/shared/format';
 import { Avatar, ListRow, Sheet, Text } from '@/shared/ui';
 

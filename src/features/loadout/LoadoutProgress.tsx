@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Loadout } from '@/domain/loadout';
+import type { Loadout } from '@/domain/loadout/loadout';
 import { formatCount, joinDetails, useFormatter } from '@/shared/format';
 import { useIsNarrowScreen } from '@/shared/planning';
 import { spacing } from '@/shared/theme';

@@ -2,8 +2,8 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Loadout } from '@/domain/loadout';
-import { getLoadoutRange, type LoadoutRangeName } from '@/domain/loadout-ranges';
+import type { Loadout } from '@/domain/loadout/loadout';
+import { getLoadoutRange, type LoadoutRangeName } from '@/domain/loadout/loadout-ranges';
 import { useLocalDay } from '@/queries/account-context';
 import { useDevice } from '@/queries/device-context';
 import { planningQueries } from '@/queries/planning';
@@ -12,8 +12,8 @@ import { useFormatter } from '@/shared/format';
 import type { TabParams } from '@/shared/navigation/routes';
 import { sizes, spacing } from '@/shared/theme';
 import { QueryView, Screen, SegmentedControl, TabHeader, toaster, type Option } from '@/shared/ui';
-import { LoadoutList } from './LoadoutList';
 import { formatLoadoutText } from './loadout-text';
+import { LoadoutList } from './LoadoutList';
 
 const RANGE_OPTIONS: Option<LoadoutRangeName>[] = [
   { value: 'tomorrow', label: 'Tomorrow' },

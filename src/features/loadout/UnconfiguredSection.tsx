@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import type { LoadoutHorse } from '@/domain/loadout-lines';
+import type { LoadoutHorse } from '@/domain/loadout/loadout-lines';
 import { Avatar, Button, ListRow, SectionHeader, Text } from '@/shared/ui';
 
 const COLLAPSED_HORSE_COUNT = 5;

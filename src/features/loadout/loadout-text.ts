@@ -1,5 +1,5 @@
-import type { Loadout } from '@/domain/loadout';
-import { formatHoofSplit, formatLineLabel, type LoadoutLine } from '@/domain/loadout-lines';
+import type { Loadout } from '@/domain/loadout/loadout';
+import { formatHoofSplit, formatLineLabel, type LoadoutLine } from '@/domain/loadout/loadout-lines';
 
 export const LINE_KIND_TITLES: Record<LoadoutLine['kind'], string> = {
   shoe: 'Shoes',

@@ -1,7 +1,7 @@
 import Images from 'lucide-react-native/icons/images';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { HOOF_VIEW_NAMES, HOOF_VIEWS, HOOVES, type HoofSection } from '@/domain/hooves';
+import { HOOF_VIEW_NAMES, HOOF_VIEWS, HOOVES, type HoofSection } from '@/domain/horses/hooves';
 import type { Photo } from '@/domain/records';
 import { photoQueries } from '@/queries/photos';
 import { useStoreQuery, useStoreWrite } from '@/queries/store-query';
@@ -9,7 +9,7 @@ import { formatCount } from '@/shared/format';
 import { PhotoThumbnail, useLibraryImport } from '@/shared/photos';
 import { spacing } from '@/shared/theme';
 import { Button, CheckMark, ChipGroup, EmptyState, QueryView, Sheet, Text, VirtualList } from '@/shared/ui';
-import { attachTrayPhotos } from '@/storage/visit-drafts';
+import { attachTrayPhotos } from '@/storage/visits/visit-drafts';
 
 const COLUMN_COUNT = 3;
 const SHEET_MARGINS = 40;

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import type { StopHorse } from '@/domain/stops';
+import type { StopHorse } from '@/domain/appointments/stops';
 import { sizes, spacing } from '@/shared/theme';
 import { Chip } from '@/shared/ui';
 

@@ -1,11 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import type { VisitTarget } from '@/domain/visit-target';
+import type { VisitTarget } from '@/domain/visits/visit-target';
 import { useLocalDay } from '@/queries/account-context';
 import { useStoreSnapshot } from '@/queries/store-snapshot';
 import { visitQueries } from '@/queries/visits';
 import type { ScreenProps } from '@/shared/navigation/routes';
 import { Header, QueryView, Screen } from '@/shared/ui';
-import type { SavedVisit } from '@/storage/visit-log';
+import type { SavedVisit } from '@/storage/visits/visit-log';
 import { VisitForm, type VisitFormProps } from './VisitForm';
 
 function renderFallback(state: ReactNode): ReactElement {

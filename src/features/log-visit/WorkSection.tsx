@@ -1,11 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { HOOVES, type Hoof } from '@/domain/hooves';
+import { HOOVES, type Hoof } from '@/domain/horses/hooves';
+import { findShoe } from '@/domain/horses/shoes';
 import type { Shoe } from '@/domain/records';
-import { findShoe } from '@/domain/shoes';
-import type { VisitFormValues } from '@/domain/visit-form';
-import { adjustWorkToShoes, findHoofMissingShoe, getShoesAfterWork, type WorkPerHoof } from '@/domain/visit-work';
+import type { VisitFormValues } from '@/domain/visits/visit-form';
+import {
+  adjustWorkToShoes,
+  findHoofMissingShoe,
+  getShoesAfterWork,
+  type WorkPerHoof,
+} from '@/domain/visits/visit-work';
 import { ShoeEditor } from '@/features/shoe-picker';
 import { useStoreQuery } from '@/queries/store-query';
 import { visitQueries } from '@/queries/visits';

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { HOOF_NAMES, HOOVES, type Hoof } from '@/domain/hooves';
+import { HOOF_NAMES, HOOVES, type Hoof } from '@/domain/horses/hooves';
 import type { HoofWork } from '@/domain/records';
-import { HOOF_WORK_NAMES, HOOF_WORKS, setWork, type WorkPerHoof } from '@/domain/visit-work';
+import { HOOF_WORK_NAMES, HOOF_WORKS, setWork, type WorkPerHoof } from '@/domain/visits/visit-work';
 import { OptionSheet, SwitchRow } from '@/shared/ui';
 
 const WORK_OPTIONS = HOOF_WORKS.map((work) => ({ value: work, label: HOOF_WORK_NAMES[work] }));

@@ -1,8 +1,8 @@
 import { useCallback, useEffect, useRef } from 'react';
 import { AppState } from 'react-native';
-import type { VisitFormValues } from '@/domain/visit-form';
+import type { VisitFormValues } from '@/domain/visits/visit-form';
 import { useStoreWrite } from '@/queries/store-query';
-import { saveDraftValues } from '@/storage/visit-drafts';
+import { saveDraftValues } from '@/storage/visits/visit-drafts';
 
 const DEBOUNCE_MS = 300;
 

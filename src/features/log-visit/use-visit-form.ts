@@ -1,18 +1,18 @@
 import { useMemo } from 'react';
 import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { areShoesEqual } from '@/domain/horses/shoes';
 import type { Photo } from '@/domain/records';
-import { areShoesEqual } from '@/domain/shoes';
-import { isSameVisitContent, type VisitFormValues } from '@/domain/visit-form';
-import type { VisitTarget } from '@/domain/visit-target';
-import { getShoesAfterWork } from '@/domain/visit-work';
+import { isSameVisitContent, type VisitFormValues } from '@/domain/visits/visit-form';
+import type { VisitTarget } from '@/domain/visits/visit-target';
+import { getShoesAfterWork } from '@/domain/visits/visit-work';
 import { useStoreQuery, useStoreWrite } from '@/queries/store-query';
 import { visitQueries } from '@/queries/visits';
 import { useFormatter } from '@/shared/format';
 import { useJoiForm } from '@/shared/forms';
 import { toaster } from '@/shared/ui';
-import { getVisitDraftKey } from '@/storage/visit-drafts';
-import type { VisitFormContext } from '@/storage/visit-form-context';
-import { saveVisit, type SavedVisit } from '@/storage/visit-log';
+import { getVisitDraftKey } from '@/storage/visits/visit-drafts';
+import type { VisitFormContext } from '@/storage/visits/visit-form-context';
+import { saveVisit, type SavedVisit } from '@/storage/visits/visit-log';
 import { useDraftAutosave } from './use-draft-autosave';
 import { createVisitSchema } from './visit-schema';
 

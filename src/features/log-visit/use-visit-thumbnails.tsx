@@ -2,14 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import Eye from 'lucide-react-native/icons/eye';
 import ImageMinus from 'lucide-react-native/icons/image-minus';
 import { useState, type ReactElement } from 'react';
-import type { Hoof } from '@/domain/hooves';
-import { toHoofAndView } from '@/domain/photos';
+import type { Hoof } from '@/domain/horses/hooves';
+import { toHoofAndView } from '@/domain/photos/photos';
 import type { Photo } from '@/domain/records';
-import { sortPhotosByHoof } from '@/domain/visit-timeline';
+import { sortPhotosByHoof } from '@/domain/visits/visit-timeline';
 import { useStoreWrite } from '@/queries/store-query';
 import { PhotoThumbnail } from '@/shared/photos';
 import { OptionSheet, type SheetOption } from '@/shared/ui';
-import { removeDraftPhoto } from '@/storage/visit-drafts';
+import { removeDraftPhoto } from '@/storage/visits/visit-drafts';
 import { HOOF_THUMBNAIL_SIZE } from './HoofCard';
 
 const MENU_OPTIONS: SheetOption<'view' | 'detach'>[] = [

@@ -1,8 +1,8 @@
 import Joi from 'joi';
 import type { CalendarDate } from '@/domain/dates';
 import { MAX_NOTES_LENGTH, MAX_SHORT_TEXT_LENGTH } from '@/domain/records';
-import type { VisitFormValues } from '@/domain/visit-form';
-import { HOOF_WORKS } from '@/domain/visit-work';
+import type { VisitFormValues } from '@/domain/visits/visit-form';
+import { HOOF_WORKS } from '@/domain/visits/visit-work';
 import { shoesSchema } from '@/features/shoe-picker';
 import { createTextSchema } from '@/shared/forms';
 

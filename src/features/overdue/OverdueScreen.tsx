@@ -1,14 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import type { ReactElement } from 'react';
-import type { DueLists } from '@/domain/due-lists';
+import type { DueLists } from '@/domain/horses/due-lists';
 import { useLocalDay } from '@/queries/account-context';
 import { planningQueries } from '@/queries/planning';
 import { useStoreQuery } from '@/queries/store-query';
 import { formatCount } from '@/shared/format';
 import { createHorseSection, PlanningList, type PlanningItem } from '@/shared/planning';
 import { EmptyState, Header, QueryView, Screen } from '@/shared/ui';
-import type { DueHorse } from '@/storage/due-horses';
+import type { DueHorse } from '@/storage/horses/due-horses';
 
 const NONE_OVERDUE: PlanningItem[] = [
   { type: 'heading', title: 'Nothing overdue' },

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { MAX_LABEL_LENGTH } from '@/domain/markup-strokes';
+import { MAX_LABEL_LENGTH } from '@/domain/photos/markup-strokes';
 import { Button, Sheet, TextField } from '@/shared/ui';
 
 interface LabelSheetProps {

@@ -1,19 +1,19 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { createStroke, MAX_STROKE_COUNT } from '@/domain/markup-strokes';
-import type { Point } from '@/domain/photo-geometry';
+import { createStroke, MAX_STROKE_COUNT } from '@/domain/photos/markup-strokes';
+import type { Point } from '@/domain/photos/photo-geometry';
 import type { Stroke } from '@/domain/records';
-import { OriginalToggle } from './OriginalToggle';
-import { formatPhotoTitle } from './photo-title';
 import { useStoreWrite } from '@/queries/store-query';
 import { DeletedRecordBanner, useDiscardGuard } from '@/shared/forms';
 import { PhotoPlaceholder, useDisplaySource } from '@/shared/photos';
 import { Header, Screen, toaster } from '@/shared/ui';
 import { MeasuredFrame } from '@/shared/zoom';
-import { saveMarkup, type PhotoDetails } from '@/storage/photo-viewer';
+import { saveMarkup, type PhotoDetails } from '@/storage/photos/photo-viewer';
 import { LabelSheet } from './LabelSheet';
 import { MarkupCanvas } from './MarkupCanvas';
 import { MarkupToolbar } from './MarkupToolbar';
+import { OriginalToggle } from './OriginalToggle';
+import { formatPhotoTitle } from './photo-title';
 import { ToolHint } from './ToolHint';
 import { useMarkupDraft } from './use-markup-draft';
 

@@ -6,7 +6,7 @@ import Type from 'lucide-react-native/icons/type';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
-import { PHOTO_TAG_NAMES, PHOTO_TAGS } from '@/domain/photo-tags';
+import { PHOTO_TAG_NAMES, PHOTO_TAGS } from '@/domain/photos/photo-tags';
 import type { Stroke } from '@/domain/records';
 import { createThemedStyles, markupColours, radius, sizes, spacing } from '@/shared/theme';
 import { Chip, IconButton, Touchable, type Icon, type Option } from '@/shared/ui';

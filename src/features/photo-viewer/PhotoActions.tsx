@@ -11,7 +11,7 @@ import { useWriteGuard } from '@/shared/navigation/subscribe-prompt';
 import { useDeletePhotos } from '@/shared/photos';
 import { MAX_BAR_FONT_SCALE, radius, sizes, spacing, useTheme } from '@/shared/theme';
 import { Text, Touchable, type Action, type Icon } from '@/shared/ui';
-import { rotatePhoto } from '@/storage/photo-viewer';
+import { rotatePhoto } from '@/storage/photos/photo-viewer';
 
 function ActionButton({ label, icon: ActionIcon, isPrimary, onPress }: Action & { icon: Icon; isPrimary?: boolean }) {
   const { colours } = useTheme();

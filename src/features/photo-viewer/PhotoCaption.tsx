@@ -2,12 +2,12 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { PHOTO_TAG_NAMES } from '@/domain/photo-tags';
-import { describeSection } from '@/domain/photos';
+import { PHOTO_TAG_NAMES } from '@/domain/photos/photo-tags';
+import { describeSection } from '@/domain/photos/photos';
 import { useFormatter } from '@/shared/format';
 import { MAX_BAR_FONT_SCALE, spacing } from '@/shared/theme';
 import { Badge, IconButton, Text } from '@/shared/ui';
-import type { PhotoDetails } from '@/storage/photo-viewer';
+import type { PhotoDetails } from '@/storage/photos/photo-viewer';
 
 interface PageButtonsProps {
   index: number;

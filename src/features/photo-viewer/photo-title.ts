@@ -1,7 +1,7 @@
+import { HOOF_VIEW_NAMES } from '@/domain/horses/hooves';
+import { toHoofAndView } from '@/domain/photos/photos';
 import { joinDetails } from '@/shared/format';
-import type { PhotoDetails } from '@/storage/photo-viewer';
-import { HOOF_VIEW_NAMES } from '@/domain/hooves';
-import { toHoofAndView } from '@/domain/photos';
+import type { PhotoDetails } from '@/storage/photos/photo-viewer';
 
 /** Returns "Bramble · LF", "Bramble · Sole" or "Unassigned". */
 export function formatPhotoTitle({ photo, horseName }: PhotoDetails): string {

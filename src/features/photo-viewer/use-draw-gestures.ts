@@ -8,10 +8,10 @@ import {
 } from 'react-native-gesture-handler';
 import { useSharedValue, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
-import { clampNumber, type Point } from '@/domain/photo-geometry';
-import type { ImageSize } from '@/domain/photos';
+import { clampNumber, type Point } from '@/domain/photos/photo-geometry';
+import type { ImageSize } from '@/domain/photos/photos';
+import { toContentFraction, type ZoomBounds } from '@/domain/photos/zoom';
 import type { Stroke } from '@/domain/records';
-import { toContentFraction, type ZoomBounds } from '@/domain/zoom';
 import { useZoomPinch, type Zoom } from '@/shared/zoom';
 
 const MIN_DRAW_DISTANCE = 3;

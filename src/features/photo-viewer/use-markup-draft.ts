@@ -1,8 +1,8 @@
 import { useState } from 'react';
-import { areStrokesEqual } from '@/domain/markup-strokes';
-import { PHOTO_TAGS } from '@/domain/photo-tags';
+import { areStrokesEqual } from '@/domain/photos/markup-strokes';
+import { PHOTO_TAGS } from '@/domain/photos/photo-tags';
 import type { Photo, PhotoTag, Stroke } from '@/domain/records';
-import type { MarkupEdit } from '@/storage/photo-viewer';
+import type { MarkupEdit } from '@/storage/photos/photo-viewer';
 
 export interface MarkupDraft {
   strokes: Stroke[];

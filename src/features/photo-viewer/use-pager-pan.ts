@@ -2,7 +2,7 @@ import { useEffect } from 'react';
 import { usePanGesture, type PanGesture } from 'react-native-gesture-handler';
 import { Easing, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import { clampNumber } from '@/domain/photo-geometry';
+import { clampNumber } from '@/domain/photos/photo-geometry';
 import { durationsMs } from '@/shared/theme';
 import type { Zoom } from '@/shared/zoom';
 

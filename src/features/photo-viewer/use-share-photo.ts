@@ -1,10 +1,10 @@
-import { formatTagNames } from '@/domain/photo-tags';
-import { describeSection } from '@/domain/photos';
+import { formatTagNames } from '@/domain/photos/photo-tags';
+import { describeSection } from '@/domain/photos/photos';
 import { toLocalDate } from '@/domain/time-zones';
 import { useLocalDay, useSettings } from '@/queries/account-context';
 import { joinDetails, useFormatter } from '@/shared/format';
 import { useSharePhotos } from '@/shared/photo-drawing';
-import type { PhotoDetails } from '@/storage/photo-viewer';
+import type { PhotoDetails } from '@/storage/photos/photo-viewer';
 
 interface PhotoSharing {
   sharePhoto(details: PhotoDetails, hasMarkup: boolean): void;

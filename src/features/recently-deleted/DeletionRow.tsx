@@ -2,14 +2,14 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { countDaysBetween } from '@/domain/dates';
 import { TOMBSTONE_RETENTION_DAYS } from '@/domain/records';
-import { joinNames } from '@/domain/reminder-template';
+import { joinNames } from '@/domain/reminders/reminder-template';
 import { toLocalDate } from '@/domain/time-zones';
 import { formatCount, useFormatter } from '@/shared/format';
 import { PhotoThumbnail } from '@/shared/photos';
 import { describeSubject } from '@/shared/records/describe-subject';
 import { createThemedStyles, radius, sizes, useTheme } from '@/shared/theme';
 import { Button, ListRow, Text, type Icon } from '@/shared/ui';
-import type { Deletion } from '@/storage/recently-deleted';
+import type { Deletion } from '@/storage/sync-reports/recently-deleted';
 
 const TILE_SIZE = 44;
 const EXPIRY_WARNING_DAY_COUNT = 3;

@@ -9,7 +9,7 @@ import { useFormatter } from '@/shared/format';
 import { describeSubject } from '@/shared/records/describe-subject';
 import { sizes, spacing } from '@/shared/theme';
 import { EmptyState, Header, QueryView, Screen, Text, toaster, VirtualList } from '@/shared/ui';
-import { restoreDeletion, type Deletion } from '@/storage/recently-deleted';
+import { restoreDeletion, type Deletion } from '@/storage/sync-reports/recently-deleted';
 import { DeletionRow } from './DeletionRow';
 
 export function RecentlyDeletedScreen(): ReactElement {

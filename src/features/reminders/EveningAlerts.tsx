@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { toInstant } from '@/domain/dates';
-import { planEveningAlerts, type EveningAlert } from '@/domain/evening-alerts';
+import { planEveningAlerts, type EveningAlert } from '@/domain/reminders/evening-alerts';
 import type { LocalAlert, LocalAlerts } from '@/platform/local-alerts';
 import { useAccount, useLocalDay, usePlan, useSettings } from '@/queries/account-context';
 import { useDevice } from '@/queries/device-context';

@@ -3,7 +3,7 @@ import Check from 'lucide-react-native/icons/check';
 import Clock from 'lucide-react-native/icons/clock';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
-import type { Reminder, ReminderState } from '@/domain/reminders';
+import type { Reminder, ReminderState } from '@/domain/reminders/reminders';
 import { useSettings } from '@/queries/account-context';
 import { useFormatter, type Formatter } from '@/shared/format';
 import { createThemedStyles, spacing, useIsLargeText } from '@/shared/theme';

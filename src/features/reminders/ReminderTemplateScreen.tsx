@@ -5,7 +5,7 @@ import { useSettings } from '@/queries/account-context';
 import { useStoreWrite } from '@/queries/store-query';
 import { pickDirtyValues, useDiscardGuard, useJoiForm } from '@/shared/forms';
 import { Button, Header, Screen, SectionHeader, SwitchRow, TimeField, toaster } from '@/shared/ui';
-import { updateSettings } from '@/storage/update-settings';
+import { updateSettings } from '@/storage/account/update-settings';
 import { AlertPermissionBanner } from './AlertPermissionBanner';
 import { templateSchema, type TemplateValues } from './template-form';
 import { TemplateEditor } from './TemplateEditor';

@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ConnectionError, hasErrorCode } from '@/api/errors';
 import { addDays } from '@/domain/dates';
-import { countReminders, type Reminder, type ReminderState } from '@/domain/reminders';
+import { countReminders, type Reminder, type ReminderState } from '@/domain/reminders/reminders';
 import { useLocalDay, useSettings } from '@/queries/account-context';
 import { useIsOnline } from '@/queries/device-context';
 import { reminderQueries, useReminderSender } from '@/queries/reminders';

@@ -7,8 +7,8 @@ import {
   PLACEHOLDERS,
   renderReminder,
   type Placeholder,
-} from '@/domain/reminder-template';
-import { measureSms } from '@/domain/sms-segments';
+} from '@/domain/reminders/reminder-template';
+import { measureSms } from '@/domain/reminders/sms-segments';
 import { useLocalDay } from '@/queries/account-context';
 import { reminderQueries } from '@/queries/reminders';
 import { useStoreQuery } from '@/queries/store-query';

@@ -1,14 +1,14 @@
 import MessageSquareShare from 'lucide-react-native/icons/message-square-share';
 import { useState, type ReactElement } from 'react';
 import type { Instant } from '@/domain/dates';
-import type { Reminder } from '@/domain/reminders';
+import type { Reminder } from '@/domain/reminders/reminders';
 import { useSettings } from '@/queries/account-context';
 import { useDevice } from '@/queries/device-context';
 import { useStoreWrite } from '@/queries/store-query';
 import { useFormatter } from '@/shared/format';
 import { useWriteGuard } from '@/shared/navigation/subscribe-prompt';
 import { Button, ConfirmSheet, toaster } from '@/shared/ui';
-import { updateAppointment } from '@/storage/appointments';
+import { updateAppointment } from '@/storage/appointments/appointments';
 import { composeMessage } from './reminder-text';
 
 /** Opens the messages app, which does not report whether the text was sent, and then asks the farrier. */

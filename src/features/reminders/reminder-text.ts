@@ -1,7 +1,7 @@
+import type { Stop } from '@/domain/appointments/stops';
 import { addDays } from '@/domain/dates';
-import { renderReminder } from '@/domain/reminder-template';
-import type { Reminder, ReminderCounts } from '@/domain/reminders';
-import type { Stop } from '@/domain/stops';
+import { renderReminder } from '@/domain/reminders/reminder-template';
+import type { Reminder, ReminderCounts } from '@/domain/reminders/reminders';
 import { toLocalDate } from '@/domain/time-zones';
 import type { ReminderResult } from '@/queries/reminders';
 import { formatCount, joinDetails, type Formatter } from '@/shared/format';

@@ -1,6 +1,6 @@
 import Joi from 'joi';
 import type { SettingsFields } from '@/domain/records';
-import { findUnknownPlaceholder, MAX_TEMPLATE_LENGTH } from '@/domain/reminder-template';
+import { findUnknownPlaceholder, MAX_TEMPLATE_LENGTH } from '@/domain/reminders/reminder-template';
 import { createRequiredTextSchema } from '@/shared/forms';
 
 export type TemplateValues = Pick<SettingsFields, 'reminderTemplate' | 'autoReminderTime' | 'eveningAlertTime'>;

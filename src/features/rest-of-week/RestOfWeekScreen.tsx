@@ -11,7 +11,7 @@ import { formatCount, useFormatter, type Formatter } from '@/shared/format';
 import type { ScreenProps } from '@/shared/navigation/routes';
 import { createHorseSection, formatWorkload, PlanningList, type PlanningItem } from '@/shared/planning';
 import { EmptyState, Header, QueryView, Screen } from '@/shared/ui';
-import type { RestOfWeek } from '@/storage/planning';
+import type { RestOfWeek } from '@/storage/planning/planning';
 
 function listStopItems({ range, stops }: RestOfWeek, formatter: Formatter): PlanningItem[] {
   if (stops.length === 0) {

@@ -1,11 +1,11 @@
 import Joi from 'joi';
 import type { ReactElement } from 'react';
-import { hasEquipmentItem, MAX_EQUIPMENT_COUNT } from '@/domain/equipment';
+import { hasEquipmentItem, MAX_EQUIPMENT_COUNT } from '@/domain/loadout/equipment';
 import { useSettings } from '@/queries/account-context';
 import { useStoreWrite } from '@/queries/store-query';
 import { createRequiredTextSchema, FormTextField, useJoiForm } from '@/shared/forms';
 import { Button, Sheet, toaster } from '@/shared/ui';
-import { addEquipmentItem } from '@/storage/equipment';
+import { addEquipmentItem } from '@/storage/account/equipment';
 
 function createItemSchema(equipment: string[]): Joi.ObjectSchema<{ name: string }> {
   return Joi.object({

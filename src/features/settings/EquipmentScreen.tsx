@@ -3,7 +3,7 @@ import Plus from 'lucide-react-native/icons/plus';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { hasEquipmentItem, MAX_EQUIPMENT_COUNT, SUGGESTED_EQUIPMENT } from '@/domain/equipment';
+import { hasEquipmentItem, MAX_EQUIPMENT_COUNT, SUGGESTED_EQUIPMENT } from '@/domain/loadout/equipment';
 import { useSettings } from '@/queries/account-context';
 import { useStoreWrite } from '@/queries/store-query';
 import { useWriteGuard } from '@/shared/navigation/subscribe-prompt';
@@ -20,7 +20,7 @@ import {
   Text,
   toaster,
 } from '@/shared/ui';
-import { addEquipmentItem, removeEquipmentItem } from '@/storage/equipment';
+import { addEquipmentItem, removeEquipmentItem } from '@/storage/account/equipment';
 import { AddEquipmentSheet } from './AddEquipmentSheet';
 
 export function EquipmentScreen(): ReactElement {

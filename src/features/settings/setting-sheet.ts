@@ -3,7 +3,7 @@ import type { SettingsFields } from '@/domain/records';
 import { useStoreWrite } from '@/queries/store-query';
 import { useWriteGuard } from '@/shared/navigation/subscribe-prompt';
 import { toaster } from '@/shared/ui';
-import { updateSettings } from '@/storage/update-settings';
+import { updateSettings } from '@/storage/account/update-settings';
 
 interface SettingSheet {
   sheetProps: { isOpen: boolean; onClose(): void };

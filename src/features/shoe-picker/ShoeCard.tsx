@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { HOOF_NAMES, HOOVES, type Hoof } from '@/domain/hooves';
+import { HOOF_NAMES, HOOVES, type Hoof } from '@/domain/horses/hooves';
+import { isShod, MAX_CLIP_COUNT, MAX_SHOE_SIZE_LENGTH, MAX_STUD_COUNT, PAIRED_HOOVES } from '@/domain/horses/shoes';
 import { MAX_NOTES_LENGTH, type Shoe } from '@/domain/records';
-import { isShod, MAX_CLIP_COUNT, MAX_SHOE_SIZE_LENGTH, MAX_STUD_COUNT, PAIRED_HOOVES } from '@/domain/shoes';
 import { spacing } from '@/shared/theme';
 import { Button, Card, Chip, Horseshoe, Stepper, SwitchRow, Text, TextField } from '@/shared/ui';
 import { ShoeTypeField } from './ShoeTypeField';

@@ -1,9 +1,9 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { HOOF_NAMES, type Hoof } from '@/domain/hooves';
+import { HOOF_NAMES, type Hoof } from '@/domain/horses/hooves';
+import { completeShoes, copyShoe, formatShoe, isShod } from '@/domain/horses/shoes';
 import type { Shoe } from '@/domain/records';
-import { completeShoes, copyShoe, formatShoe, isShod } from '@/domain/shoes';
 import { shoeQueries } from '@/queries/shoes';
 import { useStoreQuery } from '@/queries/store-query';
 import { joinDetails } from '@/shared/format';

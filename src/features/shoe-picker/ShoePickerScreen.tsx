@@ -2,8 +2,8 @@ import Joi from 'joi';
 import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import { areShoesEqual, completeShoes } from '@/domain/horses/shoes';
 import type { Shoe } from '@/domain/records';
-import { areShoesEqual, completeShoes } from '@/domain/shoes';
 import { recordQueries } from '@/queries/records';
 import { shoeQueries, type HorseShoes } from '@/queries/shoes';
 import { useStoreQuery, useStoreWrite } from '@/queries/store-query';
@@ -12,7 +12,7 @@ import { DeletedRecordBanner, useDiscardGuard, useJoiForm } from '@/shared/forms
 import type { ScreenProps } from '@/shared/navigation/routes';
 import { spacing } from '@/shared/theme';
 import { Button, Header, QueryView, Screen, Text, toaster } from '@/shared/ui';
-import { saveShoeEdit } from '@/storage/shoe-configs';
+import { saveShoeEdit } from '@/storage/horses/shoe-configs';
 import { ShoeEditor } from './ShoeEditor';
 import { shoesSchema } from './shoes-schema';
 

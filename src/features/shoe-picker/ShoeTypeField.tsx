@@ -2,8 +2,8 @@ import { Picker } from '@react-native-picker/picker';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
+import { SHOE_TYPE_NAMES, SHOE_TYPES } from '@/domain/horses/shoes';
 import type { ShoeType } from '@/domain/records';
-import { SHOE_TYPE_NAMES, SHOE_TYPES } from '@/domain/shoes';
 import { createThemedStyles, fonts, sizes, spacing, useIsLargeText, useTheme } from '@/shared/theme';
 import { FIELD_LABEL_OVERLAP, FieldFrame, PickerField, Text } from '@/shared/ui';
 

@@ -1,7 +1,7 @@
 import Joi from 'joi';
-import { HOOVES } from '@/domain/hooves';
+import { HOOVES } from '@/domain/horses/hooves';
+import { MAX_CLIP_COUNT, MAX_SHOE_SIZE_LENGTH, MAX_STUD_COUNT, SHOE_TYPES } from '@/domain/horses/shoes';
 import { MAX_NOTES_LENGTH, type Shoe } from '@/domain/records';
-import { MAX_CLIP_COUNT, MAX_SHOE_SIZE_LENGTH, MAX_STUD_COUNT, SHOE_TYPES } from '@/domain/shoes';
 import { createTextSchema } from '@/shared/forms';
 
 export const shoesSchema = Joi.array<Shoe[]>().items(

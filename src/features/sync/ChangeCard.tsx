@@ -4,7 +4,7 @@ import { useFormatter } from '@/shared/format';
 import { describeSubject } from '@/shared/records/describe-subject';
 import { spacing } from '@/shared/theme';
 import { Card, Text } from '@/shared/ui';
-import type { RecordSubject } from '@/storage/record-subjects';
+import type { RecordSubject } from '@/storage/sync-reports/record-subjects';
 
 interface ChangeCardProps {
   subject: RecordSubject;

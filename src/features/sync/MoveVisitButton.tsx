@@ -5,7 +5,7 @@ import { useStoreQuery, useStoreWrite } from '@/queries/store-query';
 import { syncReportQueries } from '@/queries/sync-report';
 import { useWriteGuard } from '@/shared/navigation/subscribe-prompt';
 import { Button, OptionSheet, toaster } from '@/shared/ui';
-import { moveOrphanedVisit } from '@/storage/sync-report';
+import { moveOrphanedVisit } from '@/storage/sync-reports/sync-report';
 
 export function MoveVisitButton({ visitId }: { visitId: string }): ReactElement {
   const guardWrite = useWriteGuard();

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useStoreWrite } from '@/queries/store-query';
 import { Button, ButtonRow, Text } from '@/shared/ui';
-import { dismissNotice, type FlaggedChange } from '@/storage/sync-report';
+import { dismissNotice, type FlaggedChange } from '@/storage/sync-reports/sync-report';
 import { ChangeCard } from './ChangeCard';
 
 const JOINED_DELETION = {

@@ -4,7 +4,7 @@ import { useAccount } from '@/queries/account-context';
 import { useStoreWrite } from '@/queries/store-query';
 import { Button, ButtonRow, ConfirmSheet, Text } from '@/shared/ui';
 import { discardRejectedOps, retryRejectedOps } from '@/storage/queue/rejected-ops';
-import type { FlaggedChange } from '@/storage/sync-report';
+import type { FlaggedChange } from '@/storage/sync-reports/sync-report';
 import { ChangeCard } from './ChangeCard';
 import { MoveVisitButton } from './MoveVisitButton';
 

@@ -9,7 +9,7 @@ import {
   restoreReplacedEdit,
   undoEditRestoration,
   type ReplacedEdit,
-} from '@/storage/replaced-edits';
+} from '@/storage/sync-reports/replaced-edits';
 import { ChangeCard } from './ChangeCard';
 import { listFieldDifferences, type FieldDifference } from './field-differences';
 

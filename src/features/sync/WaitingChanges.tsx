@@ -5,7 +5,7 @@ import { formatCount, joinDetails, useFormatter } from '@/shared/format';
 import { describeSubject } from '@/shared/records/describe-subject';
 import { spacing } from '@/shared/theme';
 import { ListRow, SectionHeader, Text } from '@/shared/ui';
-import type { SyncReport } from '@/storage/sync-report';
+import type { SyncReport } from '@/storage/sync-reports/sync-report';
 
 export function WaitingChanges({ report: { waitingChanges, waitingCount } }: { report: SyncReport }): ReactElement {
   const formatter = useFormatter();

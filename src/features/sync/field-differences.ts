@@ -1,13 +1,13 @@
 import { hashKey } from '@tanstack/react-query';
-import { APPOINTMENT_STATUS_NAMES } from '@/domain/appointments';
-import { formatPhone } from '@/domain/phone';
-import { describeSection } from '@/domain/photos';
+import { APPOINTMENT_STATUS_NAMES } from '@/domain/appointments/appointments';
+import { formatAddress } from '@/domain/appointments/stops';
+import { formatPhone } from '@/domain/clients/phone';
+import { formatHoofGroupLine, formatShoe, summarizeShoes } from '@/domain/horses/shoes';
+import { describeSection } from '@/domain/photos/photos';
 import type { Entity, FieldsByEntity } from '@/domain/records';
-import { formatHoofGroupLine, formatShoe, summarizeShoes } from '@/domain/shoes';
-import { formatAddress } from '@/domain/stops';
-import { summarizeWork } from '@/domain/visit-work';
+import { summarizeWork } from '@/domain/visits/visit-work';
 import { formatCount, formatDuration, type Formatter } from '@/shared/format';
-import type { ReplacedEdit } from '@/storage/replaced-edits';
+import type { ReplacedEdit } from '@/storage/sync-reports/replaced-edits';
 
 export interface FieldDifference {
   label: string;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import type { Photo } from '@/domain/records';
-import { previewNextDueDate } from '@/domain/visit-form';
+import { previewNextDueDate } from '@/domain/visits/visit-form';
 import { useStoreWrite } from '@/queries/store-query';
 import { formatCount, useFormatter } from '@/shared/format';
 import { Button, Sheet, Skeleton, SwitchRow, Text, toaster } from '@/shared/ui';
-import { assignPhotos, undoAssignment } from '@/storage/photo-assignment';
+import { assignPhotos, undoAssignment } from '@/storage/photos/photo-assignment';
 import { HorseField } from './HorseField';
 import { SectionField } from './SectionField';
 import { useAssignmentForm } from './use-assignment-form';

@@ -5,8 +5,8 @@ import { assignmentQueries } from '@/queries/photo-assignment';
 import { useStoreQuery } from '@/queries/store-query';
 import { joinDetails } from '@/shared/format';
 import { ChipGroup, OptionSheet, type SheetOption } from '@/shared/ui';
-import type { DueHorse } from '@/storage/due-horses';
-import type { HorseSuggestions } from '@/storage/photo-assignment';
+import type { DueHorse } from '@/storage/horses/due-horses';
+import type { HorseSuggestions } from '@/storage/photos/photo-assignment';
 import { IconChip } from './IconChip';
 
 interface HorseFieldProps {

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { HOOF_VIEW_NAMES, HOOF_VIEWS, HOOVES } from '@/domain/hooves';
-import type { SectionChoice } from '@/domain/photo-assignment';
-import type { PhotoSection } from '@/domain/photos';
+import { HOOF_VIEW_NAMES, HOOF_VIEWS, HOOVES } from '@/domain/horses/hooves';
+import type { SectionChoice } from '@/domain/photos/photo-assignment';
+import type { PhotoSection } from '@/domain/photos/photos';
 import { formatCount } from '@/shared/format';
 import { spacing } from '@/shared/theme';
 import { ChipGroup, SwitchRow } from '@/shared/ui';

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { groupIntoBursts } from '@/domain/photos';
+import { groupIntoBursts } from '@/domain/photos/photos';
 import type { Photo } from '@/domain/records';
 import { useFormatter } from '@/shared/format';
 import { sizes, spacing } from '@/shared/theme';

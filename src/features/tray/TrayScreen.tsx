@@ -3,7 +3,7 @@ import Images from 'lucide-react-native/icons/images';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { groupIntoBursts } from '@/domain/photos';
+import { groupIntoBursts } from '@/domain/photos/photos';
 import type { Photo } from '@/domain/records';
 import { photoQueries } from '@/queries/photos';
 import { useStoreQuery } from '@/queries/store-query';

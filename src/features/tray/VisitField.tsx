@@ -1,8 +1,8 @@
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState, type ReactElement } from 'react';
 import type { CalendarDate } from '@/domain/dates';
-import type { VisitChoice } from '@/domain/photo-assignment';
-import type { VisitSummary } from '@/domain/visit-timeline';
+import type { VisitChoice } from '@/domain/photos/photo-assignment';
+import type { VisitSummary } from '@/domain/visits/visit-timeline';
 import { useFormatter } from '@/shared/format';
 import { ChipGroup, OptionSheet } from '@/shared/ui';
 import { IconChip } from './IconChip';

@@ -5,15 +5,15 @@ import {
   getInitialSectionChoice,
   type SectionChoice,
   type VisitChoice,
-} from '@/domain/photo-assignment';
+} from '@/domain/photos/photo-assignment';
 import type { Photo } from '@/domain/records';
 import { toLocalDate } from '@/domain/time-zones';
-import type { VisitSummary } from '@/domain/visit-timeline';
+import type { VisitSummary } from '@/domain/visits/visit-timeline';
 import { useLocalDay } from '@/queries/account-context';
 import { assignmentQueries } from '@/queries/photo-assignment';
 import { useStoreQuery } from '@/queries/store-query';
-import type { DueHorse } from '@/storage/due-horses';
-import type { HorseSuggestions } from '@/storage/photo-assignment';
+import type { DueHorse } from '@/storage/horses/due-horses';
+import type { HorseSuggestions } from '@/storage/photos/photo-assignment';
 
 /** What the farrier has changed. Everything else follows its default. */
 interface AssignmentEdits {

@@ -1,8 +1,8 @@
 import type { NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { CalendarDate, TimeOfDay } from '@/domain/dates';
-import type { Hoof, HoofSection } from '@/domain/hooves';
-import type { LoadoutRangeName } from '@/domain/loadout-ranges';
+import type { Hoof, HoofSection } from '@/domain/horses/hooves';
+import type { LoadoutRangeName } from '@/domain/loadout/loadout-ranges';
 
 export type TabParams = {
   Hub: undefined;

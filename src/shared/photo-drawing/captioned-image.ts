@@ -1,7 +1,7 @@
 import { ImageFormat, Skia, type SkCanvas, type SkImage, type SkTypeface } from '@shopify/react-native-skia';
-import { buildMarkupShapes } from '@/domain/markup-shapes';
-import { fitRectangle, getUprightSize, type Point } from '@/domain/photo-geometry';
-import type { ImageSize } from '@/domain/photos';
+import { buildMarkupShapes } from '@/domain/photos/markup-shapes';
+import { fitRectangle, getUprightSize, type Point } from '@/domain/photos/photo-geometry';
+import type { ImageSize } from '@/domain/photos/photos';
 import type { Photo } from '@/domain/records';
 import { lightColours } from '@/shared/theme';
 import { createFillPaint, drawMarkup, drawUprightImage } from './draw-photo';

@@ -10,8 +10,8 @@ import {
   type SkPaint,
   type SkTypeface,
 } from '@shopify/react-native-skia';
-import { getMarkupSize, LINE_WIDTH, OUTLINE_WIDTH_RATIO, type MarkupShapes } from '@/domain/markup-shapes';
-import { getUprightSize, type PhotoShape } from '@/domain/photo-geometry';
+import { getMarkupSize, LINE_WIDTH, OUTLINE_WIDTH_RATIO, type MarkupShapes } from '@/domain/photos/markup-shapes';
+import { getUprightSize, type PhotoShape } from '@/domain/photos/photo-geometry';
 import { MARKUP_LABEL_BACKGROUND, MARKUP_OUTLINE_COLOUR } from '@/shared/photos/markup-colours';
 import { markupColours } from '@/shared/theme';
 

@@ -1,6 +1,6 @@
 import { Skia, type SkImage, type SkTypeface } from '@shopify/react-native-skia';
 import { useMutation, type UseMutationResult } from '@tanstack/react-query';
-import type { PhotoSource } from '@/domain/photos';
+import type { PhotoSource } from '@/domain/photos/photos';
 import { useAccount } from '@/queries/account-context';
 import { useDevice } from '@/queries/device-context';
 import { toaster } from '@/shared/ui';

@@ -1,7 +1,7 @@
 import { Fragment, memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Svg, { G, Path, Rect, Text } from 'react-native-svg';
-import { buildMarkupShapes, LINE_WIDTH, OUTLINE_WIDTH_RATIO } from '@/domain/markup-shapes';
+import { buildMarkupShapes, LINE_WIDTH, OUTLINE_WIDTH_RATIO } from '@/domain/photos/markup-shapes';
 import type { Photo } from '@/domain/records';
 import { fonts, markupColours } from '@/shared/theme';
 import { MARKUP_LABEL_BACKGROUND, MARKUP_OUTLINE_COLOUR } from './markup-colours';

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Image, StyleSheet, View } from 'react-native';
-import { fitRectangle, getUprightSize } from '@/domain/photo-geometry';
-import type { ImageSize } from '@/domain/photos';
+import { fitRectangle, getUprightSize } from '@/domain/photos/photo-geometry';
+import type { ImageSize } from '@/domain/photos/photos';
 import type { Photo } from '@/domain/records';
 import { MarkupOverlay } from './MarkupOverlay';
 

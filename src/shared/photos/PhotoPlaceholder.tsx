@@ -3,7 +3,7 @@ import ImageOff from 'lucide-react-native/icons/image-off';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { PhotoSource } from '@/domain/photos';
+import type { PhotoSource } from '@/domain/photos/photos';
 import { createThemedStyles, sizes, spacing, useTheme } from '@/shared/theme';
 import { Text, type Icon } from '@/shared/ui';
 

@@ -1,4 +1,4 @@
-import type { PhotoSource } from '@/domain/photos';
+import type { PhotoSource } from '@/domain/photos/photos';
 import type { Photo } from '@/domain/records';
 import { usePhotoSource } from '@/queries/photos';
 

@@ -3,7 +3,7 @@ import { useAccount } from '@/queries/account-context';
 import { useDevice } from '@/queries/device-context';
 import { formatCount } from '@/shared/format';
 import { toaster } from '@/shared/ui';
-import type { PhotoTarget } from '@/storage/photos';
+import type { PhotoTarget } from '@/storage/photos/photos';
 import { UnsupportedImageError } from '@/sync/photos/intake';
 
 function describeImport(addedCount: number, skippedCount: number): string {

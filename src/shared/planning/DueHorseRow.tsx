@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { countDaysBetween, type CalendarDate } from '@/domain/dates';
 import { joinDetails, useFormatter } from '@/shared/format';
 import { Avatar, Badge, Button, ListRow } from '@/shared/ui';
-import type { DueHorse } from '@/storage/due-horses';
+import type { DueHorse } from '@/storage/horses/due-horses';
 import { DueText } from './DueText';
 import { useIsNarrowScreen } from './narrow-screen';
 

@@ -4,7 +4,7 @@ import { countDaysBetween } from '@/domain/dates';
 import { formatCount, useFormatter } from '@/shared/format';
 import { spacing } from '@/shared/theme';
 import { Text } from '@/shared/ui';
-import type { DueHorse } from '@/storage/due-horses';
+import type { DueHorse } from '@/storage/horses/due-horses';
 
 /** One line that says when `horse` is due, or when it was added if it has no due date. Not for nesting in Text. */
 export function DueText({ horse }: { horse: Pick<DueHorse, 'nextDueDate' | 'addedOn'> }): ReactElement {

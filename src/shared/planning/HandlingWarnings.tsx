@@ -1,7 +1,7 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { StopHorse } from '@/domain/stops';
+import type { StopHorse } from '@/domain/appointments/stops';
 import { spacing } from '@/shared/theme';
 import { Badge } from '@/shared/ui';
 

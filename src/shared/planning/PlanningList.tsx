@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Stop } from '@/domain/stops';
+import type { Stop } from '@/domain/appointments/stops';
 import { sizes, spacing } from '@/shared/theme';
 import { Text, VirtualList } from '@/shared/ui';
-import type { DueHorse } from '@/storage/due-horses';
+import type { DueHorse } from '@/storage/horses/due-horses';
 import { DueHorseRow } from './DueHorseRow';
 import { StopRow } from './StopRow';
 

@@ -1,10 +1,10 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getSlotEnd } from '@/domain/appointments';
+import { getSlotEnd } from '@/domain/appointments/appointments';
+import { isActiveStop, listUnloggedHorses } from '@/domain/appointments/stop-progress';
+import type { Stop } from '@/domain/appointments/stops';
 import { addMinutes } from '@/domain/dates';
-import { isActiveStop, listUnloggedHorses } from '@/domain/stop-progress';
-import type { Stop } from '@/domain/stops';
 import { toLocalDate } from '@/domain/time-zones';
 import { usePendingIds } from '@/queries/sync';
 import { useFormatter } from '@/shared/format';

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
-import { isActiveStop } from '@/domain/stop-progress';
-import type { Stop } from '@/domain/stops';
+import { isActiveStop } from '@/domain/appointments/stop-progress';
+import type { Stop } from '@/domain/appointments/stops';
 import { formatDuration, useFormatter } from '@/shared/format';
 import { createThemedStyles, getClientColour, radius, spacing, useIsLargeText, useTheme } from '@/shared/theme';
 import { Text, Touchable } from '@/shared/ui';

@@ -2,8 +2,8 @@ import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
-import { listUnloggedHorses } from '@/domain/stop-progress';
-import type { Stop } from '@/domain/stops';
+import { listUnloggedHorses } from '@/domain/appointments/stop-progress';
+import type { Stop } from '@/domain/appointments/stops';
 import { Badge } from '@/shared/ui';
 import { formatStopStatus } from './stop-status';
 

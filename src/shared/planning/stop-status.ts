@@ -1,6 +1,6 @@
-import { APPOINTMENT_STATUS_NAMES } from '@/domain/appointments';
-import { listUnloggedHorses } from '@/domain/stop-progress';
-import type { Stop } from '@/domain/stops';
+import { APPOINTMENT_STATUS_NAMES } from '@/domain/appointments/appointments';
+import { listUnloggedHorses } from '@/domain/appointments/stop-progress';
+import type { Stop } from '@/domain/appointments/stops';
 
 /** Returns the status's name, or "1 of 3 logged" for a done appointment that still has horses to log. */
 export function formatStopStatus(stop: Stop): string {

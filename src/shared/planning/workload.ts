@@ -1,5 +1,5 @@
-import { countWorkload } from '@/domain/stop-progress';
-import type { Stop } from '@/domain/stops';
+import { countWorkload } from '@/domain/appointments/stop-progress';
+import type { Stop } from '@/domain/appointments/stops';
 import { formatCount, joinDetails } from '@/shared/format';
 
 /** Returns "3 stops · 6 horses", or null when every appointment is cancelled or a no-show. */

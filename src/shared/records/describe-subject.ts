@@ -5,11 +5,11 @@ import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Settings from 'lucide-react-native/icons/settings';
 import Truck from 'lucide-react-native/icons/truck';
 import User from 'lucide-react-native/icons/user';
-import { HOOF_NAMES } from '@/domain/hooves';
-import { describeSection } from '@/domain/photos';
+import { HOOF_NAMES } from '@/domain/horses/hooves';
+import { describeSection } from '@/domain/photos/photos';
 import { joinDetails, type Formatter } from '@/shared/format';
 import { Horseshoe, type Icon } from '@/shared/ui';
-import type { RecordSubject } from '@/storage/record-subjects';
+import type { RecordSubject } from '@/storage/sync-reports/record-subjects';
 
 export interface SubjectDescription {
   icon: Icon;

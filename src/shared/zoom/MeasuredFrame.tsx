@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View, type LayoutChangeEvent } from 'react-native';
-import type { ImageSize } from '@/domain/photos';
+import type { ImageSize } from '@/domain/photos/photos';
 
 /** Fills the free space of a column, and renders `children` once it knows its size. */
 export function MeasuredFrame({ children }: { children(frame: ImageSize): ReactNode }): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
-import type { ImageSize } from '@/domain/photos';
+import type { ImageSize } from '@/domain/photos/photos';
 import type { Photo } from '@/domain/records';
 import { getPlaceholderMessage, PhotoBadge, PhotoImage, PhotoPlaceholder, useDisplaySource } from '@/shared/photos';
 import { spacing } from '@/shared/theme';

@@ -2,8 +2,8 @@ import { useEffect, useState } from 'react';
 import { usePinchGesture, useTapGesture, type PinchGesture, type TapGesture } from 'react-native-gesture-handler';
 import { useAnimatedReaction, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN, scheduleOnUI } from 'react-native-worklets';
-import type { Point } from '@/domain/photo-geometry';
-import { clampZoom, zoomAround, type ZoomBounds, type ZoomTransform } from '@/domain/zoom';
+import type { Point } from '@/domain/photos/photo-geometry';
+import { clampZoom, zoomAround, type ZoomBounds, type ZoomTransform } from '@/domain/photos/zoom';
 import { durationsMs } from '@/shared/theme';
 
 const TOGGLED_SCALE = 2.5;

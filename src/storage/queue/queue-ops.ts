@@ -1,7 +1,7 @@
 import { getPlan, SubscriptionRequiredError } from '@/domain/entitlement';
+import { getSettings } from '@/storage/account/settings';
 import { upsertRows } from '@/storage/bulk-insert';
 import { syncOps } from '@/storage/schema/sync';
-import { getSettings } from '@/storage/settings';
 import type { Transaction } from '@/storage/store';
 
 export type QueuedOp = typeof syncOps.$inferSelect;

@@ -1,7 +1,7 @@
 import { ConnectionError } from '@/api/errors';
-import type { PhotoSize, PhotoSource } from '@/domain/photos';
+import type { PhotoSize, PhotoSource } from '@/domain/photos/photos';
 import type { Photo } from '@/domain/records';
-import { listPhotoUploads } from '@/storage/photo-uploads';
+import { listPhotoUploads } from '@/storage/photos/photo-uploads';
 import type { PhotoContext } from './photo-context';
 import { getPhotoIdOfFile } from './photo-paths';
 import { runTransfer } from './transfer';

@@ -1,5 +1,5 @@
-import { fitWithinEdge, MAX_EDGE_PIXELS, type PhotoSize } from '@/domain/photos';
-import { listPhotoUploads, markCompressed, removeUpload } from '@/storage/photo-uploads';
+import { fitWithinEdge, MAX_EDGE_PIXELS, type PhotoSize } from '@/domain/photos/photos';
+import { listPhotoUploads, markCompressed, removeUpload } from '@/storage/photos/photo-uploads';
 import type { PhotoContext } from './photo-context';
 
 async function writeImage(context: PhotoContext, sourcePath: string, photoId: string, size: PhotoSize): Promise<void> {

@@ -1,7 +1,7 @@
 import { toInstant, type Instant } from '@/domain/dates';
 import { createId } from '@/domain/ids';
-import { listPhotoUploads } from '@/storage/photo-uploads';
-import { createPhoto, type PhotoTarget } from '@/storage/photos';
+import { listPhotoUploads } from '@/storage/photos/photo-uploads';
+import { createPhoto, type PhotoTarget } from '@/storage/photos/photos';
 import { listStoredRecords } from '@/storage/records/find';
 import type { PhotoContext } from './photo-context';
 import { getPhotoIdOfFile } from './photo-paths';

@@ -1,4 +1,4 @@
-import type { PhotoSize } from '@/domain/photos';
+import type { PhotoSize } from '@/domain/photos/photos';
 import type { FileSystem } from '@/platform/file-system';
 
 /** No path is stored: each one is derived from the current documents directory and a photo's id. */

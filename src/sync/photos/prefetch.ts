@@ -1,6 +1,6 @@
 import { ConnectionError } from '@/api/errors';
-import type { PhotoSize } from '@/domain/photos';
-import { listBookedHorseIds, listUploadedPhotoIds } from '@/storage/photos';
+import type { PhotoSize } from '@/domain/photos/photos';
+import { listBookedHorseIds, listUploadedPhotoIds } from '@/storage/photos/photos';
 import type { PhotoCache } from './cache';
 import type { PhotoContext } from './photo-context';
 

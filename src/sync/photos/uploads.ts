@@ -1,5 +1,5 @@
 import type { Schemas } from '@/api/client';
-import { findNextUpload, recordUploadFailure, removeUpload, type NextUpload } from '@/storage/photo-uploads';
+import { findNextUpload, recordUploadFailure, removeUpload, type NextUpload } from '@/storage/photos/photo-uploads';
 import type { PhotoContext } from './photo-context';
 import { runTransfer } from './transfer';
 

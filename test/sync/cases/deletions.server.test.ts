@@ -1,4 +1,4 @@
-import { moveOrphanedVisit } from '@/storage/sync-report';
+import { moveOrphanedVisit } from '@/storage/sync-reports/sync-report';
 import { pushRecords } from '../../../dev/api-client';
 import { buildClient, buildHorse, buildPhoto, buildVisit } from '../../support/factories';
 import { dropRequest, openSyncDevice, syncInOrder } from '../../support/sync-device';

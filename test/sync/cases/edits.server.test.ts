@@ -1,6 +1,6 @@
 import { addDays, DAY_MS, toInstant } from '@/domain/dates';
 import { fromWallClock, toLocalDate } from '@/domain/time-zones';
-import { restoreReplacedEdit } from '@/storage/replaced-edits';
+import { restoreReplacedEdit } from '@/storage/sync-reports/replaced-edits';
 import { requestJson } from '../../../dev/api-client';
 import { buildAppointment, buildVisit } from '../../support/factories';
 import { syncInOrder } from '../../support/sync-device';

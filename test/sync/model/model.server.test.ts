@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { listRecentDeletions } from '@/storage/recently-deleted';
+import { listRecentDeletions } from '@/storage/sync-reports/recently-deleted';
 import { getSharedApiServer } from '../../support/api-server';
 import { closeSyncDevices, type SyncDevice } from '../../support/sync-device';
 import { history, MODEL_ENTITIES } from './actions';

@@ -5,7 +5,7 @@ import { useLocalDay } from '@/queries/account-context';
 import { usePendingIds } from '@/queries/sync';
 import { DueText } from '@/shared/planning';
 import { Avatar, ListRow, PendingBadge, SectionHeader, Text } from '@/shared/ui';
-import type { DueHorse } from '@/storage/due-horses';
+import type { DueHorse } from '@/storage/horses/due-horses';
 
 interface ClientHorsesProps {
   horses: DueHorse[];

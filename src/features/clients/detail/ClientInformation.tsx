@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { formatPhone } from '@/domain/phone';
+import { formatAddress } from '@/domain/appointments/stops';
+import { formatPhone } from '@/domain/clients/phone';
 import type { Client } from '@/domain/records';
-import { formatAddress } from '@/domain/stops';
 import { useSettings } from '@/queries/account-context';
 import { spacing } from '@/shared/theme';
 import { Card, SectionHeader, Text } from '@/shared/ui';

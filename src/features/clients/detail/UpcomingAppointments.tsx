@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import Calendar from 'lucide-react-native/icons/calendar';
 import type { ReactElement } from 'react';
-import type { Stop } from '@/domain/stops';
+import type { Stop } from '@/domain/appointments/stops';
 import { usePendingIds } from '@/queries/sync';
 import { formatDuration, joinDetails, useFormatter } from '@/shared/format';
 import { ListRow, PendingBadge, SectionHeader } from '@/shared/ui';

@@ -1,5 +1,5 @@
 import Joi from 'joi';
-import { formatPhone, parsePhone } from '@/domain/phone';
+import { formatPhone, parsePhone } from '@/domain/clients/phone';
 import { MAX_NOTES_LENGTH, type ClientFields } from '@/domain/records';
 import { createNullableTextSchema, createRequiredTextSchema, createTextSchema, emailSchema } from '@/shared/forms';
 

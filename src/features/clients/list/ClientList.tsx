@@ -2,7 +2,7 @@ import { useScrollToTop } from '@react-navigation/native';
 import SearchX from 'lucide-react-native/icons/search-x';
 import { useMemo, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { createClientSearch, type ClientMatch, type ClientSummary } from '@/domain/client-list';
+import { createClientSearch, type ClientMatch, type ClientSummary } from '@/domain/clients/client-list';
 import { usePendingIds } from '@/queries/sync';
 import { sizes, spacing } from '@/shared/theme';
 import {

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { ClientMatch } from '@/domain/client-list';
+import type { ClientMatch } from '@/domain/clients/client-list';
 import { formatCount, joinDetails } from '@/shared/format';
 import { spacing } from '@/shared/theme';
 import { Avatar, Badge, ListRow, PendingBadge } from '@/shared/ui';

@@ -1,0 +1,27 @@
+import {
+  addDays,
+  getDayRange,
+  getRestOfWeekRange,
+  getWeekRange,
+  type CalendarDate,
+  type DateRange,
+} from '@/domain/dates';
+
+export const LOADOUT_RANGE_NAMES = ['tomorrow', 'restOfWeek', 'nextWeek'] as const;
+export type LoadoutRangeName = (typeof LOADOUT_RANGE_NAMES)[number];
+
+export function getLoadoutRange(rangeName: LoadoutRangeName, today: CalendarDate): DateRange {
+  switch (rangeName) {
+    case 'tomorrow':
+      return getDayRange(addDays(today, 1));
+    case 'restOfWeek':
+      return getRestOfWeekRange(today);
+    case 'nextWeek':
+      return getWeekRange(addDays(today, 7));
+  }
+}
+
+/** Two range names that cover the same dates share their ticks. */
+export function getRangeKey({ firstDate, lastDate }: DateRange): string {
+  return `${firstDate}/${lastDate}`;
+}

@@ -1,0 +1,108 @@
+import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { indexById } from '@/domain/collections';
+import type { DateRange, Instant } from '@/domain/dates';
+import { getLoadoutItemId } from '@/domain/ids';
+import { buildLoadout, type ChecklistLine, type Loadout } from '@/domain/loadout/loadout';
+import type { LoadoutHorse, LoadoutShoe } from '@/domain/loadout/loadout-lines';
+import { getRangeKey } from '@/domain/loadout/loadout-ranges';
+import { memoize } from '@/domain/memoize';
+import { toLocalDate } from '@/domain/time-zones';
+import { getSettings } from '@/storage/account/settings';
+import { isHorseStillBooked, startsInRange } from '@/storage/appointments/stops';
+import { isBookedAppointment, isLive, isOneOf } from '@/storage/conditions';
+import type { Database } from '@/storage/database';
+import { listHorsesFallingDue, type LocalDay } from '@/storage/horses/due-horses';
+import { aggregateJsonArray, buildJsonObject } from '@/storage/json-rows';
+import { saveRecords } from '@/storage/records/write';
+import { appointments, clients, horses, loadoutItems, shoeConfigs } from '@/storage/schema/records';
+import type { Transaction } from '@/storage/store';
+
+const { hoof, type, size, pads, studs } = shoeConfigs;
+
+const shoes = sql<LoadoutShoe[]>`json((
+  select ${aggregateJsonArray(buildJsonObject({ hoof, type, size, pads, studs }))}
+  from ${shoeConfigs} where ${shoeConfigs.horseId} = ${horses.id} and ${isLive(shoeConfigs)}))`;
+
+const horseObject = buildJsonObject({
+  id: horses.id,
+  name: horses.name,
+  clientId: clients.id,
+  clientName: clients.name,
+  shoes,
+});
+
+const bookingObject = buildJsonObject({ horse: horseObject, start: appointments.start });
+
+/** Returns `rows`, an aggregate over each pair of a booked appointment in `range` and one of its horses. */
+export async function aggregateBookedHorses<Value>(
+  db: Database,
+  range: DateRange,
+  timeZone: string,
+  rows: SQL<Value>,
+): Promise<Value> {
+  const [result] = await db
+    .select({ rows })
+    .from(appointments)
+    .crossJoin(sql`json_each(${appointments.horseIds}) as horseIds`)
+    .crossJoin(horses)
+    .innerJoin(clients, eq(clients.id, appointments.clientId))
+    .where(
+      and(isBookedAppointment, startsInRange(range, timeZone), eq(horses.id, sql`horseIds.value`), isHorseStillBooked),
+    );
+  return result!.rows;
+}
+
+/** Lists each horse of the booked appointments in `range` once, in the order of its first booking. */
+async function listBookedHorses(db: Database, range: DateRange, timeZone: string): Promise<LoadoutHorse[]> {
+  const bookings = await aggregateBookedHorses(
+    db,
+    range,
+    timeZone,
+    aggregateJsonArray(bookingObject, sql`${appointments.start}, ${horses.name}`),
+  );
+  const getDate = memoize((start: Instant) => toLocalDate(start, timeZone));
+  const horsesById = new Map<string, LoadoutHorse>();
+  for (const { horse, start } of bookings) {
+    if (!horsesById.has(horse.id)) horsesById.set(horse.id, Object.assign(horse, { date: getDate(start) }));
+  }
+  return [...horsesById.values()];
+}
+
+async function listLikelyHorses(db: Database, day: LocalDay, range: DateRange): Promise<LoadoutHorse[]> {
+  const dueHorses = await listHorsesFallingDue(db, day, range);
+  const horseIds = dueHorses.map(({ id }) => id);
+  const [result] = await db
+    .select({ horses: aggregateJsonArray(horseObject) })
+    .from(horses)
+    .innerJoin(clients, eq(clients.id, horses.clientId))
+    .where(isOneOf(horses.id, horseIds));
+  const horsesById = indexById(result!.horses);
+  return dueHorses.map(({ id, nextDueDate }) => ({ ...horsesById.get(id)!, date: nextDueDate }));
+}
+
+export async function getLoadout(db: Database, day: LocalDay, range: DateRange): Promise<Loadout> {
+  const { label, quantity, ticked } = loadoutItems;
+  return buildLoadout({
+    range,
+    bookedHorses: await listBookedHorses(db, range, day.timeZone),
+    likelyHorses: await listLikelyHorses(db, day, range),
+    equipment: (await getSettings(db)).equipment,
+    items: await db
+      .select({ label, quantity, ticked })
+      .from(loadoutItems)
+      .where(and(eq(loadoutItems.rangeKey, getRangeKey(range)), isLive(loadoutItems))),
+  });
+}
+
+export interface LoadoutTick {
+  range: DateRange;
+  line: Pick<ChecklistLine, 'tickLabel' | 'quantity'>;
+  isTicked: boolean;
+}
+
+export function saveLoadoutTick(transaction: Transaction, { range, line, isTicked }: LoadoutTick): Promise<void> {
+  const rangeKey = getRangeKey(range);
+  const id = getLoadoutItemId(rangeKey, line.tickLabel.toLowerCase());
+  const item = { id, rangeKey, label: line.tickLabel, quantity: line.quantity, ticked: isTicked };
+  return saveRecords(transaction, 'loadoutItem', [item]);
+}
