@@ -15,6 +15,12 @@ export interface WallClock {
   time: TimeOfDay;
 }
 
+/** The account's current date and the time zone that it was taken in. */
+export interface LocalDay {
+  today: CalendarDate;
+  timeZone: string;
+}
+
 /** `start` is included and `end` is not. */
 export interface InstantRange {
   start: Instant;

@@ -1,7 +1,7 @@
 import { createContext, useContext, type Context } from 'react';
 import type { Plan } from '@/domain/entitlement';
 import type { Settings } from '@/domain/records';
-import type { LocalDay } from '@/storage/horses/due-horses';
+import type { LocalDay } from '@/domain/time-zones';
 import type { Account } from '@/sync/account';
 import type { Session } from '@/sync/session';
 

@@ -3,6 +3,7 @@ import type { Schedule } from '@/domain/appointments/booking-suggestions';
 import type { NextAppointment } from '@/domain/appointments/next-appointment';
 import type { Stop } from '@/domain/appointments/stops';
 import type { CalendarDate, Instant } from '@/domain/dates';
+import type { LocalDay } from '@/domain/time-zones';
 import { findAppointmentDetail, type AppointmentDetail } from '@/storage/appointments/appointment-detail';
 import {
   findAppointmentDraft,
@@ -11,7 +12,7 @@ import {
   type DraftRequest,
 } from '@/storage/appointments/appointment-draft';
 import { findNextAppointment, listOverlappingStops } from '@/storage/appointments/appointments';
-import { listDueHorses, type DueHorse, type LocalDay } from '@/storage/horses/due-horses';
+import { listDueHorses, type DueHorse } from '@/storage/horses/due-horses';
 import { findRecord } from '@/storage/records/find';
 import type { StoreQuery } from './store-query';
 

@@ -1,6 +1,7 @@
 import type { Block } from '@/domain/appointments/calendar-layout';
 import type { CalendarView } from '@/domain/appointments/calendar-periods';
 import type { CalendarDate, DateRange } from '@/domain/dates';
+import type { LocalDay } from '@/domain/time-zones';
 import {
   getDayAgenda,
   getMonthLoad,
@@ -9,7 +10,6 @@ import {
   type MonthLoad,
 } from '@/storage/appointments/calendar';
 import { findDeviceValue, saveDeviceValue } from '@/storage/device-values';
-import type { LocalDay } from '@/storage/horses/due-horses';
 import type { Transaction } from '@/storage/store';
 import type { StoreQuery } from './store-query';
 

@@ -1,4 +1,5 @@
 import type { ClientSummary } from '@/domain/clients/client-list';
+import type { LocalDay } from '@/domain/time-zones';
 import {
   findClientDetail,
   listClientNames,
@@ -6,7 +7,6 @@ import {
   type ClientDetail,
   type ClientName,
 } from '@/storage/clients';
-import type { LocalDay } from '@/storage/horses/due-horses';
 import type { StoreQuery } from './store-query';
 
 export const clientQueries = {

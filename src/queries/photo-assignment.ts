@@ -1,5 +1,6 @@
 import type { Instant } from '@/domain/dates';
-import { listDueHorses, type DueHorse, type LocalDay } from '@/storage/horses/due-horses';
+import type { LocalDay } from '@/domain/time-zones';
+import { listDueHorses, type DueHorse } from '@/storage/horses/due-horses';
 import {
   findHorseWithVisits,
   getHorseSuggestions,

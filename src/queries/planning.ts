@@ -1,7 +1,8 @@
 import type { DateRange } from '@/domain/dates';
 import type { DueLists } from '@/domain/horses/due-lists';
 import type { Loadout } from '@/domain/loadout/loadout';
-import { getDueLists, type DueHorse, type LocalDay } from '@/storage/horses/due-horses';
+import type { LocalDay } from '@/domain/time-zones';
+import { getDueLists, type DueHorse } from '@/storage/horses/due-horses';
 import { getLoadout } from '@/storage/planning/loadout';
 import { getHub, getRestOfWeek, type Hub, type RestOfWeek } from '@/storage/planning/planning';
 import type { StoreQuery } from './store-query';

@@ -1,4 +1,5 @@
-import { listDueHorses, type DueHorse, type LocalDay } from '@/storage/horses/due-horses';
+import type { LocalDay } from '@/domain/time-zones';
+import { listDueHorses, type DueHorse } from '@/storage/horses/due-horses';
 import type { ServerClock } from '@/storage/server-clock';
 import { listRecentDeletions, type Deletion } from '@/storage/sync-reports/recently-deleted';
 import { getSyncReport, type SyncReport } from '@/storage/sync-reports/sync-report';

@@ -1,9 +1,9 @@
 import type { CalendarDate } from '@/domain/dates';
 import type { Hoof, HoofView } from '@/domain/horses/hooves';
 import type { Photo } from '@/domain/records';
+import type { LocalDay } from '@/domain/time-zones';
 import type { VisitTarget } from '@/domain/visits/visit-target';
 import type { TimelineFilter } from '@/domain/visits/visit-timeline';
-import type { LocalDay } from '@/storage/horses/due-horses';
 import { findHorseProfile, type HorseProfile } from '@/storage/horses/horse-profile';
 import { getLatestPhotoIds, listHoofHistory, type HoofHistoryEntry } from '@/storage/photos/hoof-history';
 import { findVisitDetails, type VisitDetails } from '@/storage/visits/visit-details';

@@ -4,11 +4,11 @@ import { summarizeClients, type ClientSummary } from '@/domain/clients/client-li
 import { getDayRange } from '@/domain/dates';
 import type { Client } from '@/domain/records';
 import { sortByName } from '@/domain/search';
-import { toInstantRange } from '@/domain/time-zones';
+import { toInstantRange, type LocalDay } from '@/domain/time-zones';
 import { listStopsWhere } from './appointments/stops';
 import { isLive } from './conditions';
 import type { Database } from './database';
-import { listDueHorses, type DueHorse, type LocalDay } from './horses/due-horses';
+import { listDueHorses, type DueHorse } from './horses/due-horses';
 import { findRecord } from './records/find';
 import { deleteRecords, restoreRecords, updateRecords, type RecordChange } from './records/write';
 import { appointments, clients } from './schema/records';

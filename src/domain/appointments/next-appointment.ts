@@ -1,6 +1,5 @@
-import type { CalendarDate } from '@/domain/dates';
 import type { DueState } from '@/domain/horses/due-dates';
-import { fromWallClock, toWallClock } from '@/domain/time-zones';
+import { fromWallClock, toWallClock, type LocalDay } from '@/domain/time-zones';
 import { getDefaultDurationMin, type TimeSlot } from './appointments';
 import { isDueForBooking } from './booking-suggestions';
 import type { Stop } from './stops';
@@ -17,7 +16,7 @@ export interface NextAppointment extends TimeSlot {
 export function proposeNextAppointment(
   stop: Stop,
   dueStatesByHorseId: ReadonlyMap<string, DueState>,
-  { today, timeZone }: { today: CalendarDate; timeZone: string },
+  { today, timeZone }: LocalDay,
 ): NextAppointment | null {
   if (stop.appointment.status !== 'done' || stop.horses.some(({ visitId }) => visitId === null)) return null;
   const candidates = stop.horses.flatMap(({ id, name }) => {

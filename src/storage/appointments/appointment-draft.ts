@@ -8,10 +8,10 @@ import {
 } from '@/domain/appointments/booking-suggestions';
 import { addDays, type CalendarDate, type Instant, type TimeOfDay } from '@/domain/dates';
 import type { AppointmentStatus } from '@/domain/records';
-import { toWallClock } from '@/domain/time-zones';
+import { toWallClock, type LocalDay } from '@/domain/time-zones';
 import { getSettings } from '@/storage/account/settings';
 import type { Database } from '@/storage/database';
-import { listDueHorses, type DueHorse, type LocalDay } from '@/storage/horses/due-horses';
+import { listDueHorses, type DueHorse } from '@/storage/horses/due-horses';
 import { findRecord } from '@/storage/records/find';
 import { listBookings } from './appointments';
 import { findStop } from './stops';

@@ -5,9 +5,10 @@ import { proposeNextAppointment, type NextAppointment } from '@/domain/appointme
 import type { Stop } from '@/domain/appointments/stops';
 import { indexById } from '@/domain/collections';
 import { addMinutes, type DateRange, type Instant } from '@/domain/dates';
+import type { LocalDay } from '@/domain/time-zones';
 import { isLive } from '@/storage/conditions';
 import type { Database } from '@/storage/database';
-import { listDueHorses, type LocalDay } from '@/storage/horses/due-horses';
+import { listDueHorses } from '@/storage/horses/due-horses';
 import { saveRecords, updateRecords, type RecordChange, type RecordInput } from '@/storage/records/write';
 import { appointments, clients } from '@/storage/schema/records';
 import type { Transaction } from '@/storage/store';

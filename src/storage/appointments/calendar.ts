@@ -4,10 +4,10 @@ import { layOutBlocks, type Block } from '@/domain/appointments/calendar-layout'
 import type { Stop } from '@/domain/appointments/stops';
 import { groupBy } from '@/domain/collections';
 import { addMinutes, getDayRange, type CalendarDate, type DateRange } from '@/domain/dates';
-import { toInstantRange, toLocalDate } from '@/domain/time-zones';
+import { toInstantRange, toLocalDate, type LocalDay } from '@/domain/time-zones';
 import { isLive } from '@/storage/conditions';
 import type { Database } from '@/storage/database';
-import { countHorsesFallingDue, listHorsesFallingDue, type DueHorse, type LocalDay } from '@/storage/horses/due-horses';
+import { countHorsesFallingDue, listHorsesFallingDue, type DueHorse } from '@/storage/horses/due-horses';
 import { aggregateJsonArray, buildJsonObject } from '@/storage/json-rows';
 import { appointments } from '@/storage/schema/records';
 import type { Transaction } from '@/storage/store';

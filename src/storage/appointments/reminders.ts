@@ -1,7 +1,7 @@
 import { addDays, getDayRange, type DateRange } from '@/domain/dates';
 import { getReminderState, type Reminder } from '@/domain/reminders/reminders';
+import type { LocalDay } from '@/domain/time-zones';
 import type { Database } from '@/storage/database';
-import type { LocalDay } from '@/storage/horses/due-horses';
 import { listPendingIds } from '@/storage/queue/read-queue';
 import { listStoredRecords } from '@/storage/records/find';
 import { listStops } from './stops';

@@ -9,18 +9,12 @@ import {
   type DueLists,
 } from '@/domain/horses/due-lists';
 import { memoize } from '@/domain/memoize';
-import { toInstantRange, toLocalDate } from '@/domain/time-zones';
+import { toInstantRange, toLocalDate, type LocalDay } from '@/domain/time-zones';
 import { isLive, isOneOf } from '@/storage/conditions';
 import type { Database } from '@/storage/database';
 import { aggregateJsonArray, buildJsonObject, prerenderSql } from '@/storage/json-rows';
 import { unloggedHorses } from '@/storage/schema/planning';
 import { appointments, clients, horses, visits } from '@/storage/schema/records';
-
-/** The account's current date and the time zone that it was taken in. */
-export interface LocalDay {
-  today: CalendarDate;
-  timeZone: string;
-}
 
 export interface DueHorse extends DueState {
   id: string;

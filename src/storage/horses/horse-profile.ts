@@ -1,7 +1,8 @@
 import type { Horse, Shoe } from '@/domain/records';
+import type { LocalDay } from '@/domain/time-zones';
 import type { Database } from '@/storage/database';
 import { findRecord } from '@/storage/records/find';
-import { listDueHorses, type DueHorse, type LocalDay } from './due-horses';
+import { listDueHorses, type DueHorse } from './due-horses';
 import { listHorseShoes } from './shoe-configs';
 
 export interface HorseProfile {

@@ -11,13 +11,14 @@ import {
   type VisitChoice,
 } from '@/domain/photos/photo-assignment';
 import type { Photo } from '@/domain/records';
+import type { LocalDay } from '@/domain/time-zones';
 import { isPlaceholderVisit } from '@/domain/visits/visit-form';
 import type { VisitSummary } from '@/domain/visits/visit-timeline';
 import { listOverlappingStops } from '@/storage/appointments/appointments';
 import { isLive, isOneOf } from '@/storage/conditions';
 import type { Database } from '@/storage/database';
 import { findDeviceValue, saveDeviceValue } from '@/storage/device-values';
-import { listDueHorses, type DueHorse, type LocalDay } from '@/storage/horses/due-horses';
+import { listDueHorses, type DueHorse } from '@/storage/horses/due-horses';
 import { listStoredRecords } from '@/storage/records/find';
 import { deleteRecords, saveRecords, updateRecords } from '@/storage/records/write';
 import { horses, photos, visits } from '@/storage/schema/records';

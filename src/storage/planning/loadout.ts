@@ -6,12 +6,12 @@ import { buildLoadout, type ChecklistLine, type Loadout } from '@/domain/loadout
 import type { LoadoutHorse, LoadoutShoe } from '@/domain/loadout/loadout-lines';
 import { getRangeKey } from '@/domain/loadout/loadout-ranges';
 import { memoize } from '@/domain/memoize';
-import { toLocalDate } from '@/domain/time-zones';
+import { toLocalDate, type LocalDay } from '@/domain/time-zones';
 import { getSettings } from '@/storage/account/settings';
 import { isHorseStillBooked, startsInRange } from '@/storage/appointments/stops';
 import { isBookedAppointment, isLive, isOneOf } from '@/storage/conditions';
 import type { Database } from '@/storage/database';
-import { listHorsesFallingDue, type LocalDay } from '@/storage/horses/due-horses';
+import { listHorsesFallingDue } from '@/storage/horses/due-horses';
 import { aggregateJsonArray, buildJsonObject } from '@/storage/json-rows';
 import { saveRecords } from '@/storage/records/write';
 import { appointments, clients, horses, loadoutItems, shoeConfigs } from '@/storage/schema/records';

@@ -4,19 +4,13 @@ import { getDayRange, getRestOfWeekRange, type DateRange } from '@/domain/dates'
 import { getDueThisWeekRange } from '@/domain/horses/due-lists';
 import { getLoadoutRange } from '@/domain/loadout/loadout-ranges';
 import { countReminders, type ReminderCounts } from '@/domain/reminders/reminders';
-import { toInstantRange } from '@/domain/time-zones';
+import { toInstantRange, type LocalDay } from '@/domain/time-zones';
 import { listTomorrowsReminders } from '@/storage/appointments/reminders';
 import { findNextBookedStop, listStops } from '@/storage/appointments/stops';
 import { listUnloggedStops, type UnloggedStops } from '@/storage/appointments/unlogged-stops';
 import { isLive } from '@/storage/conditions';
 import type { Database } from '@/storage/database';
-import {
-  countDueHorses,
-  listHorsesFallingDue,
-  type DueCounts,
-  type DueHorse,
-  type LocalDay,
-} from '@/storage/horses/due-horses';
+import { countDueHorses, listHorsesFallingDue, type DueCounts, type DueHorse } from '@/storage/horses/due-horses';
 import { clients } from '@/storage/schema/records';
 import { getLoadoutSummary, type LoadoutSummary } from './loadout-summary';
 
