@@ -63,3 +63,26 @@ test('a text sent from the phone replaces Retry on every device', async ({ accou
     { type: 'textMessage', phone: rob.phone, body: 'Hi Rob Lowe, I will be with you at 15:30 tomorrow for Star.' },
   ]);
 });
+
+test('the status appears on a second device', async ({ account, openDevice }) => {
+  await bookTomorrow(account, '09:00', { name: 'Ada Okoro' }, ['Blue']);
+  const [page, secondPage] = [await openDevice(), await openDevice()];
+  await expect(secondPage.getByText('1 ready to send')).toBeVisible();
+
+  await openReminders(page);
+  await page.getByRole('button', { name: 'Send to Ada Okoro' }).click();
+
+  await expect(secondPage.getByText('1 sent')).toBeVisible();
+});
+
+test('adding a number from the row makes it sendable', async ({ account, openDevice }) => {
+  await bookTomorrow(account, '09:00', { name: 'Mia Kerr', phone: null }, ['Milo']);
+  const page = await openDevice();
+  await openReminders(page);
+
+  await page.getByRole('button', { name: 'Add number for Mia Kerr' }).click();
+  await page.getByRole('textbox', { name: /phone|mobile/i }).fill('07700 900456');
+  await page.getByRole('button', { name: 'Save client' }).click();
+
+  await expect(page.getByRole('button', { name: 'Send to Mia Kerr' })).toBeVisible();
+});

@@ -19,15 +19,3 @@ test('a client without a phone shows "No valid number" and is left out of Send a
   const { appointments } = await pullRecords(account);
   expect(appointments.find(({ id }) => id === mia.appointment.id)?.reminderStatus).toBe('none');
 });
-
-test('adding a number from the row makes it sendable', async ({ account, openDevice }) => {
-  await bookTomorrow(account, '09:00', { name: 'Mia Kerr', phone: null }, ['Milo']);
-  const page = await openDevice();
-  await openReminders(page);
-
-  await page.getByRole('button', { name: 'Add number for Mia Kerr' }).click();
-  await page.getByRole('textbox', { name: /phone|mobile/i }).fill('07700 900456');
-  await page.getByRole('button', { name: 'Save client' }).click();
-
-  await expect(page.getByRole('button', { name: 'Send to Mia Kerr' })).toBeVisible();
-});
