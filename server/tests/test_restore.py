@@ -17,7 +17,9 @@ def test_cursor_from_before_a_restore_is_expired_although_its_sequence_is_in_ran
     expire_cursors()
     farrier.create("client")
 
-    assert farrier.request("GET", "/sync/pull", params={"since": cursor}).status_code == 410
+    response = farrier.request("GET", "/sync/pull", params={"since": cursor})
+
+    assert (response.status_code, response.json()["code"]) == (410, "database_restored")
 
 
 def test_cursor_from_after_a_restore_is_valid(farrier, expire_cursors):

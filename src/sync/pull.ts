@@ -1,6 +1,7 @@
 import type { Api, Schemas } from '@/api/client';
 import { hasErrorCode } from '@/api/errors';
 import { applyPulledPage, beginFullResync, getPullState, type PulledPage } from '@/storage/replica/pull-state';
+import { resendRecentChanges } from '@/storage/replica/resend-changes';
 import type { Store } from '@/storage/store';
 
 type PullResponse = Schemas['PullResponse'];
@@ -51,8 +52,12 @@ export async function pullChanges(store: Store, api: Api, onProgress: ProgressLi
   try {
     await pullPages(store, api, onProgress);
   } catch (error) {
-    if (!hasErrorCode(error, 'cursor_expired')) throw error;
-    await store.write(beginFullResync);
+    const wasRestored = hasErrorCode(error, 'database_restored');
+    if (!wasRestored && !hasErrorCode(error, 'cursor_expired')) throw error;
+    await store.write(async (transaction) => {
+      if (wasRestored) await resendRecentChanges(transaction);
+      await beginFullResync(transaction);
+    });
     await pullPages(store, api, onProgress);
   }
 }

@@ -31,8 +31,10 @@ def resolve_cursor(since: str | None, farrier: Farrier) -> Cursor:
     if since is None:
         return Cursor(sequence=0, watermark=farrier.last_change_sequence, generation=farrier.cursor_generation)
     cursor = Cursor(*map(int, since.split(".")))
-    is_in_range = farrier.last_purged_sequence <= max(cursor.sequence, cursor.watermark) <= farrier.last_change_sequence
-    if cursor.generation != farrier.cursor_generation or not is_in_range:
+    position = max(cursor.sequence, cursor.watermark)
+    if cursor.generation != farrier.cursor_generation or position > farrier.last_change_sequence:
+        raise ApiError(410, "database_restored", "Push recent changes again, and pull again without `since`.")
+    if position < farrier.last_purged_sequence:
         raise ApiError(410, "cursor_expired", "The cursor may have missed changes; pull again without `since`.")
     return cursor
 

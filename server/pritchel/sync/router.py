@@ -27,7 +27,7 @@ def pull_changes(
     now: Now,
     since: Annotated[str | None, Query(pattern=CURSOR_PATTERN)] = None,
 ) -> Response:
-    """Return the next page of changes after the cursor `since`, or 410 `cursor_expired`."""
+    """Return the next page of changes after the cursor `since`, or 410 if it has expired."""
     body = render_pull_page(session, farrier.id, since, now).encode()
     headers = {"Cache-Control": "no-store"}
     if "gzip" in request.headers.get("Accept-Encoding", ""):

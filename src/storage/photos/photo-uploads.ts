@@ -55,6 +55,13 @@ export async function queueUpload({ db }: Transaction, photoId: string): Promise
   await db.insert(photoUploads).values({ photoId, isCompressed: false, failureCount: 0 });
 }
 
+/** Queues photos that were uploaded before. The uploader skips a file that the server has or this device lacks. */
+export async function requeueUploads({ db }: Transaction, photoIds: string[]): Promise<void> {
+  for (const photoId of photoIds) {
+    await db.insert(photoUploads).values({ photoId, isCompressed: true, failureCount: 0 }).onConflictDoNothing();
+  }
+}
+
 export async function markCompressed({ db }: Transaction, photoId: string): Promise<void> {
   await db.update(photoUploads).set({ isCompressed: true }).where(eq(photoUploads.photoId, photoId));
 }

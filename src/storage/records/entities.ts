@@ -78,3 +78,9 @@ export function listEditableFieldNames(entity: Entity): string[] {
     (fieldName) => !METADATA_FIELD_NAMES.includes(fieldName) && !(fieldName in serverFields),
   );
 }
+
+export type FieldValues = Record<string, unknown>;
+
+export function pickFields(source: object, fieldNames: string[]): FieldValues {
+  return Object.fromEntries(fieldNames.map((fieldName) => [fieldName, (source as FieldValues)[fieldName]]));
+}

@@ -7,7 +7,14 @@ import { upsertRows } from '@/storage/bulk-insert';
 import { queueOps, type NewOp } from '@/storage/queue/queue-ops';
 import type { Transaction } from '@/storage/store';
 import { NOT_DELETED, reviveDeletionSet, tombstoneWithDescendants } from './cascade';
-import { getEntityTable, getInitialServerFields, listEditableFieldNames, RELATIONS } from './entities';
+import {
+  getEntityTable,
+  getInitialServerFields,
+  listEditableFieldNames,
+  pickFields,
+  RELATIONS,
+  type FieldValues,
+} from './entities';
 import { listStoredRecords } from './find';
 
 // The only write path for synced records: each function changes rows and queues their ops in the same transaction.
@@ -15,15 +22,9 @@ import { listStoredRecords } from './find';
 export type RecordInput<E extends Entity> = { id: string } & FieldsByEntity[E];
 export type RecordChange<E extends Entity> = { id: string } & Partial<FieldsByEntity[E]>;
 
-type FieldValues = Record<string, unknown>;
-
 /** A version is always later than the version that it replaces, whatever the clocks say. */
 function getNextUpdatedAt(now: Instant, previous: RecordMetadata | undefined): Instant {
   return previous && previous.updatedAt >= now ? toInstant(Date.parse(previous.updatedAt) + 1) : now;
-}
-
-function pickFields(source: object, fieldNames: string[]): FieldValues {
-  return Object.fromEntries(fieldNames.map((fieldName) => [fieldName, (source as FieldValues)[fieldName]]));
 }
 
 async function restoreDeletedParents(transaction: Transaction, entity: Entity, records: object[]): Promise<void> {
