@@ -89,7 +89,7 @@ export function CaptureControls(props: CaptureControlsProps): ReactElement {
 }
 
 const useStyles = createThemedStyles(({ colours }) => ({
-  controls: { gap: spacing.xl, padding: spacing.lg, paddingHorizontal: spacing.xl },
+  controls: { gap: spacing.xl, paddingVertical: spacing.xs, paddingHorizontal: spacing.sm },
   row: { flexDirection: 'row', alignItems: 'center' },
   side: { flex: 1, alignItems: 'flex-start' },
   endSide: { alignItems: 'flex-end' },

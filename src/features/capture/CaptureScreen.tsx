@@ -80,6 +80,18 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
     <ThemeProvider appearance="dark">
       <Screen
         header={<Header title={title} leading="close" trailing={torchButton} />}
+        footer={
+          <CaptureControls
+            hoof={hoof}
+            photoIds={session.photoIds}
+            isReady={status.state === 'ready'}
+            onHoofChange={setHoof}
+            onShutter={() => viewfinder.current && session.takePhoto(viewfinder.current, target)}
+            onReview={reviewPhotos}
+            onAddFromLibrary={() => session.addFromLibrary(target)}
+            onDone={() => navigation.goBack()}
+          />
+        }
         isImmersive
         isScrollable={false}
         isBannerHidden
@@ -102,16 +114,6 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
             />
           )}
         </ViewfinderFrame>
-        <CaptureControls
-          hoof={hoof}
-          photoIds={session.photoIds}
-          isReady={status.state === 'ready'}
-          onHoofChange={setHoof}
-          onShutter={() => viewfinder.current && session.takePhoto(viewfinder.current, target)}
-          onReview={reviewPhotos}
-          onAddFromLibrary={() => session.addFromLibrary(target)}
-          onDone={() => navigation.goBack()}
-        />
       </Screen>
     </ThemeProvider>
   );
