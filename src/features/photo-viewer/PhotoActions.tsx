@@ -4,14 +4,13 @@ import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import Trash2 from 'lucide-react-native/icons/trash-2';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Photo } from '@/domain/records';
 import { AssignSheet } from '@/features/tray';
 import { useStoreWrite } from '@/queries/store-query';
 import { useWriteGuard } from '@/shared/navigation/subscribe-prompt';
 import { useDeletePhotos } from '@/shared/photos';
 import { MAX_BAR_FONT_SCALE, radius, sizes, spacing, useTheme } from '@/shared/theme';
 import { Text, Touchable, type Action, type Icon } from '@/shared/ui';
-import { rotatePhoto } from '@/storage/photos/photo-viewer';
+import { rotatePhoto, type PhotoDetails } from '@/storage/photos/photo-viewer';
 
 function ActionButton({ label, icon: ActionIcon, isPrimary, onPress }: Action & { icon: Icon; isPrimary?: boolean }) {
   const { colours } = useTheme();
@@ -34,13 +33,13 @@ function ActionButton({ label, icon: ActionIcon, isPrimary, onPress }: Action & 
 }
 
 interface PhotoActionsProps {
-  photo: Photo;
+  details: PhotoDetails;
   onMarkUp(): void;
   /** Runs as the deletion starts. */
   onDelete(): void;
 }
 
-export function PhotoActions({ photo, onMarkUp, onDelete }: PhotoActionsProps): ReactElement {
+export function PhotoActions({ details: { photo, horseName }, onMarkUp, onDelete }: PhotoActionsProps): ReactElement {
   const guardWrite = useWriteGuard();
   const rotation = useStoreWrite(rotatePhoto);
   const deletion = useDeletePhotos();
@@ -57,7 +56,7 @@ export function PhotoActions({ photo, onMarkUp, onDelete }: PhotoActionsProps): 
     <View style={styles.row}>
       <ActionButton label="Delete" icon={Trash2} onPress={guardWrite(deletePhoto)} />
       <ActionButton
-        label={photo.horseId ? 'Move' : 'Assign'}
+        label={horseName === null ? 'Assign' : 'Move'}
         icon={FolderInput}
         onPress={guardWrite(() => setAssigning(true))}
       />

@@ -67,7 +67,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
               <>
                 <PhotoCaption details={details} index={index} photoCount={liveIds.length} onIndexChange={showPhotoAt} />
                 <PhotoActions
-                  photo={details.photo}
+                  details={details}
                   onMarkUp={() => {
                     setHasMarkup(true);
                     navigation.navigate('Markup', { photoId: details.photo.id });

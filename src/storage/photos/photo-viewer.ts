@@ -5,12 +5,13 @@ import { getNextRotation } from '@/domain/photos/photo-geometry';
 import type { Photo, PhotoTag, Stroke } from '@/domain/records';
 import { isLive, isOneOf } from '@/storage/conditions';
 import type { Database } from '@/storage/database';
-import { listStoredRecords } from '@/storage/records/find';
+import { findRecord, listStoredRecords } from '@/storage/records/find';
 import { updateRecords } from '@/storage/records/write';
 import { horses, photos, visits } from '@/storage/schema/records';
 import type { Transaction } from '@/storage/store';
+import { findDraftHorseId } from '@/storage/visits/visit-drafts';
 
-/** `horseName` and `visitDate` are null for a photo in the tray. */
+/** `horseName` and `visitDate` are null for a photo in the tray, but one in a visit draft has its horse's name. */
 export interface PhotoDetails {
   photo: Photo;
   horseName: string | null;
@@ -43,7 +44,10 @@ export async function findPhotoDetails(db: Database, photoId: string): Promise<P
     .leftJoin(horses, eq(horses.id, photos.horseId))
     .leftJoin(visits, eq(visits.id, photos.visitId))
     .where(and(eq(photos.id, photoId), isLive(photos)));
-  return details ?? null;
+  if (!details || details.horseName !== null) return details ?? null;
+  const draftHorseId = await findDraftHorseId(db, photoId);
+  const draftHorse = draftHorseId === null ? null : await findRecord(db, 'horse', draftHorseId);
+  return { ...details, horseName: draftHorse?.name ?? null };
 }
 
 /** Rotates the photo a quarter turn clockwise. */

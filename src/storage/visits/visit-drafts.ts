@@ -1,4 +1,4 @@
-import { and, isNull } from 'drizzle-orm';
+import { and, isNull, like } from 'drizzle-orm';
 import { isHoof, type HoofSection } from '@/domain/horses/hooves';
 import { toHoofAndView, toPhotoSection } from '@/domain/photos/photos';
 import type { Photo } from '@/domain/records';
@@ -7,6 +7,7 @@ import { isLive, isOneOf } from '@/storage/conditions';
 import type { Database } from '@/storage/database';
 import { deleteDeviceValue, findDeviceValue, saveDeviceValue } from '@/storage/device-values';
 import { updateRecords } from '@/storage/records/write';
+import { deviceValues } from '@/storage/schema/device-values';
 import { photos } from '@/storage/schema/records';
 import type { Transaction } from '@/storage/store';
 
@@ -48,6 +49,14 @@ export async function listDraftPhotos(db: Database, draftKey: string): Promise<P
     .from(photos)
     .where(and(isOneOf(photos.id, photoIds), isLive(photos), isNull(photos.visitId)))
     .orderBy(photos.takenAt);
+}
+
+/** Returns the id of the horse whose draft lists `photoId`, or null. */
+export async function findDraftHorseId(db: Database, photoId: string): Promise<string | null> {
+  const keyPattern = getPhotoIdsKey(getVisitDraftKey('%', '%'));
+  const rows = await db.select().from(deviceValues).where(like(deviceValues.key, keyPattern));
+  const row = rows.find(({ value }) => (value as string[]).includes(photoId));
+  return row?.key.split('/')[1] ?? null;
 }
 
 export async function addDraftPhotos(
