@@ -1,13 +1,6 @@
 import type { Shoe } from '@/domain/records';
-import {
-  findShoe,
-  formatFittingCount,
-  formatHoofGroupLine,
-  formatShoe,
-  formatShoeName,
-  groupHoofLines,
-  isShod,
-} from './shoes';
+import { formatCount } from '@/domain/text';
+import { findShoe, formatHoofGroupLine, formatShoe, formatShoeName, groupHoofLines, isShod } from './shoes';
 
 /** Compares type and size. Sizes are text, compared ignoring case. */
 export function isSameShoeModel(shoe: Shoe, otherShoe: Shoe): boolean {
@@ -16,9 +9,9 @@ export function isSameShoeModel(shoe: Shoe, otherShoe: Shoe): boolean {
 
 function describeCountChange(before: number, after: number, fitting: 'stud' | 'clip'): string | null {
   if (before === after) return null;
-  if (before === 0) return `${formatFittingCount(after, fitting)} added`;
+  if (before === 0) return `${formatCount(after, fitting)} added`;
   if (after === 0) return `${fitting}${before === 1 ? '' : 's'} removed`;
-  return `${before} → ${formatFittingCount(after, fitting)}`;
+  return `${before} → ${formatCount(after, fitting)}`;
 }
 
 function describeHoofChange(before: Shoe, after: Shoe, hoofCount: number): string | null {

@@ -1,4 +1,5 @@
 import type { Shoe, ShoeType } from '@/domain/records';
+import { formatCount } from '@/domain/text';
 import { HOOVES, type Hoof } from './hooves';
 
 export const MAX_SHOE_SIZE_LENGTH = 20;
@@ -61,18 +62,14 @@ export function formatShoeName({ type, size }: Pick<Shoe, 'type' | 'size'>): str
   return isShod(type) ? `${SHOE_TYPE_NAMES[type]} ${size.trim()}`.trim() : SHOE_TYPE_NAMES[type];
 }
 
-export function formatFittingCount(count: number, fitting: 'stud' | 'clip'): string {
-  return `${count} ${fitting}${count === 1 ? '' : 's'}`;
-}
-
 /** Returns "Steel 2, pad, 1 clip". `hoofCount` is the number of hooves that wear the shoe, and pluralizes "pad". */
 export function formatShoe(shoe: Shoe, hoofCount = 1): string {
   const { pads, studs, clips } = normalizeShoe(shoe);
   return [
     formatShoeName(shoe),
     pads && (hoofCount === 1 ? 'pad' : 'pads'),
-    studs > 0 && formatFittingCount(studs, 'stud'),
-    clips > 0 && formatFittingCount(clips, 'clip'),
+    studs > 0 && formatCount(studs, 'stud'),
+    clips > 0 && formatCount(clips, 'clip'),
   ]
     .filter(Boolean)
     .join(', ');

@@ -3,6 +3,7 @@ import type { CalendarDate } from '@/domain/dates';
 import { isFrontHoof, type Hoof } from '@/domain/horses/hooves';
 import { formatShoeName, isShod, SHOE_TYPES } from '@/domain/horses/shoes';
 import type { Shoe } from '@/domain/records';
+import { formatCount } from '@/domain/text';
 
 export type LoadoutShoe = Omit<Shoe, 'clips' | 'notes'>;
 
@@ -131,6 +132,6 @@ export function formatLineLabel({ kind, name, quantity }: LineTotal): string {
 export function formatHoofSplit(shares: readonly LineShare[]): string {
   const hooves = shares.flatMap((share) => share.hooves);
   const frontCount = hooves.filter(isFrontHoof).length;
-  const formatPart = (count: number, noun: string) => count > 0 && `${count} ${noun}${count === 1 ? '' : 's'}`;
+  const formatPart = (count: number, noun: string) => count > 0 && formatCount(count, noun);
   return [formatPart(frontCount, 'front'), formatPart(hooves.length - frontCount, 'hind')].filter(Boolean).join(', ');
 }

@@ -1,6 +1,7 @@
 import { countDaysBetween, type CalendarDate, type Instant } from '@/domain/dates';
 import type { HoofSection } from '@/domain/horses/hooves';
 import type { Photo } from '@/domain/records';
+import { formatCount } from '@/domain/text';
 import type { PhotoSection } from './photos';
 
 export interface DatedPhoto {
@@ -77,7 +78,7 @@ export function selectFromStrip(history: readonly DatedPhoto[], { earlier, later
 export function formatTimeApart({ earlier, later }: PhotoPair): string {
   const dayCount = countDaysBetween(earlier.date, later.date);
   if (dayCount === 0) return 'Same day';
-  if (dayCount < 14) return dayCount === 1 ? '1 day apart' : `${dayCount} days apart`;
+  if (dayCount < 14) return `${formatCount(dayCount, 'day')} apart`;
   if (dayCount < 365) return `${Math.round(dayCount / 7)} weeks apart`;
   return `${Math.round((dayCount * 12) / 365.25)} months apart`;
 }

@@ -1,3 +1,5 @@
+import { joinNames } from '@/domain/text';
+
 export const DEFAULT_REMINDER_TEMPLATE = 'Hi {client}, I will be with you at {time} tomorrow for {horses}.';
 export const MAX_TEMPLATE_LENGTH = 320;
 
@@ -21,11 +23,6 @@ const PUNCTUATION_REPLACEMENTS: [RegExp, string][] = [
   [/…/g, '...'],
   [/[\u00a0\u202f]/g, ' '],
 ];
-
-/** Returns "Ace", "Ace and Pip" or "Ace, Pip and Blue". */
-export function joinNames(names: readonly string[]): string {
-  return names.length < 2 ? names.join('') : `${names.slice(0, -1).join(', ')} and ${names.at(-1)}`;
-}
 
 /** Returns exactly the text that the server sends. Substitutes in one pass, so a placeholder in a name stays text. */
 export function renderReminder(template: string, values: ReminderValues): string {

@@ -1,6 +1,7 @@
 import { countDaysBetween, type CalendarDate } from '@/domain/dates';
 import { HOOVES, isHoof, type Hoof } from '@/domain/horses/hooves';
 import type { Photo, PhotoTag, Shoe, Visit } from '@/domain/records';
+import { formatCount } from '@/domain/text';
 
 export type VisitSummary = Pick<Visit, 'id' | 'date'>;
 
@@ -29,7 +30,7 @@ export function formatVisitGap(previousDate: CalendarDate | null, date: Calendar
   if (previousDate === null) return 'first visit';
   const dayCount = countDaysBetween(previousDate, date);
   if (dayCount === 0) return 'same day';
-  if (dayCount < 14) return dayCount === 1 ? 'after 1 day' : `after ${dayCount} days`;
+  if (dayCount < 14) return `after ${formatCount(dayCount, 'day')}`;
   return `after ${Math.round(dayCount / 7)} weeks`;
 }
 

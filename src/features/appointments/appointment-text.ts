@@ -1,7 +1,6 @@
 import type { Stop } from '@/domain/appointments/stops';
 import type { Instant } from '@/domain/dates';
-import { joinNames } from '@/domain/reminders/reminder-template';
-import type { Formatter } from '@/shared/format';
+import { joinNames, type Formatter } from '@/shared/format';
 
 /** Returns "Overlaps Hannah Price (10:30–13:00)." */
 export function describeOverlaps(stops: readonly Stop[], formatter: Formatter): string {

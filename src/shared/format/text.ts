@@ -1,9 +1,3 @@
-/** Returns "1 horse" or "1,200 horses". Pass `pluralNoun` when it is not `noun` with an s. */
-export function formatCount(count: number, noun: string, pluralNoun = `${noun}s`): string {
-  const groupedDigits = String(count).replace(/\B(?=(\d{3})+$)/g, ',');
-  return `${groupedDigits} ${count === 1 ? noun : pluralNoun}`;
-}
-
 /** Returns "45 min", "1 h" or "2 h 30". */
 export function formatDuration(durationMin: number): string {
   const hourCount = Math.floor(durationMin / 60);
