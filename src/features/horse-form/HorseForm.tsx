@@ -6,7 +6,7 @@ import { useFormatter } from '@/shared/format';
 import { DeletedRecordBanner, FormSwitch, pickDirtyValues, useDiscardGuard, useJoiForm } from '@/shared/forms';
 import { Button, Header, Screen, SectionHeader, toaster } from '@/shared/ui';
 import { saveHorse, type EditableHorse } from '@/storage/horses/horse-editing';
-import { DeleteHorseButton } from './DeleteHorseButton';
+import { DeleteHorseRow } from './DeleteHorseRow';
 import { previewDueDate, toHorseEdit } from './horse-edit';
 import { createHorseSchema, getNewHorseValues, toHorseFormValues, type HorseFormOutput } from './horse-schema';
 import { HorseInputs } from './HorseInputs';
@@ -73,7 +73,7 @@ export function HorseForm({ clientId, stored, isDeleted = false }: HorseFormProp
             label="Archived"
             hint="Keeps the history, but the horse is never due and drops out of bookings."
           />
-          {!isDeleted && <DeleteHorseButton name={stored.horse.name} onConfirm={() => deleteWithUndo(stored.horse)} />}
+          {!isDeleted && <DeleteHorseRow name={stored.horse.name} onConfirm={() => deleteWithUndo(stored.horse)} />}
         </>
       )}
       {guard.sheet}

@@ -1,18 +1,15 @@
 import { useNavigation } from '@react-navigation/native';
-import Trash2 from 'lucide-react-native/icons/trash-2';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { TOMBSTONE_RETENTION_DAYS } from '@/domain/records';
 import { useStoreWrite } from '@/queries/store-query';
 import { formatCount } from '@/shared/format';
-import { useWriteGuard } from '@/shared/navigation/subscribe-prompt';
-import { ConfirmSheet, ListRow, toaster } from '@/shared/ui';
+import { DeleteRecordRow } from '@/shared/records/DeleteRecordRow';
+import { toaster } from '@/shared/ui';
 import { deleteVisit, restoreVisit } from '@/storage/visits/visit-deletion';
 import type { VisitDetails } from '@/storage/visits/visit-details';
 
 export function DeleteVisitRow({ details: { visit, horse, photos } }: { details: VisitDetails }): ReactElement {
   const navigation = useNavigation();
-  const guardWrite = useWriteGuard();
-  const [isConfirming, setIsConfirming] = useState(false);
   const restore = useStoreWrite(restoreVisit, { onSuccess: () => toaster.show({ message: 'Visit restored' }) });
   const remove = useStoreWrite(deleteVisit, {
     onSuccess: (_result, visitId) => {
@@ -27,27 +24,12 @@ export function DeleteVisitRow({ details: { visit, horse, photos } }: { details:
     `You can restore it for ${TOMBSTONE_RETENTION_DAYS} days.`,
   ];
   return (
-    <>
-      <ListRow
-        title="Delete visit"
-        icon={Trash2}
-        tone="danger"
-        hasDivider={false}
-        onPress={guardWrite(() => setIsConfirming(true))}
-      />
-      <ConfirmSheet
-        isOpen={isConfirming}
-        title="Delete this visit?"
-        message={consequences.filter(Boolean).join(' ')}
-        confirmLabel="Delete"
-        isDestructive
-        isLoading={remove.isPending}
-        onConfirm={() => {
-          setIsConfirming(false);
-          remove.mutate(visit.id);
-        }}
-        onClose={() => setIsConfirming(false)}
-      />
-    </>
+    <DeleteRecordRow
+      label="Delete visit"
+      question="Delete this visit?"
+      message={consequences.filter(Boolean).join(' ')}
+      isDisabled={remove.isPending}
+      onConfirm={() => remove.mutate(visit.id)}
+    />
   );
 }

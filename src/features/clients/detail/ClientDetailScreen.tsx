@@ -10,7 +10,7 @@ import { ClientHorses } from './ClientHorses';
 import { ClientInformation } from './ClientInformation';
 import { ClientProfile } from './ClientProfile';
 import { ContactButtons } from './ContactButtons';
-import { DeleteClientButton } from './DeleteClientButton';
+import { DeleteClientRow } from './DeleteClientRow';
 import { UpcomingAppointments } from './UpcomingAppointments';
 
 export function ClientDetailScreen({ navigation, route }: ScreenProps<'ClientDetail'>): ReactElement {
@@ -50,7 +50,7 @@ export function ClientDetailScreen({ navigation, route }: ScreenProps<'ClientDet
         <ClientHorses horses={horses} onAddHorse={hasHorseToBook ? openHorseForm : null} />
         <UpcomingAppointments stops={upcomingStops} />
         <ClientInformation client={client} />
-        <DeleteClientButton
+        <DeleteClientRow
           name={client.name}
           horseCount={horses.length}
           isDeleting={isDeleting}
