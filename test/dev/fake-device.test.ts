@@ -9,7 +9,7 @@ async function openDatabaseWithOneRow(sql) {
 }
 
 describe('the fake SQL driver', () => {
-  it('keeps committed rows across close and open', async () => {
+  test('keeps committed rows across close and open', async () => {
     const { sql } = createFakeDevice();
     await (await openDatabaseWithOneRow(sql)).close();
 
@@ -18,7 +18,7 @@ describe('the fake SQL driver', () => {
     expect(await connection.execute('SELECT name FROM horses', [])).toEqual([['Ace']]);
   });
 
-  it('rolls back the open transaction of a connection that was never closed', async () => {
+  test('rolls back the open transaction of a connection that was never closed', async () => {
     const { sql } = createFakeDevice();
     const abandonedConnection = await openDatabaseWithOneRow(sql);
     await abandonedConnection.execute('BEGIN', []);
@@ -31,7 +31,7 @@ describe('the fake SQL driver', () => {
 });
 
 describe('the fake network', () => {
-  it('rejects a request that is in flight when the device goes offline', async () => {
+  test('rejects a request that is in flight when the device goes offline', async () => {
     const device = createFakeDevice({ network: createFakeNetwork(() => new Promise(() => undefined)) });
     const response = device.network.fetch(new Request(device.network.apiUrl));
 
@@ -40,7 +40,7 @@ describe('the fake network', () => {
     await expect(response).rejects.toThrow('Network request failed');
   });
 
-  it('closes a WebSocket that is opened while the device is offline', async () => {
+  test('closes a WebSocket that is opened while the device is offline', async () => {
     const device = createFakeDevice();
     device.connectivity.setOnline(false);
 

@@ -11,13 +11,13 @@ async function createSeededAccount() {
 }
 
 describe('seedPractice', () => {
-  it('uploads a file for every photo', async () => {
+  test('uploads a file for every photo', async () => {
     const { photos } = await pullRecords(await createSeededAccount());
 
     expect(photos.filter((photo) => photo.remotePath !== null)).toHaveLength(7);
   });
 
-  it('changes nothing when it runs again after an edit', async () => {
+  test('changes nothing when it runs again after an edit', async () => {
     const account = await createSeededAccount();
     const { clients } = await pullRecords(account);
     await pushRecords(account, { client: [{ ...clients[0], name: 'Hannah Hartley' }] });

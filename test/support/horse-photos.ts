@@ -1,6 +1,6 @@
 import type { Settings } from '@/domain/records';
+import { pressEnabled } from './controls';
 import { buildClient, buildHorse, buildPhoto, buildVisit } from './factories';
-import { pressEnabled } from './press-enabled';
 import { renderApp } from './render-app';
 
 /** Opens Bramble, who has one marked photo of the left fore, with no file, from a visit on each of `dates`. */

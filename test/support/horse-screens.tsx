@@ -1,11 +1,6 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { pressButton } from './controls';
 import { renderApp } from './render-app';
-
-export async function pressControl(role: 'button' | 'radio' | 'switch' | 'checkbox', name: string | RegExp) {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
-
-export const pressButton = (name: string | RegExp) => pressControl('button', name);
 
 /** Renders the app and opens Horse detail for the default client's horse, Bramble. */
 export async function renderHorseDetail(options: Parameters<typeof renderApp>[0]) {

@@ -6,43 +6,43 @@ import { buildShoeSet } from '../../support/shoe-factories';
 const summarize = (shoes) => summarizeShoes(shoes).map(formatHoofGroupLine);
 
 describe('formatShoe', () => {
-  it('lists the type, size and fittings', () => {
+  test('lists the type, size and fittings', () => {
     expect(formatShoe(buildShoe({ pads: true, studs: 2, clips: 1 }))).toBe('Steel 2, pad, 2 studs, 1 clip');
   });
 
-  it('omits a missing size', () => {
+  test('omits a missing size', () => {
     expect(formatShoe(buildShoe({ type: 'glueOn', size: ' ' }))).toBe('Glue-on');
   });
 
-  it('omits the size and fittings of an unshod hoof', () => {
+  test('omits the size and fittings of an unshod hoof', () => {
     expect(formatShoe(buildShoe({ type: 'trimOnly', pads: true, clips: 2 }))).toBe('Trim only');
   });
 });
 
 describe('summarizeShoes', () => {
-  it('uses one line for four equal shoes', () => {
+  test('uses one line for four equal shoes', () => {
     expect(summarize(buildShoeSet())).toEqual(['All four: Steel 2']);
   });
 
-  it('groups fronts and hinds', () => {
+  test('groups fronts and hinds', () => {
     expect(summarize(buildShoeSet({ pads: true }, { size: '1', clips: 2 }))).toEqual([
       'Fronts: Steel 2, pads',
       'Hinds: Steel 1, 2 clips',
     ]);
   });
 
-  it('lists the hooves of an unequal pair', () => {
+  test('lists the hooves of an unequal pair', () => {
     const shoes = buildShoeSet().map((shoe) => (shoe.hoof === 'RF' ? { ...shoe, pads: true } : shoe));
     expect(summarize(shoes)).toEqual(['LF: Steel 2', 'RF: Steel 2, pad', 'Hinds: Steel 2']);
   });
 
-  it('has no line without a configuration', () => {
+  test('has no line without a configuration', () => {
     expect(summarize([])).toEqual([]);
   });
 });
 
 describe('normalizeShoe', () => {
-  it('keeps only the notes of a barefoot hoof', () => {
+  test('keeps only the notes of a barefoot hoof', () => {
     const shoe = buildShoe({ type: 'barefoot', pads: true, studs: 2, notes: ' Thin sole ' });
     expect(normalizeShoe(shoe)).toEqual({
       hoof: 'LF',
@@ -57,17 +57,17 @@ describe('normalizeShoe', () => {
 });
 
 describe('areShoesEqual', () => {
-  it('ignores the order of hooves', () => {
+  test('ignores the order of hooves', () => {
     expect(areShoesEqual(buildShoeSet(), buildShoeSet().reverse())).toBe(true);
   });
 
-  it('distinguishes sizes 0 and 00', () => {
+  test('distinguishes sizes 0 and 00', () => {
     expect(areShoesEqual(buildShoeSet({ size: '0' }), buildShoeSet({ size: '00' }))).toBe(false);
   });
 });
 
 describe('describeShoeChanges', () => {
-  it.each([
+  test.each([
     [{ size: '1' }, { size: '2', pads: true }, 'Fronts: Steel 1 → Steel 2, pads added'],
     [{ pads: true }, {}, 'Fronts: pads removed'],
     [{}, { studs: 2 }, 'Fronts: 2 studs added'],
@@ -79,13 +79,13 @@ describe('describeShoeChanges', () => {
     expect(describeShoeChanges(buildShoeSet(before, {}), buildShoeSet(after, {}))).toEqual([expectedLine]);
   });
 
-  it('ignores notes and the case of a size', () => {
+  test('ignores notes and the case of a size', () => {
     expect(describeShoeChanges(buildShoeSet({ size: '2w' }), buildShoeSet({ size: '2W', notes: 'Set back' }))).toEqual(
       [],
     );
   });
 
-  it('reports nothing for the first shoes recorded', () => {
+  test('reports nothing for the first shoes recorded', () => {
     expect(describeShoeChanges([], buildShoeSet())).toEqual([]);
   });
 });

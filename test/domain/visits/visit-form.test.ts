@@ -13,36 +13,36 @@ const values = suggestVisit('2026-03-01', { usualShoes: [], lastRoutineVisit: nu
 describe('suggestVisit', () => {
   const lastRoutineVisit = { workPerHoof: buildWork('reset'), shoesUsed: buildShoeSet({ size: '1' }) };
 
-  it('takes the shoes from the configuration', () => {
+  test('takes the shoes from the configuration', () => {
     const { shoesUsed } = suggestVisit('2026-03-01', { usualShoes: buildShoeSet({ size: '3' }), lastRoutineVisit });
     expect(shoesUsed[0].size).toBe('3');
   });
 
-  it('takes the shoes from the last visit when there is no configuration', () => {
+  test('takes the shoes from the last visit when there is no configuration', () => {
     expect(suggestVisit('2026-03-01', { usualShoes: [], lastRoutineVisit }).shoesUsed[0].size).toBe('1');
   });
 });
 
 describe('previewNextDueDate', () => {
-  it('counts the interval from the visit', () => {
+  test('counts the interval from the visit', () => {
     expect(previewNextDueDate(values, '2026-01-18', 6)).toBe('2026-04-12');
   });
 
-  it('keeps the due date for a lost shoe', () => {
+  test('keeps the due date for a lost shoe', () => {
     expect(previewNextDueDate({ ...values, keepsDueDate: true }, '2026-02-01', 6)).toBe('2026-03-15');
   });
 
-  it('counts from a later visit when this one is backdated', () => {
+  test('counts from a later visit when this one is backdated', () => {
     expect(previewNextDueDate(values, '2026-03-08', 6)).toBe('2026-04-19');
   });
 
-  it('is null when the only visit is a lost shoe', () => {
+  test('is null when the only visit is a lost shoe', () => {
     expect(previewNextDueDate({ ...values, keepsDueDate: true }, null, 6)).toBeNull();
   });
 });
 
 describe('shouldUpdateUsualShoes', () => {
-  it.each([
+  test.each([
     ['the first visit', {}, null, true],
     ['the newest visit', {}, '2026-02-01', true],
     ['a backdated visit', {}, '2026-03-02', false],
@@ -56,22 +56,22 @@ describe('shouldUpdateUsualShoes', () => {
 describe('getWorkAfterLostShoeSwitch', () => {
   const suggestedWork = buildWork('reset');
 
-  it('clears the suggested work when switched on', () => {
+  test('clears the suggested work when switched on', () => {
     expect(getWorkAfterLostShoeSwitch(true, suggestedWork, suggestedWork)).toEqual(NO_WORK);
   });
 
-  it('restores the suggested work when switched off', () => {
+  test('restores the suggested work when switched off', () => {
     expect(getWorkAfterLostShoeSwitch(false, NO_WORK, suggestedWork)).toEqual(suggestedWork);
   });
 
-  it('keeps work that the farrier chose', () => {
+  test('keeps work that the farrier chose', () => {
     const chosenWork = { ...NO_WORK, LF: 'newShoe' };
     expect(getWorkAfterLostShoeSwitch(true, chosenWork, suggestedWork)).toEqual(chosenWork);
   });
 });
 
 describe('formatVisitGap', () => {
-  it.each([
+  test.each([
     ['2026-03-01', 'same day'],
     ['2026-03-02', 'after 1 day'],
     ['2026-03-14', 'after 13 days'],

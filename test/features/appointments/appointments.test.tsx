@@ -1,12 +1,9 @@
-import { act, fireEvent, screen, userEvent } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { createFakeClock } from '../../fakes/clock';
 import { createFakeDevice } from '../../fakes/device';
+import { pressButton, pressControl } from '../../support/controls';
 import { renderApp } from '../../support/render-app';
 import { buildYards } from '../../support/yards';
-
-async function press(name, role = 'button') {
-  await userEvent.press(await screen.findByRole(role, { name }));
-}
 
 describe('the appointment form', () => {
   const hannah = {
@@ -20,60 +17,60 @@ describe('the appointment form', () => {
 
   beforeEach(async () => {
     device = await renderApp({ records: buildYards(hannah, tom) });
-    await press(/Overdue/);
-    await press('Book Ace');
+    await pressButton(/Overdue/);
+    await pressButton('Book Ace');
   });
 
   test('books an overdue horse on the third tap', async () => {
-    await press('Save appointment');
+    await pressButton('Save appointment');
 
     expect(await screen.findByText('Booked · Tomorrow, 08:00')).toBeOnTheScreen();
   });
 
   test("choosing another client selects that client's horses", async () => {
-    await press(/^Client, /);
-    await press(/Tom Aldous/, 'radio');
+    await pressButton(/^Client, /);
+    await pressControl('radio', /Tom Aldous/);
 
     expect(await screen.findByRole('checkbox', { name: /Bramble/, checked: true })).toBeOnTheScreen();
   });
 
   test('lengthens the appointment for another horse', async () => {
-    await press(/Pip/, 'checkbox');
+    await pressControl('checkbox', /Pip/);
 
     expect(await screen.findByText('Ends 09:45')).toBeOnTheScreen();
   });
 
   test('selects a horse that is added from the form', async () => {
-    await press('Add horse');
+    await pressButton('Add horse');
     fireEvent.changeText(await screen.findByLabelText('Name'), 'Dot');
-    await press('Save horse');
+    await pressButton('Save horse');
 
     expect(await screen.findByRole('checkbox', { name: /Dot/, checked: true })).toBeOnTheScreen();
   });
 
   test('an appointment shows "Pending" on the Hub until it syncs', async () => {
-    await press('Save appointment');
+    await pressButton('Save appointment');
     await screen.findByText(/^Booked ·/);
-    await press('Back');
+    await pressButton('Back');
 
     expect(await screen.findByText('Pending')).toBeOnTheScreen();
   });
 
   test('requires a horse', async () => {
-    await press(/Ace/, 'checkbox');
-    await press('Save appointment');
+    await pressControl('checkbox', /Ace/);
+    await pressButton('Save appointment');
 
     expect(await screen.findByText('Choose at least one horse.')).toBeOnTheScreen();
   });
 
   test('names an overlapping appointment and offers "Save anyway"', async () => {
-    await press('Wed 13 Jan, 11:15', 'radio');
-    await press(/^Start time/);
+    await pressControl('radio', 'Wed 13 Jan, 11:15');
+    await pressButton(/^Start time/);
     act(() => device.pickers.getOpenPicker().onConfirm('10:30'));
     expect(await screen.findByText('Overlaps Tom Aldous (10:00–11:00).')).toBeOnTheScreen();
 
-    await press('Save appointment');
-    await press('Save anyway');
+    await pressButton('Save appointment');
+    await pressButton('Save anyway');
 
     expect(await screen.findByText('Booked · Wed 13 Jan, 10:30')).toBeOnTheScreen();
   });
@@ -82,7 +79,7 @@ describe('the appointment form', () => {
 describe('the appointment page', () => {
   async function openAppointment(horses, booking, device) {
     await renderApp({ records: buildYards({ horses, bookings: [booking] }), device });
-    await press(/^(?!Log visit|Call|Directions).*Hannah Price/);
+    await pressButton(/^(?!Log visit|Call|Directions).*Hannah Price/);
   }
 
   const horses = [{ name: 'Ace' }, { name: 'Pip' }];
@@ -91,26 +88,26 @@ describe('the appointment page', () => {
   test('leaving out the last unlogged horse completes the appointment', async () => {
     await openAppointment(horses, { ...booking, loggedCount: 1 });
 
-    await press('Leave out Pip');
+    await pressButton('Leave out Pip');
 
     expect(await screen.findByText('Book the next appointment?')).toBeOnTheScreen();
   });
 
   test('Undo reverses a no-show', async () => {
     await openAppointment(horses, booking);
-    await press('Mark as no-show');
+    await pressButton('Mark as no-show');
     await screen.findByRole('button', { name: 'Reinstate appointment' });
 
-    await press('Undo');
+    await pressButton('Undo');
 
     expect(await screen.findByRole('button', { name: 'Cancel appointment' })).toBeOnTheScreen();
   });
 
   test('Undo restores a deleted appointment', async () => {
     await openAppointment(horses, booking);
-    await press('Delete appointment');
+    await pressButton('Delete appointment');
 
-    await press('Undo');
+    await pressButton('Undo');
 
     expect(await screen.findByRole('button', { name: 'Log visit for Hannah Price' })).toBeOnTheScreen();
   });
@@ -118,11 +115,11 @@ describe('the appointment page', () => {
   test('an edit moves the appointment', async () => {
     const device = createFakeDevice();
     await openAppointment(horses, booking, device);
-    await press('Edit');
-    await press(/^Date/);
+    await pressButton('Edit');
+    await pressButton(/^Date/);
     act(() => device.pickers.getOpenPicker().onConfirm('2027-04-12'));
 
-    await press('Save appointment');
+    await pressButton('Save appointment');
 
     expect(await screen.findByRole('heading', { name: 'Monday 12 April' })).toBeOnTheScreen();
     expect(screen.getByText('10:00–11:00 · 1 h')).toBeOnTheScreen();
@@ -130,10 +127,10 @@ describe('the appointment page', () => {
 
   test('horses on different intervals are offered one appointment each', async () => {
     await openAppointment([{ name: 'Ace' }, { name: 'Pip', intervalWeeks: 10 }], { ...booking, loggedCount: 2 });
-    await press('Book it');
+    await pressButton('Book it');
     await screen.findByText('Monday 22 March');
 
-    await press('Book it');
+    await pressButton('Book it');
 
     expect(await screen.findByText('Booked · Mon 22 Mar, 10:00')).toBeOnTheScreen();
     expect(screen.queryByText('Book the next appointment?')).toBeNull();
@@ -143,10 +140,10 @@ describe('the appointment page', () => {
 test('after the last horse is logged, one tap books the same time six weeks on', async () => {
   const device = createFakeDevice({ clock: createFakeClock('2027-03-01T09:30:00.000Z') });
   await renderApp({ records: buildYards({ horses: [{}], bookings: [{ start: '2027-03-01T09:00:00.000Z' }] }), device });
-  await press('Log visit for Hannah Price');
-  await press('Save visit');
+  await pressButton('Log visit for Hannah Price');
+  await pressButton('Save visit');
 
-  await press('Book it');
+  await pressButton('Book it');
 
   expect(await screen.findByText('Booked · Mon 12 Apr, 09:00')).toBeOnTheScreen();
 });

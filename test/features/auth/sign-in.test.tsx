@@ -1,10 +1,8 @@
-import { render, screen, userEvent } from '@testing-library/react-native';
+import { render, screen } from '@testing-library/react-native';
 import { App } from '@/app/App';
 import { createFakeDevice } from '../../fakes/device';
 import { createFakeNetwork } from '../../fakes/network';
-
-const pressButton = async (name: string) => userEvent.press(await screen.findByRole('button', { name }));
-const fillField = async (label: string, text: string) => userEvent.paste(await screen.findByLabelText(label), text);
+import { fillField, pressButton } from '../../support/controls';
 
 /** Renders Sign-in against a server that accepts code requests and answers everything else with one error. */
 async function renderWithServerError(status: number, code: string) {

@@ -1,4 +1,5 @@
 import { screen, userEvent } from '@testing-library/react-native';
+import { pressButton } from '../../support/controls';
 import { buildClient, buildHorse, buildVisit } from '../../support/factories';
 import { renderApp } from '../../support/render-app';
 
@@ -6,8 +7,6 @@ const hannah = buildClient();
 const zoe = buildClient({ name: 'Zoë Hart', town: 'Upton' });
 const horse = buildHorse(hannah.id);
 const records = { client: [hannah, zoe], horse: [horse], visit: [buildVisit(horse.id, { date: '2026-11-20' })] };
-
-const pressButton = async (name: string | RegExp) => userEvent.press(await screen.findByRole('button', { name }));
 
 async function openClientsTab(options: Parameters<typeof renderApp>[0] = {}) {
   const device = await renderApp({ records, ...options });

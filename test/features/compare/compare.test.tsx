@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
+import { pressEnabled } from '../../support/controls';
 import { openPhotographedHorse } from '../../support/horse-photos';
-import { pressEnabled } from '../../support/press-enabled';
 
 const dates = ['2026-09-01', '2026-10-20', '2026-12-01'];
 

@@ -1,7 +1,8 @@
-import { fireEvent, screen, userEvent, waitFor } from '@testing-library/react-native';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { formatByteCount } from '@/features/export/export-text';
 import type { ExportSummary } from '@/queries/exports';
 import { buildErrorResponse, createDeviceWithServer } from '../../support/account-server';
+import { pressButton } from '../../support/controls';
 import { buildFarrier } from '../../support/factories';
 import { renderApp } from '../../support/render-app';
 
@@ -17,10 +18,6 @@ const SUMMARY: ExportSummary = {
 };
 
 type Routes = Parameters<typeof createDeviceWithServer>[1];
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openExport(routes: Routes = {}) {
   const device = createDeviceWithServer(buildFarrier(), {

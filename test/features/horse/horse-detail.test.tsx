@@ -1,6 +1,7 @@
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { pressButton, pressControl } from '../../support/controls';
 import { buildClient, buildHorse, buildPhoto, buildVisit } from '../../support/factories';
-import { pressButton, pressControl, renderHorseDetail } from '../../support/horse-screens';
+import { renderHorseDetail } from '../../support/horse-screens';
 import { buildShoeSet } from '../../support/shoe-factories';
 
 const client = buildClient();

@@ -1,10 +1,11 @@
-import { act, render, screen, userEvent } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { App } from '@/app/App';
 import { applyServerRecords } from '@/storage/replica/apply-records';
 import { openStore } from '@/storage/store';
 import { getDatabaseName } from '@/sync/account';
 import { createFakeDevice } from '../../fakes/device';
+import { pressButton } from '../../support/controls';
 import { buildFarrier } from '../../support/factories';
 import { renderApp } from '../../support/render-app';
 import { buildYards, type Yard } from '../../support/yards';
@@ -13,10 +14,6 @@ import { buildYards, type Yard } from '../../support/yards';
 
 function buildStop(name: string, start: string, loggedCount = 0): Yard {
   return { name, horses: [{}], bookings: [{ start: `2027-01-${start}:00.000Z`, loggedCount }] };
-}
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
 }
 
 test('the empty state waits for the first sync', async () => {

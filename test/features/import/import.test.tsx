@@ -1,6 +1,7 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import type { ImportPreview } from '@/queries/imports';
 import { buildErrorResponse, createDeviceWithServer } from '../../support/account-server';
+import { pressButton } from '../../support/controls';
 import { buildFarrier } from '../../support/factories';
 import { buildImportedClient } from '../../support/import-factories';
 import { renderApp } from '../../support/render-app';
@@ -15,10 +16,6 @@ const PREVIEW: ImportPreview = {
   clients: [buildImportedClient('Jo')],
   problems: [{ rowNumber: 3, code: 'invalid_value', field: 'phone', value: 'ask at yard' }],
 };
-
-async function pressButton(name: string) {
-  fireEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function chooseFile(respond: () => Response, byteCount = 100) {
   const device = createDeviceWithServer(buildFarrier(), { '/imports/preview': respond });

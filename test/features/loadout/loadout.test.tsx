@@ -1,11 +1,8 @@
 import { screen, userEvent } from '@testing-library/react-native';
 import type { Settings } from '@/domain/records';
+import { pressButton } from '../../support/controls';
 import { renderApp } from '../../support/render-app';
 import { buildYards } from '../../support/yards';
-
-async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
 
 async function openNextWeeksLoadout(farrier: Partial<Settings> = {}) {
   const records = buildYards(

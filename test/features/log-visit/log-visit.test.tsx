@@ -1,7 +1,8 @@
 import { act, screen, userEvent, waitFor, within } from '@testing-library/react-native';
 import { createFakeDevice, type FakeDevice } from '../../fakes/device';
+import { pressButton, pressControl } from '../../support/controls';
 import { buildAppointment, buildClient, buildHorse, buildShoeConfig, buildVisit } from '../../support/factories';
-import { pressButton, pressControl, renderHorseDetail } from '../../support/horse-screens';
+import { renderHorseDetail } from '../../support/horse-screens';
 import { buildShoeSet, buildWork } from '../../support/shoe-factories';
 
 const client = buildClient();

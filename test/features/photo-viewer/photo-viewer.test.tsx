@@ -1,6 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { pressEnabled } from '../../support/controls';
 import { openPhotographedHorse } from '../../support/horse-photos';
-import { pressEnabled } from '../../support/press-enabled';
 
 async function openLatestPhoto(dates = ['2026-10-20', '2026-12-01'], farrier = {}) {
   const device = await openPhotographedHorse(dates, farrier);

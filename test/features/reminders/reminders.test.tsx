@@ -1,5 +1,6 @@
 import { act, fireEvent, render, screen, userEvent, waitFor } from '@testing-library/react-native';
 import { App } from '@/app/App';
+import { pressButton } from '../../support/controls';
 import { prepareSignedInDevice, renderApp } from '../../support/render-app';
 import { buildYards } from '../../support/yards';
 
@@ -9,17 +10,13 @@ const records = buildYards({
   bookings: [{ start: '2027-01-12T09:00:00.000Z' }],
 });
 
-async function press(name) {
-  await userEvent.press(await screen.findByRole('button', { name }));
-}
-
 describe('the Reminders screen', () => {
   test('says "Needs connection" when sending offline, and keeps the row ready', async () => {
     const device = await renderApp({ records });
     await act(async () => device.connectivity.setOnline(false));
-    await press(/Tomorrow's reminders/);
+    await pressButton(/Tomorrow's reminders/);
 
-    await press('Send all (1)');
+    await pressButton('Send all (1)');
 
     expect(await screen.findByText("Needs connection. Trying again won't text anyone twice.")).toBeOnTheScreen();
     expect(await screen.findByRole('button', { name: 'Send to Ada Okoro' })).toBeOnTheScreen();
@@ -28,9 +25,9 @@ describe('the Reminders screen', () => {
   test("an opted-out row opens the client's form", async () => {
     const client = records.client.map((fields) => ({ ...fields, remindersOptIn: false }));
     await renderApp({ records: { ...records, client } });
-    await press(/Tomorrow's reminders/);
+    await pressButton(/Tomorrow's reminders/);
 
-    await press('Change reminders for Ada Okoro');
+    await pressButton('Change reminders for Ada Okoro');
 
     expect(await screen.findByText('Edit client')).toBeOnTheScreen();
   });
@@ -41,8 +38,8 @@ describe('the Reminders screen', () => {
 
     beforeEach(async () => {
       device = await renderApp({ records: buildYards({ name: 'Ada', horses: [{}], bookings: [booking] }) });
-      await press(/Tomorrow's reminders/);
-      await press(/Text from my phone/);
+      await pressButton(/Tomorrow's reminders/);
+      await pressButton(/Text from my phone/);
     });
 
     test('opens the messages app with a correction', () => {
@@ -52,7 +49,7 @@ describe('the Reminders screen', () => {
     });
 
     test('keeps the flag when the text did not go', async () => {
-      await press('No');
+      await pressButton('No');
 
       expect(await screen.findByText('Their reminder said 09:00.')).toBeOnTheScreen();
     });
@@ -64,16 +61,16 @@ describe('the template editor', () => {
 
   beforeEach(async () => {
     await renderApp({ records });
-    await press(/Tomorrow's reminders/);
-    await press('Template');
+    await pressButton(/Tomorrow's reminders/);
+    await pressButton('Template');
     input = await screen.findByLabelText('Message');
   });
 
   test('inserts a placeholder at the cursor, and the saved template changes the reminder', async () => {
     fireEvent.changeText(input, 'See  at {time}');
     fireEvent(input, 'selectionChange', { nativeEvent: { selection: { start: 4, end: 4 } } });
-    await press('Insert {horses}');
-    await press('Save');
+    await pressButton('Insert {horses}');
+    await pressButton('Save');
 
     await screen.findByRole('button', { name: 'Send all (1)' });
     expect(await screen.findByText('See Blue at 09:00')).toBeOnTheScreen();
@@ -81,7 +78,7 @@ describe('the template editor', () => {
 
   test('refuses an unknown placeholder', async () => {
     fireEvent.changeText(input, 'See you {date}');
-    await press('Save');
+    await pressButton('Save');
 
     expect(await screen.findByText("{date} can't be filled in. Use {client}, {horses} or {time}.")).toBeOnTheScreen();
     expect(screen.queryByText('Reminder settings saved')).toBeNull();
@@ -95,7 +92,7 @@ describe('the template editor', () => {
 
   test('resets to the default', async () => {
     fireEvent.changeText(input, 'Hello');
-    await press('Reset to default');
+    await pressButton('Reset to default');
 
     expect(input).toHaveDisplayValue('Hi {client}, I will be with you at {time} tomorrow for {horses}.');
   });
@@ -118,11 +115,11 @@ describe('the evening alert', () => {
   test('is cancelled when it is turned off', async () => {
     const device = await renderApp({ records });
     await waitFor(() => expect(listAlerts(device)).toHaveLength(1));
-    await press(/Tomorrow's reminders/);
-    await press('Template');
+    await pressButton(/Tomorrow's reminders/);
+    await pressButton('Template');
 
     await userEvent.press(await screen.findByRole('switch', { name: /Evening alert/ }));
-    await press('Save');
+    await pressButton('Save');
 
     await waitFor(() => expect(listAlerts(device)).toEqual([]));
   });

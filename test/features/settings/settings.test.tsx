@@ -2,68 +2,65 @@ import { act, screen, userEvent } from '@testing-library/react-native';
 import { getDatabaseName } from '@/sync/account';
 import { getPhotoDirectory } from '@/sync/photos/photo-paths';
 import { buildErrorResponse, createDeviceWithServer } from '../../support/account-server';
+import { fillField } from '../../support/controls';
 import { buildFarrier } from '../../support/factories';
 import { renderApp } from '../../support/render-app';
 
-async function press(name: string | RegExp) {
+async function pressLastButton(name: string | RegExp) {
   await userEvent.press((await screen.findAllByRole('button', { name })).at(-1));
-}
-
-async function enterText(label: string, text: string) {
-  await userEvent.paste(await screen.findByLabelText(label), text);
 }
 
 async function openSetting(rowName: string | RegExp, options?: Parameters<typeof renderApp>[0]) {
   const device = await renderApp(options);
   await userEvent.press(screen.getByLabelText(/^Settings/));
-  await press(rowName);
+  await pressLastButton(rowName);
   return device;
 }
 
 test('a new name is trimmed and shown', async () => {
   await openSetting(/^Edit your name/);
-  await enterText('Name', ' Sam Farrow ');
+  await fillField('Name', ' Sam Farrow ');
 
-  await press('Save');
+  await pressLastButton('Save');
 
   expect(await screen.findByLabelText('Edit your name, Sam Farrow, sam@example.com')).toBeOnTheScreen();
 });
 
 test('the default interval states its outcome', async () => {
   await openSetting(/^Default interval/);
-  await press('Increase Interval');
+  await pressLastButton('Increase Interval');
 
-  await press('Save');
+  await pressLastButton('Save');
 
   expect(await screen.findByText('New horses start at 7 weeks')).toBeOnTheScreen();
 });
 
 test('working hours must finish after they start', async () => {
   const device = await openSetting(/^Working hours/);
-  await press(/^Finish/);
+  await pressLastButton(/^Finish/);
   act(() => device.pickers.getOpenPicker().onConfirm('08:00'));
 
-  await press('Save');
+  await pressLastButton('Save');
 
   expect(await screen.findByText('Finish after you start.')).toBeOnTheScreen();
 });
 
 test('adding equipment that is already listed shows an inline error', async () => {
   await openSetting(/^Equipment/, { farrier: { equipment: ['Anvil'] } });
-  await press('Add equipment');
-  await enterText('Item', 'anvil');
+  await pressLastButton('Add equipment');
+  await fillField('Item', 'anvil');
 
-  await press('Add');
+  await pressLastButton('Add');
 
   expect(await screen.findByText("That's already on your list.")).toBeOnTheScreen();
 });
 
 test('removing equipment can be undone', async () => {
   await openSetting(/^Equipment/, { farrier: { equipment: ['Anvil'] } });
-  await press('Remove Anvil');
+  await pressLastButton('Remove Anvil');
   await screen.findByText('Nothing listed yet');
 
-  await press('Undo');
+  await pressLastButton('Undo');
 
   expect(await screen.findByRole('button', { name: 'Remove Anvil' })).toBeOnTheScreen();
 });
@@ -79,19 +76,19 @@ test('a lapsed farrier can change the appearance, which the system UI follows', 
 
 test('signing out says how much work is unsynced', async () => {
   await openSetting(/^Default interval/);
-  await press('Increase Interval');
-  await press('Save');
+  await pressLastButton('Increase Interval');
+  await pressLastButton('Save');
 
-  await press('Sign out');
+  await pressLastButton('Sign out');
 
   expect(await screen.findByText(/^1 change hasn't synced yet. Your work stays on this phone/)).toBeOnTheScreen();
 });
 
 test('a password change that cannot reach the server keeps what was typed', async () => {
   await openSetting('Change password');
-  await enterText('New password', 'hot-fit-and-clench');
+  await fillField('New password', 'hot-fit-and-clench');
 
-  await press('Save password');
+  await pressLastButton('Save password');
 
   expect(await screen.findByText(/^Needs connection/)).toBeOnTheScreen();
   expect(screen.getByLabelText('New password')).toHaveDisplayValue('hot-fit-and-clench');
@@ -105,10 +102,10 @@ describe('deleting the account', () => {
     const photoPath = `${getPhotoDirectory(device.files, farrier.id)}/note.txt`;
     await device.files.writeText(photoPath, 'content');
     await openSetting('Delete account', { farrier, device });
-    await press('Delete account');
-    await enterText('Password', 'anvil-and-rasp');
-    await enterText('Type DELETE to confirm', 'DELETE');
-    await press('Delete everything');
+    await pressLastButton('Delete account');
+    await fillField('Password', 'anvil-and-rasp');
+    await fillField('Type DELETE to confirm', 'DELETE');
+    await pressLastButton('Delete everything');
     return { device, photoPath };
   }
 

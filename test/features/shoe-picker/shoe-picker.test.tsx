@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { pressButton, pressControl } from '../../support/controls';
 import { buildClient, buildHorse, buildShoeConfig } from '../../support/factories';
-import { pressButton, pressControl, renderHorseDetail } from '../../support/horse-screens';
+import { renderHorseDetail } from '../../support/horse-screens';
 import { buildShoeSet } from '../../support/shoe-factories';
 
 const client = buildClient();

@@ -12,14 +12,14 @@ const overdueSubscription = { ...lapsedFarrier, ...subscription, entitlementExpi
 
 const acceptReceipt = () => Response.json({ ...lapsedFarrier, ...subscription });
 
-async function press(name: string | RegExp) {
+async function pressEnabledButton(name: string | RegExp) {
   await userEvent.press(await screen.findByRole('button', { name, disabled: false }));
 }
 
 async function openSubscriptionScreen(verifyReceipt = acceptReceipt) {
   const routes = { '/billing/verify': verifyReceipt };
   const device = await renderApp({ farrier: lapsedFarrier, device: createDeviceWithServer(lapsedFarrier, routes) });
-  await press('Subscribe');
+  await pressEnabledButton('Subscribe');
   await screen.findByText('£9.99 a month');
   return { device, routes };
 }
@@ -32,16 +32,16 @@ async function reconnect({ connectivity }) {
 test('subscribing shows the date that the server granted', async () => {
   await openSubscriptionScreen();
 
-  await press('Subscribe');
+  await pressEnabledButton('Subscribe');
 
   expect(await screen.findByText('Active until 10 February')).toBeOnTheScreen();
 });
 
 test("Manage subscription opens the store's page", async () => {
   const { device } = await openSubscriptionScreen();
-  await press('Subscribe');
+  await pressEnabledButton('Subscribe');
 
-  await press('Manage subscription');
+  await pressEnabledButton('Manage subscription');
 
   expect(device.links.openedLinks).toEqual([{ type: 'url', url: 'https://store.example/subscriptions' }]);
 });
@@ -54,7 +54,7 @@ test.each([
   const { device } = await openSubscriptionScreen();
   device.billing.setPurchaseOutcome(outcome);
 
-  await press('Subscribe');
+  await pressEnabledButton('Subscribe');
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
   expect(screen.getByText('View only since 1 January')).toBeOnTheScreen();
@@ -69,7 +69,7 @@ test.each([
   const { device } = await openSubscriptionScreen(() => buildErrorResponse(422, code));
   device.billing.subscribeOnAnotherDevice();
 
-  await press('Restore purchases');
+  await pressEnabledButton('Restore purchases');
 
   expect(await screen.findByText(expectedMessage)).toBeOnTheScreen();
 });
@@ -77,17 +77,17 @@ test.each([
 test('a store account with no subscription has nothing to restore', async () => {
   await openSubscriptionScreen();
 
-  await press('Restore purchases');
+  await pressEnabledButton('Restore purchases');
 
   expect(await screen.findByText(/^Nothing to restore/)).toBeOnTheScreen();
 });
 
 test('the store is not asked to charge while the server is unreachable', async () => {
   const device = await renderApp({ farrier: lapsedFarrier });
-  await press('Subscribe');
+  await pressEnabledButton('Subscribe');
   await screen.findByText('£9.99 a month');
 
-  await press('Subscribe');
+  await pressEnabledButton('Subscribe');
 
   expect(await screen.findByText(/^Needs connection/)).toBeOnTheScreen();
   expect((await device.billing.getStatus()).receipt).toBeNull();
@@ -95,7 +95,7 @@ test('the store is not asked to charge while the server is unreachable', async (
 
 test('a purchase that the server missed is reported again on reconnecting', async () => {
   const { device, routes } = await openSubscriptionScreen(() => buildErrorResponse(503, 'database_unavailable'));
-  await press('Subscribe');
+  await pressEnabledButton('Subscribe');
   await screen.findByText(/couldn't confirm it yet/);
   routes['/billing/verify'] = acceptReceipt;
 
@@ -118,7 +118,7 @@ test('a subscription that was bought for another account is not claimed in the b
 test('a subscription past its cached expiry stays usable while the server is unreachable', async () => {
   await renderApp({ farrier: overdueSubscription });
 
-  await press('Add your first client');
+  await pressEnabledButton('Add your first client');
 
   expect(await screen.findByLabelText('Name')).toBeOnTheScreen();
 });

@@ -5,6 +5,7 @@ import { systemClock } from '@/platform/clock';
 import { createFakeDevice } from '../../fakes/device';
 import { createFakeNetwork } from '../../fakes/network';
 import { createInMemorySyncServer } from '../../fakes/sync-server';
+import { pressButton } from '../../support/controls';
 import { buildClient, buildFarrier, buildHorse } from '../../support/factories';
 
 const client = buildClient();
@@ -26,10 +27,6 @@ async function renderNewDevice(ops, wrapServer = (handleRequest) => handleReques
   render(<App device={device} />);
 }
 
-async function press(name) {
-  await userEvent.press(await screen.findByRole('button', { name }, { timeout: 10_000 }));
-}
-
 describe('a replaced edit', () => {
   beforeEach(async () => {
     await renderNewDevice([
@@ -37,7 +34,7 @@ describe('a replaced edit', () => {
       buildUpsert('horse', { ...horse, notes: 'Thin soles' }),
       buildUpsert('horse', { ...horse, intervalWeeks: 8 }, '2026-01-05T10:00:00.000Z'),
     ]);
-    await press('Sync: Needs a look');
+    await pressButton('Sync: Needs a look');
   });
 
   test('shows both versions of each field that differs', async () => {
@@ -47,7 +44,7 @@ describe('a replaced edit', () => {
   });
 
   test('restores one field and keeps the other on offer', async () => {
-    await press('Restore Notes');
+    await pressButton('Restore Notes');
 
     expect(await screen.findByRole('button', { name: 'Restore' })).toBeOnTheScreen();
     expect(screen.getByText('Now: 8 weeks')).toBeOnTheScreen();
@@ -55,7 +52,7 @@ describe('a replaced edit', () => {
   });
 
   test('leaves the list when the current version is kept', async () => {
-    await press('Keep as is');
+    await pressButton('Keep as is');
 
     expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
   });
@@ -83,15 +80,15 @@ test('a refused change shows its reason and can be discarded', async () => {
     }));
     return Response.json({ results, serverTime: '2027-01-11T09:00:00.000Z' });
   });
-  await press('Add your first client');
+  await pressButton('Add your first client');
   await userEvent.paste(await screen.findByLabelText('Name'), 'Hannah Price');
-  await press('Save client');
-  await press('Back');
-  await press('Sync: Needs a look');
+  await pressButton('Save client');
+  await pressButton('Back');
+  await pressButton('Sync: Needs a look');
   expect(await screen.findByText(/couldn't be accepted/)).toBeOnTheScreen();
 
-  await press('Discard');
-  await press('Discard change');
+  await pressButton('Discard');
+  await pressButton('Discard change');
 
   expect(await screen.findByText('Everything is synced')).toBeOnTheScreen();
 });

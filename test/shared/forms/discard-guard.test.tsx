@@ -4,6 +4,7 @@ import { screen, userEvent } from '@testing-library/react-native';
 import Joi from 'joi';
 import { createRequiredTextSchema, FormTextField, useDiscardGuard, useJoiForm } from '@/shared/forms';
 import { Button, Header, Screen, Text } from '@/shared/ui';
+import { pressButton } from '../../support/controls';
 import { renderPrimitive } from '../render-primitive';
 
 const Stack = createNativeStackNavigator();
@@ -24,8 +25,6 @@ function FormScreen() {
     </Screen>
   );
 }
-
-const pressButton = async (name: string) => userEvent.press(await screen.findByRole('button', { name }));
 
 beforeEach(() => {
   renderPrimitive(

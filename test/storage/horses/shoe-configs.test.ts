@@ -9,7 +9,7 @@ import { openTestStore } from '../../support/store';
 const client = buildClient();
 const horse = buildHorse(client.id);
 
-it('replaces only the hooves that are saved', async () => {
+test('replaces only the hooves that are saved', async () => {
   const store = await openTestStore({ client: [client], horse: [horse] });
   await store.write((transaction) => saveHorseShoes(transaction, horse.id, buildShoeSet()));
   await store.write((transaction) => saveHorseShoes(transaction, horse.id, [buildShoe({ hoof: 'RF', size: ' 3 ' })]));
@@ -17,7 +17,7 @@ it('replaces only the hooves that are saved', async () => {
   expect(shoes.map(({ size }) => size)).toEqual(['2', '3', '2', '2']);
 });
 
-it('lists distinct recent sizes, newest first', async () => {
+test('lists distinct recent sizes, newest first', async () => {
   const clock = createFakeClock();
   const store = await openTestStore({ client: [client], horse: [horse] }, { clock });
   await store.write((transaction) =>
@@ -28,7 +28,7 @@ it('lists distinct recent sizes, newest first', async () => {
   expect(await store.read(listRecentShoeSizes)).toEqual(['00', '0']);
 });
 
-it('restores a deleted horse when an edit with no changed hoof is saved', async () => {
+test('restores a deleted horse when an edit with no changed hoof is saved', async () => {
   const store = await openTestStore({ client: [client], horse: [horse] });
   await store.write((transaction) => deleteRecords(transaction, 'horse', [horse.id]));
   await store.write((transaction) => saveShoeEdit(transaction, { horseId: horse.id, changedShoes: [] }));

@@ -17,13 +17,13 @@ describe('findVisitTarget', () => {
   const appointment = buildAppointment(client.id, [horse.id, otherHorse.id]);
   const visit = buildVisit(horse.id, { appointmentId: appointment.id });
 
-  it("opens on an appointment's first unlogged horse", async () => {
+  test("opens on an appointment's first unlogged horse", async () => {
     const store = await openStore({ appointment: [appointment], visit: [visit] });
     const target = await store.read((db) => findVisitTarget(db, { appointmentId: appointment.id }));
     expect(target).toEqual({ horseId: otherHorse.id, appointmentId: appointment.id, editedVisitId: null });
   });
 
-  it('edits the visit of a horse that is already logged at the appointment', async () => {
+  test('edits the visit of a horse that is already logged at the appointment', async () => {
     const store = await openStore({ appointment: [appointment], visit: [visit] });
     const target = await store.read((db) => findVisitTarget(db, { appointmentId: appointment.id, horseId: horse.id }));
     expect(target.editedVisitId).toBe(visit.id);
@@ -37,7 +37,7 @@ describe('findVisitFormContext', () => {
     return (await store.read((db) => findVisitFormContext(db, target, DAY))).initialValues;
   }
 
-  it('repeats the last routine visit, skipping a lost shoe and a photo visit', async () => {
+  test('repeats the last routine visit, skipping a lost shoe and a photo visit', async () => {
     const visit = [
       buildVisit(horse.id, { date: '2026-12-01', workPerHoof: buildWork('reset') }),
       buildVisit(horse.id, { date: '2026-12-10', workPerHoof: { ...NO_WORK, LF: 'newShoe' }, keepsDueDate: true }),
@@ -46,7 +46,7 @@ describe('findVisitFormContext', () => {
     expect((await readInitialValues({ visit })).workPerHoof).toEqual(buildWork('reset'));
   });
 
-  it.each([
+  test.each([
     ['the local date of a past appointment', '2026-06-30T23:30:00.000Z', '2026-07-01'],
     ['today for a future appointment', '2027-01-14T09:00:00.000Z', '2027-01-11'],
   ])('uses %s', async (_name, start, expectedDate) => {
@@ -59,7 +59,7 @@ describe('draft photos', () => {
   const draftKey = 'draft';
   const photo = buildPhoto({ section: 'sole' });
 
-  it('stay in the tray when the draft is discarded', async () => {
+  test('stay in the tray when the draft is discarded', async () => {
     const store = await openStore({ photo: [photo] });
     await store.write((transaction) => addDraftPhotos(transaction, draftKey, [photo.id]));
     await store.write((transaction) => deleteDraft(transaction, draftKey));
@@ -67,7 +67,7 @@ describe('draft photos', () => {
     expect(await store.read(listTrayPhotos)).toMatchObject([{ id: photo.id }]);
   });
 
-  it('leave the draft once they are assigned elsewhere', async () => {
+  test('leave the draft once they are assigned elsewhere', async () => {
     const visit = buildVisit(otherHorse.id);
     const store = await openStore({ photo: [photo], visit: [visit] });
     await store.write(async (transaction) => {
@@ -77,7 +77,7 @@ describe('draft photos', () => {
     expect(await store.read((db) => listDraftPhotos(db, draftKey))).toEqual([]);
   });
 
-  it('keep their view when attached to a hoof', async () => {
+  test('keep their view when attached to a hoof', async () => {
     const store = await openStore({ photo: [photo] });
     await store.write((transaction) =>
       attachTrayPhotos(transaction, { draftKey, photoIds: [photo.id], section: 'RH' }),

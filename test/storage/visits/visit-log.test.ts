@@ -50,26 +50,26 @@ const readDueDate = async (store) =>
   (await store.read((db) => listDueHorses(db, DAY, { horseIds: [horse.id] })))[0].nextDueDate;
 
 describe('due date', () => {
-  it('is the interval after the visit', async () => {
+  test('is the interval after the visit', async () => {
     const store = await openStore();
     const { nextDueDate } = await logVisit(store, { date: '2026-03-01' });
     expect([nextDueDate, await readDueDate(store)]).toEqual(['2026-04-12', '2026-04-12']);
   });
 
-  it('does not move for a lost shoe', async () => {
+  test('does not move for a lost shoe', async () => {
     const store = await openStore({ visit: [buildVisit(horse.id, { date: '2026-12-20' })] });
     await logVisit(store, { keepsDueDate: true });
     expect(await readDueDate(store)).toBe('2027-01-31');
   });
 
-  it('follows an edit that backdates the last visit behind another', async () => {
+  test('follows an edit that backdates the last visit behind another', async () => {
     const visits = [buildVisit(horse.id, { date: '2026-12-01' }), buildVisit(horse.id, { date: '2027-01-10' })];
     const store = await openStore({ visit: visits });
     const { nextDueDate } = await logVisit(store, { date: '2026-11-01' }, { editedVisitId: visits[1].id });
     expect([nextDueDate, await readDueDate(store)]).toEqual(['2027-01-12', '2027-01-12']);
   });
 
-  it('returns to the earlier visit after a deletion', async () => {
+  test('returns to the earlier visit after a deletion', async () => {
     const store = await openStore({ visit: [buildVisit(horse.id, { date: '2026-12-01' })] });
     const { visitId } = await logVisit(store);
     await store.write((transaction) => deleteVisit(transaction, visitId));
@@ -78,21 +78,21 @@ describe('due date', () => {
 });
 
 describe('saveVisit', () => {
-  it('makes one visit when the same input is saved twice', async () => {
+  test('makes one visit when the same input is saved twice', async () => {
     const store = await openStore();
     const input = await prepareInput(store, { notes: 'Full set ' });
     await Promise.all([saveInput(store, input), saveInput(store, input)]);
     expect(await listTodaysVisits(store)).toHaveLength(1);
   });
 
-  it('keeps a different visit of the same date', async () => {
+  test('keeps a different visit of the same date', async () => {
     const store = await openStore();
     await logVisit(store);
     await logVisit(store, { notes: 'Pulled it straight off again', keepsDueDate: true });
     expect(await listTodaysVisits(store)).toHaveLength(2);
   });
 
-  it('keeps the notes of a last-shod visit of the same date', async () => {
+  test('keeps the notes of a last-shod visit of the same date', async () => {
     const fields = { date: DAY.today, origin: 'lastShod', workPerHoof: NO_WORK, notes: 'Shod by the last farrier' };
     const lastShodVisit = buildVisit(horse.id, fields);
     const store = await openStore({ visit: [lastShodVisit] });
@@ -100,7 +100,7 @@ describe('saveVisit', () => {
     expect(await readRecord(store, 'visit', lastShodVisit.id)).toMatchObject({ notes: 'Shod by the last farrier' });
   });
 
-  it('completes the visit that a photo assignment made that day', async () => {
+  test('completes the visit that a photo assignment made that day', async () => {
     const photoVisit = buildVisit(horse.id, {
       date: DAY.today,
       origin: 'photos',
@@ -114,7 +114,7 @@ describe('saveVisit', () => {
     ]);
   });
 
-  it("assigns the draft's photos and deletes the draft", async () => {
+  test("assigns the draft's photos and deletes the draft", async () => {
     const photo = buildPhoto({ section: 'LF' });
     const store = await openStore({ photo: [photo] });
     const input = await prepareInput(store);
@@ -127,7 +127,7 @@ describe('saveVisit', () => {
     expect(await store.read((db) => findDraftValues(db, draftKey))).toBeNull();
   });
 
-  it('keeps a change that another device made to a field that the edit left alone', async () => {
+  test('keeps a change that another device made to a field that the edit left alone', async () => {
     const visit = buildVisit(horse.id);
     const store = await openStore({ visit: [visit] });
     const input = await prepareInput(store, { notes: 'Sound' }, { editedVisitId: visit.id });
@@ -136,7 +136,7 @@ describe('saveVisit', () => {
     expect(await readRecord(store, 'visit', visit.id)).toMatchObject({ notes: 'Sound', chargeNote: 'Paid' });
   });
 
-  it('restores a horse that was deleted while the form was open', async () => {
+  test('restores a horse that was deleted while the form was open', async () => {
     const store = await openStore();
     const input = await prepareInput(store);
     await store.write((transaction) => deleteRecords(transaction, 'horse', [horse.id]));
@@ -144,7 +144,7 @@ describe('saveVisit', () => {
     expect(await readDueDate(store)).toBe('2027-02-22');
   });
 
-  it('leaves a last-shod visit as one when only its date is corrected', async () => {
+  test('leaves a last-shod visit as one when only its date is corrected', async () => {
     const visit = buildVisit(horse.id, { origin: 'lastShod', workPerHoof: NO_WORK });
     const store = await openStore({ visit: [visit] });
     await logVisit(store, { date: '2026-11-24' }, { editedVisitId: visit.id });
@@ -155,26 +155,26 @@ describe('saveVisit', () => {
 describe('shoe configuration', () => {
   const shoesUsed = buildShoeSet({ size: '3' });
 
-  it('takes the shoes of the newest visit', async () => {
+  test('takes the shoes of the newest visit', async () => {
     const store = await openStore();
     await logVisit(store, { shoesUsed });
     expect(await readUsualSize(store)).toBe('3');
   });
 
-  it('stays when the farrier declines', async () => {
+  test('stays when the farrier declines', async () => {
     const store = await openStore();
     await logVisit(store, { shoesUsed, updatesUsualShoes: false });
     expect(await readUsualSize(store)).toBe('2');
   });
 
-  it('stays when an old visit is edited', async () => {
+  test('stays when an old visit is edited', async () => {
     const visit = buildVisit(horse.id, { shoesUsed, workPerHoof: buildWork('reset') });
     const store = await openStore({ visit: [visit] });
     await logVisit(store, { notes: 'Sound' }, { editedVisitId: visit.id });
     expect(await readUsualSize(store)).toBe('2');
   });
 
-  it("does not rewrite a visit's shoes when it changes later", async () => {
+  test("does not rewrite a visit's shoes when it changes later", async () => {
     const store = await openStore();
     const { visitId } = await logVisit(store);
     await store.write((transaction) => saveHorseShoes(transaction, horse.id, shoesUsed));
@@ -183,33 +183,33 @@ describe('shoe configuration', () => {
 });
 
 describe('appointment status', () => {
-  it('is done after the first visit, even one logged from the horse', async () => {
+  test('is done after the first visit, even one logged from the horse', async () => {
     const store = await openStore({ appointment: [appointment] });
     const { stop, visitId } = await logVisit(store);
     expect(stop.appointment.status).toBe('done');
     expect(stop.horses.map((stopHorse) => stopHorse.visitId)).toEqual([visitId, null]);
   });
 
-  it('stays booked when the visit is of another date', async () => {
+  test('stays booked when the visit is of another date', async () => {
     const store = await openStore({ appointment: [appointment] });
     await logVisit(store, { date: '2027-01-04' });
     expect(await readStatus(store)).toBe('booked');
   });
 
-  it('stays cancelled when a visit is logged from the horse', async () => {
+  test('stays cancelled when a visit is logged from the horse', async () => {
     const store = await openStore({ appointment: [{ ...appointment, status: 'cancelled' }] });
     await logVisit(store);
     expect(await readStatus(store)).toBe('cancelled');
   });
 
-  it('returns to booked when its only visit is deleted', async () => {
+  test('returns to booked when its only visit is deleted', async () => {
     const store = await openStore({ appointment: [appointment] });
     const { visitId } = await logVisit(store);
     await store.write((transaction) => deleteVisit(transaction, visitId));
     expect(await readStatus(store)).toBe('booked');
   });
 
-  it('stays done while another visit remains', async () => {
+  test('stays done while another visit remains', async () => {
     const store = await openStore({ appointment: [appointment] });
     const { visitId } = await logVisit(store);
     await logVisit(store, {}, { horseId: otherHorse.id });
@@ -217,7 +217,7 @@ describe('appointment status', () => {
     expect(await readStatus(store)).toBe('done');
   });
 
-  it('is done again when the visit is restored', async () => {
+  test('is done again when the visit is restored', async () => {
     const store = await openStore({ appointment: [appointment] });
     const { visitId } = await logVisit(store);
     await store.write((transaction) => deleteVisit(transaction, visitId));

@@ -42,34 +42,34 @@ const readTimeline = (store, filter = {}, entryCount = 10) =>
   store.read((db) => getTimeline(db, horse.id, { ...NO_TIMELINE_FILTER, ...filter }, entryCount));
 
 describe('getTimeline', () => {
-  it('returns the newest visits and reports that there are more', async () => {
+  test('returns the newest visits and reports that there are more', async () => {
     const { entries, hasMore } = await readTimeline(await openStore(), {}, 2);
     expect(entries.map(({ visit }) => visit.date)).toEqual(['2026-12-01', '2026-11-03']);
     expect(hasMore).toBe(true);
   });
 
-  it('reports no more when the count is exact', async () => {
+  test('reports no more when the count is exact', async () => {
     expect((await readTimeline(await openStore(), {}, 4)).hasMore).toBe(false);
   });
 
-  it("takes each previous date from the same horse's visits", async () => {
+  test("takes each previous date from the same horse's visits", async () => {
     const { entries } = await readTimeline(await openStore());
     expect(entries.map((entry) => entry.previousVisitDate)).toEqual(['2026-11-03', '2026-10-20', '2026-09-01', null]);
   });
 
-  it('takes the previous shoes from the last visit that recorded any, beyond the page', async () => {
+  test('takes the previous shoes from the last visit that recorded any, beyond the page', async () => {
     const { entries } = await readTimeline(await openStore(), {}, 1);
     expect(entries[0].previousShoes).toEqual(buildShoeSet({ size: '1' }));
   });
 
-  it('skips a deleted visit', async () => {
+  test('skips a deleted visit', async () => {
     const store = await openStore();
     await store.write((transaction) => deleteVisit(transaction, november.id));
     const { entries } = await readTimeline(store);
     expect(entries.map((entry) => entry.previousVisitDate)).toEqual(['2026-10-20', '2026-09-01', null]);
   });
 
-  it.each([
+  test.each([
     ['a hoof, by work or photo', { hoof: 'LF' }, ['2026-12-01', '2026-10-20', '2026-09-01']],
     ['a tag', { tag: 'crack' }, ['2026-10-20']],
     ['a tag on another hoof', { hoof: 'RH', tag: 'crack' }, []],
@@ -81,26 +81,26 @@ describe('getTimeline', () => {
     expect(entries.map(({ visit }) => visit.date)).toEqual(expectedDates);
   });
 
-  it('returns only the photos that match the filter', async () => {
+  test('returns only the photos that match the filter', async () => {
     const { entries } = await readTimeline(await openStore(), { tag: 'flare' });
     expect(entries[0].photos.map(({ id }) => id)).toEqual([octoberHind.id]);
   });
 });
 
 describe('findVisitDetails', () => {
-  it('links to the visits before and after', async () => {
+  test('links to the visits before and after', async () => {
     const details = await (await openStore()).read((db) => findVisitDetails(db, october.id));
     expect([details.earlierVisit.id, details.laterVisit.id]).toEqual([september.id, november.id]);
   });
 
-  it('orders photos by hoof', async () => {
+  test('orders photos by hoof', async () => {
     const details = await (await openStore()).read((db) => findVisitDetails(db, october.id));
     expect(details.photos.map(({ section }) => section)).toEqual(['LF', 'RH']);
   });
 });
 
 describe('hoof history', () => {
-  it.each([
+  test.each([
     [null, ['2026-12-01', '2026-10-20']],
     ['dorsal', ['2026-10-20']],
   ])('lists the visits with a photo of the hoof in view %s', async (hoofView, expectedDates) => {
@@ -108,7 +108,7 @@ describe('hoof history', () => {
     expect(entries.map(({ visit }) => visit.date)).toEqual(expectedDates);
   });
 
-  it('finds the newest photo of each hoof', async () => {
+  test('finds the newest photo of each hoof', async () => {
     const photoIds = await (await openStore()).read((db) => getLatestPhotoIds(db, horse.id));
     expect(photoIds).toEqual({ LF: decemberFront.id, RH: octoberHind.id });
   });

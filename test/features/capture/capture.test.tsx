@@ -1,8 +1,8 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createFakeDevice } from '../../fakes/device';
 import { writeTemporaryPhoto } from '../../fakes/photo-devices';
+import { pressEnabled } from '../../support/controls';
 import { buildClient } from '../../support/factories';
-import { pressEnabled } from '../../support/press-enabled';
 import { renderApp } from '../../support/render-app';
 
 async function openCamera(device = createFakeDevice()) {

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { writeTemporaryPhoto } from '../../fakes/photo-devices';
+import { pressEnabled } from '../../support/controls';
 import { buildAppointment, buildClient, buildHorse, buildPhoto } from '../../support/factories';
-import { pressEnabled } from '../../support/press-enabled';
 import { renderApp } from '../../support/render-app';
 
 const client = buildClient({ name: 'Hannah Price' });
