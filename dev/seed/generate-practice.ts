@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@/domain/dates';
 import { getShoeConfigId } from '@/domain/ids';
-import { generateDiary } from './generate-diary';
+import { generateAppointments } from './generate-appointments';
 import { generatePhotos } from './generate-photos';
 import { generateYards } from './generate-yards';
 import { SAMPLE_PRACTICE_SIZE, type PracticeSize, type SeedRecord } from './practice';
@@ -33,7 +33,7 @@ export function generatePractice({
   const context = { random: createRandom(randomSeed), size, today, timeZone };
   const yards = generateYards(context);
   const horses = yards.flatMap((yard) => yard.horses);
-  const { appointments, visits } = generateDiary(context, yards);
+  const { appointments, visits } = generateAppointments(context, yards);
   const crackedHorseId = horses[0]!.record.id;
   const photos = generatePhotos(context, visits, crackedHorseId);
 

@@ -38,7 +38,7 @@ export interface AssignmentForm {
   edit(edits: AssignmentEdits): void;
 }
 
-/** `photos` must be ordered oldest first. The form starts afresh each time that `isOpen` becomes true. */
+/** `photos` must be ordered oldest first. The form resets each time that `isOpen` becomes true. */
 export function useAssignmentForm(photos: readonly Photo[], isOpen: boolean): AssignmentForm {
   const day = useLocalDay();
   const [edits, setEdits] = useState<AssignmentEdits>({});

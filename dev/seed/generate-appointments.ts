@@ -74,7 +74,7 @@ function planPastStops(yards: Yard[], stopCount: number, visitCount: number): Pa
   return stops;
 }
 
-export function generateDiary(
+export function generateAppointments(
   context: GeneratorContext,
   yards: Yard[],
 ): { appointments: SeedRecord<'appointment'>[]; visits: SeedVisit[] } {
