@@ -17,12 +17,15 @@ export function AppointmentFormScreen({ navigation, route }: ScreenProps<'Appoin
   const [openedAt] = useState(() => toInstant(clock.now()));
   const draftQuery = useRetainedQuery(useStoreQuery(appointmentQueries.draft(useLocalDay(), openedAt, request)));
   const { data: clients } = useStoreQuery(clientQueries.names());
+  // An open form stays mounted when another device deletes the last client.
+  const [hasHadClients, setHasHadClients] = useState(false);
+  if (!hasHadClients && clients?.length) setHasHadClients(true);
   const isNew = request.appointmentId === undefined;
 
   const header = <Header title={isNew ? 'New appointment' : 'Edit appointment'} leading="close" />;
   const renderScreen = (content: ReactNode) => <Screen header={header}>{content}</Screen>;
 
-  if (isNew && clients?.length === 0) {
+  if (isNew && clients?.length === 0 && !hasHadClients) {
     return renderScreen(
       <EmptyState
         icon={Users}
