@@ -1,5 +1,5 @@
 import { expect, type Page } from '@playwright/test';
-import type { CalendarDate, TimeOfDay } from '@/domain/dates';
+import type { CalendarDate, Instant, TimeOfDay } from '@/domain/dates';
 import type { OpenedLink } from '../../test/fakes/links';
 
 /** The bundle runs after the page's load event, so `previewDevice` may not exist when a navigation resolves. */
@@ -34,4 +34,10 @@ export function pickDate(page: Page, date: CalendarDate): Promise<void> {
 /** Confirms `time` in the open time picker. */
 export function pickTime(page: Page, time: TimeOfDay): Promise<void> {
   return confirmPicker(page, 'Selected time', time);
+}
+
+/** Sets the device's clock to `now`, and returns the app to the foreground. */
+export async function resumeAt(page: Page, now: Instant): Promise<void> {
+  await page.clock.setSystemTime(now);
+  await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 }
