@@ -1,4 +1,4 @@
-/** Returns `compute` with a cache of its results. The cache is unbounded, so keep the returned function short-lived. */
+/** Returns `compute` with a cache of its results. The cache is unbounded, so keep its keys few or its life short. */
 export function memoize<Key, Value extends NonNullable<unknown>>(compute: (key: Key) => Value): (key: Key) => Value {
   const valuesByKey = new Map<Key, Value>();
   return (key) => {

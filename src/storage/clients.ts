@@ -1,4 +1,4 @@
-import { and, eq, gte } from 'drizzle-orm';
+import { and, eq, gte, sql } from 'drizzle-orm';
 import type { Stop } from '@/domain/appointments/stops';
 import { summarizeClients, type ClientSummary } from '@/domain/clients/client-list';
 import { getDayRange } from '@/domain/dates';
@@ -8,10 +8,11 @@ import { toInstantRange, type LocalDay } from '@/domain/time-zones';
 import { listStopsWhere } from './appointments/stops';
 import { isLive } from './conditions';
 import type { Database } from './database';
-import { listDueHorses, type DueHorse } from './horses/due-horses';
+import { listDueHorses, listOverdueHorseClientIds, type DueHorse } from './horses/due-horses';
+import { aggregateJsonArray, buildJsonObject } from './json-rows';
 import { findRecord } from './records/find';
 import { deleteRecords, restoreRecords, updateRecords, type RecordChange } from './records/write';
-import { appointments, clients } from './schema/records';
+import { appointments, clients, horses } from './schema/records';
 import type { Transaction } from './store';
 
 export type ClientName = Pick<Client, 'id' | 'name' | 'town'>;
@@ -24,6 +25,11 @@ export interface ClientDetail {
   upcomingStops: Stop[];
 }
 
+const horseNames = aggregateJsonArray(
+  buildJsonObject({ clientId: horses.clientId, name: horses.name, archived: horses.archived }),
+  sql`${horses.name} collate nocase`,
+);
+
 function selectClientNames(db: Database): PromiseLike<ClientName[]> {
   return db.select({ id: clients.id, name: clients.name, town: clients.town }).from(clients).where(isLive(clients));
 }
@@ -34,7 +40,8 @@ export async function listClientNames(db: Database): Promise<ClientName[]> {
 }
 
 export async function listClientSummaries(db: Database, day: LocalDay): Promise<ClientSummary[]> {
-  return summarizeClients(await selectClientNames(db), await listDueHorses(db, day));
+  const [result] = await db.select({ horses: horseNames }).from(horses).where(isLive(horses));
+  return summarizeClients(await selectClientNames(db), result!.horses, await listOverdueHorseClientIds(db, day));
 }
 
 export async function findClientDetail(db: Database, clientId: string, day: LocalDay): Promise<ClientDetail | null> {

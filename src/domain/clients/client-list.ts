@@ -1,10 +1,9 @@
 import { indexById } from '@/domain/collections';
-import type { DueState } from '@/domain/horses/due-dates';
 import type { Client, Horse } from '@/domain/records';
 import { createSearchMatcher, normalizeForSearch, sortByName } from '@/domain/search';
 
 type ListedClient = Pick<Client, 'id' | 'name' | 'town'>;
-type ListedHorse = Pick<Horse, 'clientId' | 'name' | 'archived'> & Pick<DueState, 'status'>;
+type ListedHorse = Pick<Horse, 'clientId' | 'name' | 'archived'>;
 
 export interface ClientSummary extends ListedClient {
   /** The section of the list: an upper-case letter, or "#". */
@@ -26,7 +25,11 @@ function getSectionLetter(name: string): string {
 }
 
 /** Returns one summary per client, in alphabetical order. */
-export function summarizeClients(clients: readonly ListedClient[], horses: readonly ListedHorse[]): ClientSummary[] {
+export function summarizeClients(
+  clients: readonly ListedClient[],
+  horses: readonly ListedHorse[],
+  overdueHorseClientIds: readonly string[],
+): ClientSummary[] {
   const summaries = sortByName(clients).map(({ id, name, town }): ClientSummary => {
     return { id, name, town, letter: getSectionLetter(name), horseNames: [], archivedHorseNames: [], overdueCount: 0 };
   });
@@ -35,7 +38,10 @@ export function summarizeClients(clients: readonly ListedClient[], horses: reado
     const summary = summariesById.get(horse.clientId);
     if (!summary) continue;
     (horse.archived ? summary.archivedHorseNames : summary.horseNames).push(horse.name);
-    if (horse.status === 'overdue') summary.overdueCount += 1;
+  }
+  for (const clientId of overdueHorseClientIds) {
+    const summary = summariesById.get(clientId);
+    if (summary) summary.overdueCount += 1;
   }
   return summaries;
 }

@@ -1,4 +1,4 @@
-import { and, between, eq, lte, sql, type SQL } from 'drizzle-orm';
+import { and, between, eq, lt, lte, sql, type SQL } from 'drizzle-orm';
 import { getDayRange, type CalendarDate, type DateRange, type Instant } from '@/domain/dates';
 import { getDueState, getLastComingUpDate, type DueFacts, type DueState } from '@/domain/horses/due-dates';
 import {
@@ -118,6 +118,12 @@ export async function getDueLists(db: Database, day: LocalDay): Promise<DueLists
   const lastDate = getLastComingUpDate(day.today);
   const condition = and(eq(horses.archived, false), sql`coalesce(${nextDueDate} <= ${lastDate}, true)`);
   return groupDueHorses(await listDueHorsesWhere(db, day, condition));
+}
+
+/** Returns the client's id for each overdue horse. */
+export async function listOverdueHorseClientIds(db: Database, day: LocalDay): Promise<string[]> {
+  const pastDueHorses = await listDueHorsesWhere(db, day, lt(nextDueDate, day.today));
+  return pastDueHorses.filter(({ status }) => status === 'overdue').map(({ clientId }) => clientId);
 }
 
 export interface DueCounts {

@@ -1,7 +1,14 @@
+import { getTableColumns } from 'drizzle-orm';
+import { memoize } from '@/domain/memoize';
 import type { Entity, RecordByEntity } from '@/domain/records';
 import { isOneOf } from '@/storage/conditions';
 import type { Database } from '@/storage/database';
+import { aggregateJsonArray, buildJsonObject } from '@/storage/json-rows';
 import { getEntityTable } from './entities';
+
+const getRecordsField = memoize((entity: Entity) =>
+  aggregateJsonArray<unknown>(buildJsonObject(getTableColumns(getEntityTable(entity)))),
+);
 
 /** Returns the stored records among `ids`, tombstones included, in no particular order. */
 export async function listStoredRecords<E extends Entity>(
@@ -9,9 +16,13 @@ export async function listStoredRecords<E extends Entity>(
   entity: E,
   ids: readonly string[],
 ): Promise<RecordByEntity[E][]> {
+  if (ids.length === 0) return [];
   const table = getEntityTable(entity);
-  const rows: unknown[] = await db.select().from(table).where(isOneOf(table.id, ids));
-  return rows as RecordByEntity[E][];
+  const [result] = await db
+    .select({ records: getRecordsField(entity) })
+    .from(table)
+    .where(isOneOf(table.id, ids));
+  return result!.records as RecordByEntity[E][];
 }
 
 /** Returns null when the record does not exist or is deleted. */

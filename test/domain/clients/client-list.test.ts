@@ -7,13 +7,13 @@ const CLIENTS = [
   { id: 'yard', name: '3 Oaks Livery', town: '' },
 ];
 const HORSES = [
-  { clientId: 'zoe', name: 'Blue', archived: false, status: 'overdue' },
-  { clientId: 'zoe', name: 'Pip', archived: false, status: 'comingUp' },
-  { clientId: 'zoe', name: 'Old Tom', archived: true, status: 'notDue' },
-  { clientId: 'ada', name: 'Bluebell', archived: false, status: 'notDue' },
+  { clientId: 'zoe', name: 'Blue', archived: false },
+  { clientId: 'zoe', name: 'Pip', archived: false },
+  { clientId: 'zoe', name: 'Old Tom', archived: true },
+  { clientId: 'ada', name: 'Bluebell', archived: false },
 ] as const;
 
-const summaries = summarizeClients(CLIENTS, HORSES);
+const summaries = summarizeClients(CLIENTS, HORSES, ['zoe']);
 const searchClients = createClientSearch(summaries);
 
 test('clients are sorted and lettered ignoring case and accents', () => {
