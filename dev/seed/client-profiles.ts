@@ -39,8 +39,8 @@ export const CLIENT_PROFILES: ClientProfile[] = [
   { name: 'Nicola Stroud', address: 'Yew Tree Cottage, Alfrick, WR6 5HH', horseCount: 1, due: -23 },
   { name: 'Emma Radcliffe', address: 'Church Farm, Hanley Swan, WR8 0DN', horseCount: 3, due: 4 },
   { name: 'Peter Vaughan', address: 'Stonehouse, Much Marcle, HR8 2NX', horseCount: 2, due: 'nextWed' },
-  { name: 'Katie Lomax', address: 'Fox Covert, Eastnor, HR8 1RA', horseCount: 3, due: 24, isBooked: true },
+  { name: 'Katie Lomax', address: 'Fox Covert, Eastnor, HR8 1RA', horseCount: 3, due: 17, isBooked: true },
   { name: 'Harriet Sinclair', address: 'The Paddocks, Bredon, GL20 7EG', horseCount: 3, due: 31, isBooked: true, notes: 'Loose terrier in the yard.' },
-  { name: 'Rob Ingram', address: 'Bank Farm, Leigh Sinton, WR13 5EQ', horseCount: 3, due: 34 },
+  { name: 'Rob Ingram', address: 'Bank Farm, Leigh Sinton, WR13 5EQ', horseCount: 3, due: 36 },
   { name: 'Amelia Frost', address: 'Rose Cottage, Castlemorton, WR13 6BE', horseCount: 1, due: null, notes: 'New to the area. Recommended by Hannah Price.' },
 ];
