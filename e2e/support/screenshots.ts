@@ -1,5 +1,5 @@
 import path from 'node:path';
-import type { Page } from '@playwright/test';
+import { expect, type Page } from '@playwright/test';
 import { PROJECT_DIRECTORY } from '../../dev/scripts/paths';
 
 export const PHONE_VIEWPORTS = { 320: { width: 320, height: 568 }, 390: { width: 390, height: 844 } };
@@ -17,15 +17,25 @@ interface ScreenshotOptions {
   keepsPointer?: boolean;
 }
 
-async function saveContactSheet(page: Page, name: string, images: Buffer[]): Promise<void> {
+/** Waits until no skeleton or thumbnail is loading, and then for `SETTLE_DURATION_MS`. */
+export async function waitUntilSettled(page: Page): Promise<void> {
+  const loadingElements = page.locator('[aria-busy="true"], [role="progressbar"][aria-label="Loading"]');
+  await expect(loadingElements.filter({ visible: true })).toHaveCount(0);
+  await page.waitForTimeout(SETTLE_DURATION_MS);
+}
+
+/** Saves `images` side by side at `outputPath`. `css` can restyle the `main` element and its `img` children. */
+export async function saveContactSheet(page: Page, outputPath: string, images: Buffer[], css = ''): Promise<void> {
   const imageTags = images.map((image) => `<img src="data:image/png;base64,${image.toString('base64')}">`);
   const sheet = await page.context().newPage();
   await sheet.setContent(
-    `<main style="display: flex; align-items: start; gap: 16px; width: max-content; padding: 16px; background: gray">
-      ${imageTags.join('')}
-    </main>`,
+    `<style>
+      main { display: flex; align-items: start; gap: 16px; width: max-content; padding: 16px; background: gray }
+      ${css}
+    </style>
+    <main>${imageTags.join('')}</main>`,
   );
-  await sheet.getByRole('main').screenshot({ path: path.join(OUTPUT_DIRECTORY, `${name}.png`) });
+  await sheet.getByRole('main').screenshot({ path: outputPath });
   await sheet.close();
 }
 
@@ -48,5 +58,5 @@ export async function takeScreenshots(
   }
   await page.setViewportSize(originalViewport);
   await page.emulateMedia({ colorScheme: 'light' });
-  await saveContactSheet(page, name, images);
+  await saveContactSheet(page, path.join(OUTPUT_DIRECTORY, `${name}.png`), images);
 }
