@@ -14,6 +14,7 @@ export default defineConfig({
   projects: [
     { name: 'flows', testMatch: '**/*.@(spec|test).ts' },
     { name: 'screenshots', testMatch: 'screenshots/*.screens.ts' },
+    { name: 'readme', testMatch: 'screenshots/readme-images.ts' },
   ],
   use: {
     baseURL: E2E_ENVIRONMENT.previewUrl,

@@ -4,18 +4,35 @@ import type { SqlDriver } from '@/platform/sql';
 import type { DeviceStorage } from './device-storage';
 import { createSqlJsConnection } from './sql-js-connection';
 
-export function createPreviewSqlDriver(storage: DeviceStorage): SqlDriver {
+type ReadMode = 'normal' | 'stalled' | 'failing';
+
+export interface PreviewSqlDriver extends SqlDriver {
+  /** Makes later SELECT statements never settle or reject, which shows a screen's loading or error state. */
+  setReadMode(mode: ReadMode): void;
+}
+
+export function createPreviewSqlDriver(storage: DeviceStorage): PreviewSqlDriver {
   const fileStore = storage.openFileStore('databases');
   const sqlJsPromise = initSqlJs({ locateFile: () => '/sql.wasm' });
+  let readMode: ReadMode = 'normal';
   return {
     async open(name) {
       const [sqlJs, bytes] = await Promise.all([sqlJsPromise, get<Uint8Array>(name, fileStore)]);
       const database = new sqlJs.Database(bytes);
-      return createSqlJsConnection(database, {
+      const connection = createSqlJsConnection(database, {
         saveFile: (savedBytes) => set(name, savedBytes, fileStore),
         onClose: () => database.close(),
       });
+      return {
+        ...connection,
+        async execute(sql, params) {
+          if (readMode === 'normal' || !/^\s*select/i.test(sql)) return connection.execute(sql, params);
+          if (readMode === 'failing') throw new Error('Simulated read failure: readMode is "failing"');
+          return new Promise<never>(() => {});
+        },
+      };
     },
+    setReadMode: (mode) => void (readMode = mode),
     delete: (name) => del(name, fileStore),
   };
 }

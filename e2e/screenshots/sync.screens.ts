@@ -1,6 +1,17 @@
 import { buildClient, buildHorse } from '../../test/support/factories';
-import { expect, pullRecords, pushRecords, seedPractice, setAirplaneMode, takeScreenshots, test } from '../support';
+import {
+  expect,
+  expireEntitlement,
+  pullRecords,
+  pushRecords,
+  seedPractice,
+  setAirplaneMode,
+  takeScreenshots,
+  test,
+} from '../support';
+import { fillField, openClient, pressButton } from '../support/client-steps';
 import { pushDeletion } from '../support/deletions';
+import { takeQuickPhotos } from '../support/photos';
 
 test('Sync: synced and offline', async ({ openDevice }) => {
   const page = await openDevice();
@@ -28,6 +39,53 @@ test('Sync: replaced edits', async ({ account, openDevice }) => {
   });
   await page.getByRole('button', { name: 'Sync: Needs a look' }).click();
   await takeScreenshots(page, 'sync-replaced-edits', { height: 1050 });
+});
+
+test('Sync: a refused change', async ({ account, openDevice }) => {
+  const page = await openDevice();
+  await setAirplaneMode(page, true);
+  await expireEntitlement(account);
+  await pressButton(page, 'Add your first client');
+  await fillField(page, 'Name', 'Hannah Price');
+  await pressButton(page, 'Save client');
+  await pressButton(page, 'Back');
+  await setAirplaneMode(page, false);
+  await page.getByRole('button', { name: 'Sync: Needs a look' }).waitFor();
+  await takeScreenshots(page, 'hub-needs-a-look');
+  await pressButton(page, 'Sync: Needs a look');
+  await takeScreenshots(page, 'sync-refused-change');
+});
+
+test('Sync: a notice', async ({ account, openDevice }) => {
+  const client = buildClient();
+  await pushRecords(account, { client: [client] });
+  const page = await openDevice();
+  await setAirplaneMode(page, true);
+  await openClient(page, 'Hannah Price');
+  await page.getByRole('button', { name: 'Add horse' }).first().click();
+  await fillField(page, 'Name', 'Bramble');
+  await pressButton(page, 'Save horse');
+  await pressButton(page, 'Back');
+  await pushDeletion(account, 'client', client.id);
+  await setAirplaneMode(page, false);
+  await page.getByRole('tab', { name: 'Hub' }).click();
+  await pressButton(page, 'Sync: Needs a look');
+  await takeScreenshots(page, 'sync-notice');
+});
+
+test('a photo whose upload failed', async ({ openDevice, consoleGuard }) => {
+  consoleGuard.allowMessage(/503/);
+  const page = await openDevice();
+  await page.route('**/photos/*/original', (route) =>
+    route.fulfill({ status: 503, headers: { 'Access-Control-Allow-Origin': '*' } }),
+  );
+  await takeQuickPhotos(page, 2, 'LF');
+  await page.getByRole('button', { name: /^Review 2 photos/ }).click();
+  await expect(page.getByText('Will retry').first()).toBeVisible();
+  await takeScreenshots(page, 'tray-will-retry');
+  await pressButton(page, 'Back');
+  await page.getByRole('button', { name: /^Sync: / }).click();
+  await takeScreenshots(page, 'sync-will-retry');
 });
 
 test('Sync: first sync paused', async ({ openDevice }) => {
