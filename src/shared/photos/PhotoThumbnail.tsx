@@ -13,7 +13,7 @@ import { PhotoBadge } from './PhotoBadge';
 import { PhotoImage } from './PhotoImage';
 import { getPlaceholderMessage, PhotoPlaceholder } from './PhotoPlaceholder';
 
-/** A smaller thumbnail shows icons without their text. */
+/** A smaller thumbnail shows icons in place of their text. */
 const MIN_SIZE_FOR_TEXT = 88;
 
 const UPLOAD_BADGES: Record<UploadState, { icon: Icon; label: string } | null> = {
@@ -66,7 +66,7 @@ export function PhotoThumbnail({
       {hasBadges && sectionLabel && <PhotoBadge label={sectionLabel} style={styles.sectionBadge} />}
       {hasBadges && uploadBadge && (
         <PhotoBadge
-          icon={uploadBadge.icon}
+          icon={hasText ? undefined : uploadBadge.icon}
           label={hasText ? uploadBadge.label : undefined}
           style={styles.uploadBadge}
         />
