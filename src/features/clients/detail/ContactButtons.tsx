@@ -7,13 +7,14 @@ import { View } from 'react-native';
 import { formatAddress } from '@/domain/appointments/stops';
 import type { Client } from '@/domain/records';
 import { useLinks } from '@/shared/links';
-import { createThemedStyles, radius, sizes, spacing, useIsLargeText, useTheme } from '@/shared/theme';
+import { useIsNarrowScreen } from '@/shared/planning';
+import { createThemedStyles, radius, sizes, spacing, useTheme } from '@/shared/theme';
 import { Text, Touchable } from '@/shared/ui';
 
 export function ContactButtons({ client }: { client: Client }): ReactElement {
   const styles = useStyles();
   const { colours } = useTheme();
-  const isLargeText = useIsLargeText();
+  const isNarrow = useIsNarrowScreen();
   const links = useLinks();
   const buttons = [
     { label: 'Call', ButtonIcon: Phone, target: client.phone ?? '', openLink: links.openDialer },
@@ -28,7 +29,7 @@ export function ContactButtons({ client }: { client: Client }): ReactElement {
           key={label}
           isDisabled={target === ''}
           onPress={() => openLink(target)}
-          style={[styles.button, isLargeText && styles.wideButton]}
+          style={[styles.button, isNarrow && styles.wideButton]}
         >
           <ButtonIcon size={sizes.icon} color={colours.accent} />
           <Text variant="captionStrong" tone="accent">
