@@ -28,7 +28,6 @@ export function Header({ title, leading = 'back', onLeave, action, trailing }: H
   // Both sides grow from sideWidth, which centres the title unless the trailing content is wider than that.
   return (
     <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
-      {' '}
       <View style={styles.header}>
         <View style={[styles.side, { flexBasis: sideWidth }]}>
           <IconButton

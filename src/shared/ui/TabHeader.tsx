@@ -16,7 +16,6 @@ export interface TabHeaderProps {
 export function TabHeader({ title, overline, action, trailing }: TabHeaderProps): ReactElement {
   return (
     <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
-      {' '}
       <View style={styles.header}>
         <View style={styles.titles}>
           {!!overline && (
