@@ -61,6 +61,13 @@ export default defineConfig([
         'error',
         { name: 'Intl', message: 'Hermes has only part of Intl; use @/shared/format.' },
       ],
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXElement[openingElement.name.name!="Text"] > JSXExpressionContainer > Literal[value=" "]',
+          message: 'React Native renders a string only inside Text; the browser preview accepts it anywhere.',
+        },
+      ],
     },
   },
   ...LAYERS.map(createLayerConfig),

@@ -41,7 +41,6 @@ export function CalendarHeader({
 
   return (
     <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
-      {' '}
       <TabHeader
         title={formatMonth(titleDate, isCurrentYear ? 'long' : 'short')}
         trailing={<Button label="Today" variant="text" isCompact onPress={onToday} />}

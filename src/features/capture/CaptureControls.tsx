@@ -47,7 +47,6 @@ export function CaptureControls(props: CaptureControlsProps): ReactElement {
   const styles = useStyles();
   return (
     <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
-      {' '}
       <View style={styles.controls}>
         <ChipGroup
           label="Hoof"
