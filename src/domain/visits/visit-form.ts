@@ -46,6 +46,11 @@ export function isPlaceholderVisit({ origin, notes, chargeNote }: Visit): boolea
   return origin !== 'logged' && notes === '' && chargeNote === '';
 }
 
+/** Reports whether the visit exists only to hold the photos that were assigned to it. */
+export function isPhotoOnlyVisit(visit: Visit): boolean {
+  return visit.origin === 'photos' && isPlaceholderVisit(visit);
+}
+
 /** Applies to `stored` the fields in which `edited` differs from `initial`, so that a concurrent edit survives. */
 export function mergeVisitEdit(stored: VisitContent, initial: VisitContent, edited: VisitContent): VisitContent {
   const initialContent = toVisitContent(initial);

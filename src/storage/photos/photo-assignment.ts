@@ -12,17 +12,17 @@ import {
 } from '@/domain/photos/photo-assignment';
 import type { Photo } from '@/domain/records';
 import type { LocalDay } from '@/domain/time-zones';
-import { isPlaceholderVisit } from '@/domain/visits/visit-form';
 import type { VisitSummary } from '@/domain/visits/visit-timeline';
 import { listOverlappingStops } from '@/storage/appointments/appointments';
-import { isLive, isOneOf } from '@/storage/conditions';
+import { isLive } from '@/storage/conditions';
 import type { Database } from '@/storage/database';
 import { findDeviceValue, saveDeviceValue } from '@/storage/device-values';
 import { listDueHorses, type DueHorse } from '@/storage/horses/due-horses';
 import { listStoredRecords } from '@/storage/records/find';
-import { deleteRecords, saveRecords, updateRecords } from '@/storage/records/write';
-import { horses, photos, visits } from '@/storage/schema/records';
+import { saveRecords, updateRecords } from '@/storage/records/write';
+import { horses, visits } from '@/storage/schema/records';
 import type { Transaction } from '@/storage/store';
+import { deleteEmptyPhotoVisits } from '@/storage/visits/photo-visits';
 import { buildPlaceholderVisit, listVisitSummaries } from '@/storage/visits/visits';
 
 const RECENT_HORSE_IDS_KEY = 'photoAssignment/recentHorseIds';
@@ -106,20 +106,6 @@ async function createPhotoVisit(
   const visit = buildPlaceholderVisit({ ...fields, origin: 'photos' });
   await saveRecords(transaction, 'visit', [visit]);
   return visit.id;
-}
-
-/** A visit that only ever held photos goes with its last one, or it would keep moving the wrong horse's due date. */
-async function deleteEmptyPhotoVisits(transaction: Transaction, visitIds: (string | null)[]): Promise<void> {
-  const candidateIds = visitIds.filter((id) => id !== null);
-  const remainingPhotos = await transaction.db
-    .select({ visitId: photos.visitId })
-    .from(photos)
-    .where(and(isOneOf(photos.visitId, candidateIds), isLive(photos)));
-  const emptyIds = (await listStoredRecords(transaction.db, 'visit', candidateIds))
-    .filter((visit) => visit.origin === 'photos' && isPlaceholderVisit(visit))
-    .map(({ id }) => id)
-    .filter((id) => !remainingPhotos.some(({ visitId }) => visitId === id));
-  await deleteRecords(transaction, 'visit', emptyIds);
 }
 
 async function listLivePhotos(db: Database, photoIds: string[]): Promise<Photo[]> {

@@ -1,6 +1,7 @@
 import { and, count, gte, isNotNull, min } from 'drizzle-orm';
 import type { Instant } from '@/domain/dates';
 import type { Entity } from '@/domain/records';
+import { isPhotoOnlyVisit } from '@/domain/visits/visit-form';
 import type { Database } from '@/storage/database';
 import { getEntityTable, type RecordKey } from '@/storage/records/entities';
 import { restoreRecords } from '@/storage/records/write';
@@ -19,6 +20,11 @@ interface DeletionSet extends RecordKey {
 }
 
 export type Deletion = DeletionSet & { subject: RecordSubject };
+
+/** Such a visit has no content of its own. Restoring a photo that it held restores it. */
+function isEmptyPhotoVisit({ subject, descendantCounts }: Deletion): boolean {
+  return subject.entity === 'visit' && isPhotoOnlyVisit(subject.record) && descendantCounts.length === 0;
+}
 
 /** Lists the deletions that can still be restored, newest first, each named by its root. */
 export async function listRecentDeletions(db: Database, now: Instant): Promise<Deletion[]> {
@@ -39,7 +45,7 @@ export async function listRecentDeletions(db: Database, now: Instant): Promise<D
   const newestFirst = [...sets.values()].sort(
     (left, right) => Date.parse(right.deletedAt) - Date.parse(left.deletedAt),
   );
-  return attachSubjects(db, newestFirst);
+  return (await attachSubjects(db, newestFirst)).filter((deletion) => !isEmptyPhotoVisit(deletion));
 }
 
 export function restoreDeletion(transaction: Transaction, { entity, entityId }: RecordKey): Promise<void> {
