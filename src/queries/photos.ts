@@ -27,6 +27,7 @@ export function useUploadState(photoId: string): UploadState {
   const upload = useUpload(photoId);
   const isUploading = useStore(useAccount().photos.activity, ({ uploadingPhotoId }) => uploadingPhotoId === photoId);
   if (!upload) return 'uploaded';
+  if (upload.rejectionCode) return 'rejected';
   if (isUploading) return 'uploading';
   return upload.failureCount > 0 ? 'failed' : 'local';
 }

@@ -9,7 +9,18 @@ export const MAX_EDGE_PIXELS: Record<PhotoSize, number> = { original: 2048, thum
 /** A longer gap between two photos starts a new burst. */
 const BURST_GAP_MS = 5 * MINUTE_MS;
 
-export type UploadState = 'local' | 'uploading' | 'uploaded' | 'failed';
+export type UploadState = 'local' | 'uploading' | 'uploaded' | 'failed' | 'rejected';
+
+/** The API's error codes that the same file would get again. */
+export const UPLOAD_REJECTION_CODES = [
+  'payload_too_large',
+  'image_too_large',
+  'not_a_jpeg',
+  'damaged_jpeg',
+  'original_differs',
+] as const;
+
+export type UploadRejectionCode = (typeof UPLOAD_REJECTION_CODES)[number];
 
 export type PhotoSource =
   | { status: 'ready'; uri: string }

@@ -7,7 +7,7 @@ import { formatCount } from '@/shared/format';
 import { ListRow, SectionHeader } from '@/shared/ui';
 
 export function PhotoUploads(): ReactElement | null {
-  const { data: uploads } = useStoreQuery(photoQueries.uploads());
+  const uploads = useStoreQuery(photoQueries.uploads()).data?.filter(({ rejectionCode }) => !rejectionCode);
   if (!uploads) return null;
   const failedCount = uploads.filter(({ failureCount }) => failureCount > 0).length;
   return (

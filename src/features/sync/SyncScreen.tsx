@@ -10,6 +10,7 @@ import { CardSection } from './CardSection';
 import { NoticeCard } from './NoticeCard';
 import { PhotoUploads } from './PhotoUploads';
 import { RejectedChangeCard } from './RejectedChangeCard';
+import { RejectedPhotoCard } from './RejectedPhotoCard';
 import { ReplacedEditCard } from './ReplacedEditCard';
 import { SyncStatusCard } from './SyncStatusCard';
 import { WaitingChanges } from './WaitingChanges';
@@ -44,6 +45,13 @@ export function SyncScreen(): ReactElement {
               items={report.rejectedChanges}
             >
               {(change) => <RejectedChangeCard key={change.entityId} change={change} />}
+            </CardSection>
+            <CardSection
+              title="Photos not sent"
+              explanation="These are on this phone only. Save a copy of any you want to keep."
+              items={report.rejectedUploads}
+            >
+              {(upload) => <RejectedPhotoCard key={upload.entityId} upload={upload} />}
             </CardSection>
             <CardSection
               title="Replaced edits"

@@ -1,5 +1,6 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import Clock from 'lucide-react-native/icons/clock';
+import CloudAlert from 'lucide-react-native/icons/cloud-alert';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -20,6 +21,7 @@ const UPLOAD_BADGES: Record<UploadState, { icon: Icon; label: string } | null> =
   local: { icon: Clock, label: 'Pending' },
   uploading: { icon: CloudUpload, label: 'Uploading' },
   failed: { icon: CircleAlert, label: 'Will retry' },
+  rejected: { icon: CloudAlert, label: 'Not sent' },
   uploaded: null,
 };
 

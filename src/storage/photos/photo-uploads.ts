@@ -1,4 +1,7 @@
-import { and, count, eq, isNull, notInArray, sql } from 'drizzle-orm';
+import { and, count, eq, isNotNull, isNull, notInArray, or, sql } from 'drizzle-orm';
+import type { UploadRejectionCode } from '@/domain/photos/photos';
+import type { Photo } from '@/domain/records';
+import { isLive } from '@/storage/conditions';
 import type { Database } from '@/storage/database';
 import { photoUploads } from '@/storage/schema/photo-uploads';
 import { photos } from '@/storage/schema/records';
@@ -14,26 +17,47 @@ export interface NextUpload {
   remotePath: string | null;
 }
 
+export interface RejectedUpload {
+  photo: Photo;
+  code: UploadRejectionCode;
+}
+
 const isPhotoOp = eq(syncOps.entity, 'photo');
+const isSendable = isNull(photoUploads.rejectionCode);
 
 export function listPhotoUploads(db: Database): Promise<PhotoUpload[]> {
   return db.select().from(photoUploads).orderBy(photoUploads.photoId);
 }
 
-/** Counts the waiting files whose record has no queued op, and so is not already counted as pending. */
+/** Lists the live photos whose file the server rejected, oldest first. */
+export async function listRejectedUploads(db: Database): Promise<RejectedUpload[]> {
+  const rows = await db
+    .select({ photo: photos, code: photoUploads.rejectionCode })
+    .from(photoUploads)
+    .innerJoin(photos, eq(photos.id, photoUploads.photoId))
+    .where(and(isNotNull(photoUploads.rejectionCode), isLive(photos)))
+    .orderBy(photoUploads.photoId);
+  return rows as RejectedUpload[];
+}
+
+/**
+ * Counts the waiting files whose record has no queued op, and so is not already counted as pending. A rejected file
+ * counts until its photo is deleted.
+ */
 export async function countUploadsWithoutOp(db: Database): Promise<number> {
   const queuedIds = db.select({ id: syncOps.entityId }).from(syncOps).where(isPhotoOp);
   const row = await db
     .select({ count: count() })
     .from(photoUploads)
-    .where(notInArray(photoUploads.photoId, queuedIds))
+    .leftJoin(photos, eq(photos.id, photoUploads.photoId))
+    .where(and(notInArray(photoUploads.photoId, queuedIds), or(isSendable, isLive(photos))))
     .get();
   return row?.count ?? 0;
 }
 
 /**
  * Returns a compressed photo whose record the server already has. The fewest failures come first, so that one failing
- * file never blocks the others.
+ * file never blocks the others. A rejected file is returned only once its record is gone, for its row to be removed.
  */
 export async function findNextUpload(db: Database): Promise<NextUpload | null> {
   const uncreatedIds = db
@@ -44,7 +68,13 @@ export async function findNextUpload(db: Database): Promise<NextUpload | null> {
     .select({ photoId: photoUploads.photoId, recordId: photos.id, remotePath: photos.remotePath })
     .from(photoUploads)
     .leftJoin(photos, eq(photos.id, photoUploads.photoId))
-    .where(and(eq(photoUploads.isCompressed, true), notInArray(photoUploads.photoId, uncreatedIds)))
+    .where(
+      and(
+        eq(photoUploads.isCompressed, true),
+        notInArray(photoUploads.photoId, uncreatedIds),
+        or(isSendable, isNull(photos.id)),
+      ),
+    )
     .orderBy(photoUploads.failureCount, photos.deleted, photoUploads.photoId)
     .limit(1)
     .get();
@@ -69,6 +99,15 @@ export async function markCompressed({ db }: Transaction, photoId: string): Prom
 export async function recordUploadFailure({ db }: Transaction, photoId: string): Promise<void> {
   const failureCount = sql`${photoUploads.failureCount} + 1`;
   await db.update(photoUploads).set({ failureCount }).where(eq(photoUploads.photoId, photoId));
+}
+
+/** A null `rejectionCode` queues the file again. */
+export async function setUploadRejection(
+  { db }: Transaction,
+  photoId: string,
+  rejectionCode: UploadRejectionCode | null,
+): Promise<void> {
+  await db.update(photoUploads).set({ rejectionCode }).where(eq(photoUploads.photoId, photoId));
 }
 
 export async function removeUpload({ db }: Transaction, photoId: string): Promise<void> {

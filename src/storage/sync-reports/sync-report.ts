@@ -1,5 +1,6 @@
 import { and, desc, eq, isNull, max } from 'drizzle-orm';
 import type { Database } from '@/storage/database';
+import { listRejectedUploads, type RejectedUpload } from '@/storage/photos/photo-uploads';
 import { listRejectedOps } from '@/storage/queue/rejected-ops';
 import type { RecordKey } from '@/storage/records/entities';
 import { updateRecords } from '@/storage/records/write';
@@ -24,6 +25,7 @@ export interface SyncReport {
   waitingChanges: ListedChange[];
   waitingCount: number;
   rejectedChanges: FlaggedChange[];
+  rejectedUploads: (RejectedUpload & ListedChange)[];
   notices: FlaggedChange[];
   replacedEdits: ReplacedEdit[];
 }
@@ -35,10 +37,16 @@ export async function getSyncReport(db: Database): Promise<SyncReport> {
     .where(isNull(syncOps.rejectionCode))
     .groupBy(syncOps.entity, syncOps.entityId)
     .orderBy(desc(max(syncOps.sequence)));
+  const rejectedUploads = (await listRejectedUploads(db)).map((upload) => ({
+    ...upload,
+    entity: 'photo' as const,
+    entityId: upload.photo.id,
+  }));
   return {
     waitingChanges: await attachSubjects(db, waitingKeys.slice(0, MAX_LISTED_WAITING_COUNT)),
     waitingCount: waitingKeys.length,
     rejectedChanges: await listRejectedChanges(db),
+    rejectedUploads: await attachSubjects(db, rejectedUploads),
     notices: await listNotices(db),
     replacedEdits: await listReplacedEdits(db),
   };

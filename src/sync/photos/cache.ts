@@ -12,6 +12,8 @@ export interface PhotoCache {
   getSource(photo: Pick<Photo, 'id' | 'remotePath'>, size: PhotoSize): Promise<PhotoSource>;
   /** Marks the file as just used, or downloads it if it is missing. */
   cacheFile(photoId: string, size: PhotoSize): Promise<void>;
+  /** Copies the local original, undecoded, to the directory that the share sheet can read. Returns the copy's path. */
+  copyOriginal(photoId: string): Promise<string>;
   /** Removes the least recently used files over `maxByteCount`, but none of a photo that is waiting to upload. */
   evictFiles(maxByteCount: number): Promise<void>;
 }
@@ -63,6 +65,11 @@ export function createPhotoCache(context: PhotoContext, onDownloaded: () => void
       loadSource(photo, size).catch((error: unknown) => ({
         status: error instanceof ConnectionError ? 'needsConnection' : 'failed',
       })),
+    async copyOriginal(photoId) {
+      const path = `${files.cacheDirectory}/original-photos/${photoId}.jpg`;
+      await files.writeBase64(path, await files.readBase64(paths.getImagePath(photoId, 'original')));
+      return path;
+    },
     async evictFiles(maxByteCount) {
       const entries = await files.listFiles(paths.imageDirectory);
       // A photo is queued before its files are written, so reading the queue second cannot miss a listed file.

@@ -22,7 +22,7 @@ const PREFETCH_DELAY_MS = 3_000;
 const DOWNLOADS_PER_EVICTION = 100;
 
 /** Takes each photo from the shutter to the server, and fetches the photos of other devices. */
-export interface PhotoService extends Pick<PhotoIntake, 'addPhoto'>, Pick<PhotoCache, 'getSource'> {
+export interface PhotoService extends Pick<PhotoIntake, 'addPhoto'>, Pick<PhotoCache, 'getSource' | 'copyOriginal'> {
   activity: StoreApi<{ uploadingPhotoId: string | null }>;
   start(): void;
   /** Runs every stage now, without waiting for its retry timer. */
@@ -102,6 +102,7 @@ export function createPhotoService({ device, store, api, farrierId }: PhotoServi
     activity,
     addPhoto: intake.addPhoto,
     getSource: cache.getSource,
+    copyOriginal: cache.copyOriginal,
     start() {
       unsubscribers = [store.subscribe(handleCommit), device.connectivity.subscribe(resumeTransfers)];
       resume();

@@ -1,4 +1,5 @@
 import { once } from 'node:events';
+import { setUploadRejection } from '@/storage/photos/photo-uploads';
 import { UnsupportedImageError } from '@/sync/photos/intake';
 import { createAccount, pullRecords, type Account } from '../../../dev/api-client';
 import { SAMPLE_JPEG, writeTemporaryPhoto } from '../../fakes/photo-devices';
@@ -99,6 +100,7 @@ test.each([
   ['a connection cut before the server', dropRequest],
   ['a connection cut before the response', dropResponse],
   ['a 503', async () => Response.json({ code: 'database_unavailable', message: '' }, { status: 503 })],
+  ["a proxy's 413", async () => new Response('<html>Request Entity Too Large</html>', { status: 413 })],
   ["a captive portal's 200", async () => new Response('<html>Sign in to Wi-Fi</html>')],
 ])('an upload that gets %s is retried by itself', async (_failure, interceptor) => {
   const photoId = await phone.takePhoto();
@@ -130,6 +132,56 @@ test('a file that keeps failing does not block the others', async () => {
   await waitUntil(async () => (await phone.listUploads()).length === 1);
 
   expect(await phone.listUploads()).toMatchObject([{ photoId: failingId }]);
+});
+
+describe('a file that the server rejects', () => {
+  const truncatedBase64 = Buffer.from(SAMPLE_JPEG.subarray(0, SAMPLE_JPEG.length / 2)).toString('base64');
+  let photoId: string;
+  const getOriginalPath = () => phone.getPaths().getImagePath(photoId, 'original');
+
+  beforeEach(async () => {
+    phone.device.connectivity.setOnline(false);
+    photoId = await phone.takePhoto();
+    await waitUntil(async () => (await phone.listUploads())[0].isCompressed);
+    await phone.files.writeBase64(getOriginalPath(), truncatedBase64);
+    phone.device.connectivity.setOnline(true);
+    await waitUntil(async () => (await phone.getSummary()).attentionCount === 1);
+  });
+
+  test('is not sent again, even after a restart', async () => {
+    const upload = jest.spyOn(phone.files, 'upload');
+    await phone.relaunch();
+
+    await phone.takePhoto();
+    await waitUntil(async () => (await phone.listUploads()).length === 1);
+
+    expect(upload).toHaveBeenCalledTimes(1);
+    expect(await phone.listUploads()).toMatchObject([{ photoId, rejectionCode: expect.stringMatching(/jpeg/) }]);
+  });
+
+  test('can be copied out unchanged', async () => {
+    const path = await phone.getAccount().photos.copyOriginal(photoId);
+
+    expect(await phone.files.readBase64(path)).toBe(truncatedBase64);
+  });
+
+  test('uploads on a retry that the server accepts', async () => {
+    await phone.files.writeBase64(getOriginalPath(), Buffer.from(SAMPLE_JPEG).toString('base64'));
+
+    await phone.getAccount().store.write((transaction) => setUploadRejection(transaction, photoId, null));
+    phone.getAccount().photos.resume();
+    await phone.waitUntilSynced();
+
+    expect(await checkServerOriginals()).toEqual([true]);
+  });
+
+  test('stops counting when its photo is deleted, and stays on the device for a restore', async () => {
+    await phone.delete('photo', photoId);
+    await phone.sync();
+
+    expect(await phone.getSummary()).toMatchObject({ pendingCount: 0, attentionCount: 0 });
+    expect(await phone.listUploads()).toMatchObject([{ photoId }]);
+  });
 });
 
 test('a photo deleted before it uploads stays deleted, and its file still reaches the server', async () => {

@@ -1,0 +1,1 @@
+ALTER TABLE `photoUploads` ADD `rejectionCode` text;
