@@ -7,7 +7,7 @@ import { createSqlJsConnection } from './sql-js-connection';
 type ReadMode = 'normal' | 'stalled' | 'failing';
 
 export interface PreviewSqlDriver extends SqlDriver {
-  /** Makes later SELECT statements never settle or reject, which shows a screen's loading or error state. */
+  /** Makes later SELECT statements wait for the next mode, or reject, which shows a screen's loading or error state. */
   setReadMode(mode: ReadMode): void;
 }
 
@@ -15,6 +15,7 @@ export function createPreviewSqlDriver(storage: DeviceStorage): PreviewSqlDriver
   const fileStore = storage.openFileStore('databases');
   const sqlJsPromise = initSqlJs({ locateFile: () => '/sql.wasm' });
   let readMode: ReadMode = 'normal';
+  const stalledReadResolvers: (() => void)[] = [];
   return {
     async open(name) {
       const [sqlJs, bytes] = await Promise.all([sqlJsPromise, get<Uint8Array>(name, fileStore)]);
@@ -26,13 +27,17 @@ export function createPreviewSqlDriver(storage: DeviceStorage): PreviewSqlDriver
       return {
         ...connection,
         async execute(sql, params) {
-          if (readMode === 'normal' || !/^\s*select/i.test(sql)) return connection.execute(sql, params);
+          if (!/^\s*select/i.test(sql)) return connection.execute(sql, params);
+          while (readMode === 'stalled') await new Promise<void>((resolve) => stalledReadResolvers.push(resolve));
           if (readMode === 'failing') throw new Error('Simulated read failure: readMode is "failing"');
-          return new Promise<never>(() => {});
+          return connection.execute(sql, params);
         },
       };
     },
-    setReadMode: (mode) => void (readMode = mode),
+    setReadMode(mode) {
+      readMode = mode;
+      stalledReadResolvers.splice(0).forEach((resolve) => resolve());
+    },
     delete: (name) => del(name, fileStore),
   };
 }

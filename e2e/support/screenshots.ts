@@ -1,5 +1,5 @@
 import path from 'node:path';
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import { PROJECT_DIRECTORY } from '../../dev/scripts/paths';
 
 export const PHONE_VIEWPORTS = { 320: { width: 320, height: 568 }, 390: { width: 390, height: 844 } };
@@ -59,4 +59,23 @@ export async function takeScreenshots(
   await page.setViewportSize(originalViewport);
   await page.emulateMedia({ colorScheme: 'light' });
   await saveContactSheet(page, path.join(OUTPUT_DIRECTORY, `${name}.png`), images);
+}
+
+/** Clicks `opener`, saves the screen that it opens as NAME-loading and NAME-error, and then retries the failed read. */
+export async function takeLoadingAndErrorScreenshots(
+  page: Page,
+  name: string,
+  opener: Locator,
+  options?: ScreenshotOptions,
+): Promise<void> {
+  await opener.waitFor();
+  await page.evaluate(() => previewDevice.sql.setReadMode('stalled'));
+  await opener.click();
+  await takeScreenshots(page, `${name}-loading`, options);
+  await page.evaluate(() => previewDevice.sql.setReadMode('failing'));
+  const retryButton = page.getByRole('button', { name: 'Retry' });
+  await retryButton.waitFor();
+  await takeScreenshots(page, `${name}-error`, options);
+  await page.evaluate(() => previewDevice.sql.setReadMode('normal'));
+  await retryButton.click();
 }
