@@ -67,6 +67,10 @@ export default defineConfig([
           selector: 'JSXElement[openingElement.name.name!="Text"] > JSXExpressionContainer > Literal[value=" "]',
           message: 'React Native renders a string only inside Text; the browser preview accepts it anywhere.',
         },
+        {
+          selector: 'JSXAttribute[name.name=/^(aria-live|accessibilityLiveRegion)$/]',
+          message: 'iOS ignores live regions; use LiveText or useAnnouncement.',
+        },
       ],
     },
   },

@@ -7,7 +7,7 @@ import type { CalendarDate, Instant } from '@/domain/dates';
 import { toLocalDate } from '@/domain/time-zones';
 import { useFormatter } from '@/shared/format';
 import { createThemedStyles, floatingShadow, radius, spacing } from '@/shared/theme';
-import { Text } from '@/shared/ui';
+import { LiveText } from '@/shared/ui';
 import { BLOCK_RADIUS } from './block-appearance';
 import { BlockFace } from './BlockFace';
 import { getDropStart, type DragStore } from './drag-store';
@@ -69,9 +69,9 @@ export function DropTimeLabel(props: DragProps): ReactElement | null {
   if (!drop) return null;
   return (
     <View style={styles.label}>
-      <Text variant="secondaryStrong" isTabular aria-live="polite" style={styles.labelText}>
+      <LiveText variant="secondaryStrong" isTabular style={styles.labelText}>
         {`${formatWeekdayAndDay(toLocalDate(drop.start, timeZone))}, ${formatTime(drop.start)}`}
-      </Text>
+      </LiveText>
     </View>
   );
 }

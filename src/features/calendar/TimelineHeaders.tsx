@@ -6,7 +6,7 @@ import { getWeekRange, listDates, type CalendarDate, type DateRange } from '@/do
 import { joinDetails, useFormatter } from '@/shared/format';
 import { formatWorkload } from '@/shared/planning';
 import { createThemedStyles, sizes, spacing } from '@/shared/theme';
-import { Text, Touchable } from '@/shared/ui';
+import { LiveText, Text, Touchable } from '@/shared/ui';
 import { DayNumber } from './DayNumber';
 import { Pages } from './Pages';
 import { MAX_COLUMN_FONT_SCALE } from './use-grid-metrics';
@@ -49,9 +49,9 @@ export function DayHeader({ date, blocks, ...props }: DayHeaderProps): ReactElem
   return (
     <View style={styles.header}>
       <WeekStrip {...props} range={getWeekRange(date)} selectedDate={date} />
-      <Text variant="caption" tone="secondary" align="center" isTabular aria-live="polite" style={styles.summary}>
+      <LiveText variant="caption" tone="secondary" align="center" isTabular style={styles.summary}>
         {joinDetails([formatRelativeDate(date), stops && (formatWorkload(stops) ?? 'Tap a time to book')])}
-      </Text>
+      </LiveText>
     </View>
   );
 }

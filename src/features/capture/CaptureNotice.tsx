@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatCount } from '@/shared/format';
 import { createThemedStyles, radius, spacing } from '@/shared/theme';
-import { Banner, Text } from '@/shared/ui';
+import { Banner, Text, useAnnouncement } from '@/shared/ui';
 import type { CaptureSession } from './use-capture-session';
 
 function describeProblem({ failureCount, isDiskFull }: CaptureSession): string | null {
@@ -20,13 +20,15 @@ function describeSaved(photoCount: number, isForVisit: boolean): string {
 export function CaptureNotice({ session, isForVisit }: { session: CaptureSession; isForVisit: boolean }): ReactElement {
   const styles = useStyles();
   const problem = describeProblem(session);
+  const savedText = session.photoIds.length > 0 ? describeSaved(session.photoIds.length, isForVisit) : undefined;
+  useAnnouncement(savedText);
   return (
     <>
       {problem && <Banner tone="danger" icon={CircleAlert} message={problem} />}
-      {session.photoIds.length > 0 && (
-        <View aria-live="polite" style={styles.pill}>
+      {savedText && (
+        <View style={styles.pill}>
           <Text variant="captionStrong" tone="onMedia" align="center" isTabular>
-            {describeSaved(session.photoIds.length, isForVisit)}
+            {savedText}
           </Text>
         </View>
       )}

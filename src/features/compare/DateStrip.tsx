@@ -4,7 +4,7 @@ import { formatTimeApart, selectFromStrip, type DatedPhoto } from '@/domain/phot
 import { useFormatter } from '@/shared/format';
 import { PhotoThumbnail } from '@/shared/photos';
 import { createThemedStyles, radius, sizes, spacing } from '@/shared/theme';
-import { Text, VirtualList } from '@/shared/ui';
+import { LiveText, Text, VirtualList } from '@/shared/ui';
 import type { PairChoiceProps } from './PairCaptions';
 
 const THUMBNAIL_SIZE = 85;
@@ -44,9 +44,9 @@ export function DateStrip({ history, pair, onChoose }: PairChoiceProps): ReactEl
 
   return (
     <View style={styles.strip}>
-      <Text role="heading" variant="section" aria-live="polite">
+      <LiveText role="heading" variant="section">
         {formatTimeApart(pair)}
-      </Text>
+      </LiveText>
       <View style={styles.list}>
         <VirtualList
           horizontal

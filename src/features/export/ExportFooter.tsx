@@ -5,7 +5,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { ExportedFile, ExportProgress, ExportTask } from '@/queries/exports';
 import { spacing } from '@/shared/theme';
-import { Banner, Button, ProgressBar, Text } from '@/shared/ui';
+import { Banner, Button, LiveText, ProgressBar, Text } from '@/shared/ui';
 import { describeExportError, formatByteCount } from './export-text';
 
 /** The expected size is an estimate, so the bar is never full before the download ends. */
@@ -53,9 +53,7 @@ function ProgressSummary({ progress }: { progress: ExportProgress }): ReactEleme
   return (
     <View style={styles.summary}>
       <View style={styles.labels}>
-        <Text variant="secondaryStrong" aria-live="polite">
-          {isDownloading ? 'Downloading…' : 'Syncing first…'}
-        </Text>
+        <LiveText variant="secondaryStrong">{isDownloading ? 'Downloading…' : 'Syncing first…'}</LiveText>
         {isDownloading && (
           <Text variant="secondary" tone="secondary" isTabular>
             {formatByteCount(progress.byteCount)} of{' '}

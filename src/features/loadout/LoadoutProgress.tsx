@@ -4,7 +4,7 @@ import type { Loadout } from '@/domain/loadout/loadout';
 import { formatCount, joinDetails, useFormatter } from '@/shared/format';
 import { useIsNarrowScreen } from '@/shared/planning';
 import { spacing } from '@/shared/theme';
-import { ProgressBar, Text } from '@/shared/ui';
+import { LiveText, ProgressBar, Text } from '@/shared/ui';
 
 export function LoadoutProgress({ loadout }: { loadout: Loadout }): ReactElement {
   const { formatRange } = useFormatter();
@@ -19,15 +19,14 @@ export function LoadoutProgress({ loadout }: { loadout: Loadout }): ReactElement
           {joinDetails([formatRange(range), bookedHorses.length > 0 && formatCount(bookedHorses.length, 'horse')])}
         </Text>
         {checklist.length > 0 && (
-          <Text
-            aria-live="polite"
+          <LiveText
             variant={variant}
             weight={isComplete ? 'semibold' : 'regular'}
             tone={isComplete ? 'accent' : 'secondary'}
             isTabular
           >
             {isComplete ? 'All packed' : `${tickedCount} of ${checklist.length} packed`}
-          </Text>
+          </LiveText>
         )}
       </View>
       {checklist.length > 0 && <ProgressBar label="Packed" progress={tickedCount / checklist.length} />}

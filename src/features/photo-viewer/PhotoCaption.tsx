@@ -6,7 +6,7 @@ import { PHOTO_TAG_NAMES } from '@/domain/photos/photo-tags';
 import { describeSection } from '@/domain/photos/photos';
 import { useFormatter } from '@/shared/format';
 import { MAX_BAR_FONT_SCALE, spacing } from '@/shared/theme';
-import { Badge, IconButton, Text } from '@/shared/ui';
+import { Badge, IconButton, LiveText, Text } from '@/shared/ui';
 import type { PhotoDetails } from '@/storage/photos/photo-viewer';
 
 interface PageButtonsProps {
@@ -25,16 +25,15 @@ function PageButtons({ index, photoCount, onIndexChange }: PageButtonsProps): Re
         isDisabled={index === 0}
         onPress={() => onIndexChange(index - 1)}
       />
-      <Text
+      <LiveText
         variant="secondary"
         tone="secondary"
         isTabular
         maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
-        aria-live="polite"
         style={styles.count}
       >
         {`${index + 1} of ${photoCount}`}
-      </Text>
+      </LiveText>
       <IconButton
         label="Next photo"
         icon={ChevronRight}

@@ -15,6 +15,7 @@ function LapsedBanner(): ReactElement {
   return (
     <Banner
       icon={Lock}
+      isSilent
       message={`${title}. View only.`}
       action={{ label: actionLabel, onPress: () => navigation.navigate('Subscription') }}
     />

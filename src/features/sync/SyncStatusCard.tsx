@@ -4,7 +4,7 @@ import type { SyncStatus } from '@/domain/sync-status';
 import { useSyncStatus } from '@/queries/sync';
 import { formatCount, useFormatter } from '@/shared/format';
 import { getToneColours, spacing, useTheme } from '@/shared/theme';
-import { Card, Text } from '@/shared/ui';
+import { Card, LiveText, Text } from '@/shared/ui';
 import { STATUS_STYLES } from './status-styles';
 
 function getHeadline(status: SyncStatus, pendingCount: number, attentionCount: number): string {
@@ -31,9 +31,7 @@ export function SyncStatusCard(): ReactElement | null {
     <Card tone={tone} style={styles.card}>
       <StatusIcon size={32} color={getToneColours(colours, tone).foreground} />
       <View style={styles.lines}>
-        <Text variant="section" aria-live="polite">
-          {getHeadline(status, pendingCount, attentionCount)}
-        </Text>
+        <LiveText variant="section">{getHeadline(status, pendingCount, attentionCount)}</LiveText>
         <Text variant="secondary" tone="secondary" isTabular>
           {lastSyncedAt ? `Last synced: ${formatDateTime(lastSyncedAt)}` : 'Not synced on this phone yet'}
         </Text>

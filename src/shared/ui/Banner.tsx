@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { getToneColours, radius, sizes, spacing, useIsLargeText, useTheme, type Tone } from '@/shared/theme';
 import type { Action } from './action';
+import { useAnnouncement } from './announcements';
 import type { Icon } from './icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -11,17 +12,27 @@ interface BannerProps {
   tone?: Tone;
   icon?: Icon;
   action?: Action;
+  /** Stops a screen reader announcing the message, for a banner that every screen repeats. */
+  isSilent?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Banner({ message, tone = 'warning', icon: LeadingIcon, action, style }: BannerProps): ReactElement {
+export function Banner({
+  message,
+  tone = 'warning',
+  icon: LeadingIcon,
+  action,
+  isSilent = false,
+  style,
+}: BannerProps): ReactElement {
   const { foreground, background } = getToneColours(useTheme().colours, tone);
   const isLargeText = useIsLargeText();
+  useAnnouncement(isSilent ? undefined : message);
   return (
     <View style={[styles.banner, { backgroundColor: background }, style]}>
       <View style={[styles.content, isLargeText && styles.fullWidth]}>
         {LeadingIcon && <LeadingIcon size={18} color={foreground} />}
-        <Text aria-live="polite" variant="secondary" style={[styles.message, { color: foreground }]}>
+        <Text variant="secondary" style={[styles.message, { color: foreground }]}>
           {message}
         </Text>
       </View>

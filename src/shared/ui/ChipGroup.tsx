@@ -55,7 +55,7 @@ export function ChipGroup<Value extends string | number>({
         ))}
         {children && <View style={styles.cell}>{children}</View>}
       </View>
-      <FieldMessage error={error} />
+      <FieldMessage label={label} error={error} />
     </View>
   );
 }

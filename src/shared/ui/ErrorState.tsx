@@ -1,5 +1,6 @@
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
+import { useAnnouncement } from './announcements';
 import { EmptyState } from './EmptyState';
 
 interface ErrorStateProps {
@@ -13,6 +14,7 @@ export function ErrorState({
   message = 'Nothing has been lost. Try again.',
   onRetry,
 }: ErrorStateProps): ReactElement {
+  useAnnouncement(`${title}. ${message}`);
   return (
     <EmptyState
       icon={TriangleAlert}

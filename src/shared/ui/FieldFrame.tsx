@@ -29,7 +29,7 @@ export function FieldFrame({ label, error, hint, isFocused = false, style, child
         <View style={styles.control}>{children}</View>
         <View style={[styles.underline, isFocused && styles.focused, !!error && styles.invalid]} />
       </View>
-      <FieldMessage error={error} hint={hint} />
+      <FieldMessage label={label} error={error} hint={hint} />
     </View>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '@/shared/theme';
 import { IconButton } from './IconButton';
+import { LiveText } from './LiveText';
 import { Text } from './Text';
 
 export interface StepperProps {
@@ -37,9 +38,9 @@ export function Stepper({
           isDisabled={value <= minimum}
           onPress={() => onChange(Math.max(minimum, value - step))}
         />
-        <Text variant="bodyStrong" align="center" isTabular aria-live="polite" style={styles.value}>
+        <LiveText variant="bodyStrong" align="center" isTabular style={styles.value}>
           {formatValue(value)}
-        </Text>
+        </LiveText>
         <IconButton
           label={`Increase ${label}`}
           icon={Plus}

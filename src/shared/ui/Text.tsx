@@ -24,7 +24,6 @@ export interface TextProps extends NativeTextProps {
   align?: 'center' | 'right';
   /** Gives every digit the same width, for times and counts. */
   isTabular?: boolean;
-  'aria-live'?: 'polite' | 'assertive';
 }
 
 /** Limits the system text scale for every Text below it. */
@@ -41,8 +40,6 @@ export function Text({ variant, tone, weight, align, isTabular, style, ...textPr
     <IsNestedContext value>
       <NativeText
         maxFontSizeMultiplier={isTitle ? Math.min(maxFontScale, MAX_TITLE_FONT_SCALE) : maxFontScale}
-        // Unlike View, React Native's Text ignores `aria-live`.
-        accessibilityLiveRegion={textProps['aria-live']}
         {...textProps}
         style={[
           (variant || !isNested) && typography[variant ?? 'body'],

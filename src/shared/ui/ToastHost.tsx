@@ -1,9 +1,10 @@
 import { useEffect, useId, type ReactElement } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import { View } from 'react-native';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { createThemedStyles, durationsMs, radius, sizes, spacing, ThemeProvider, useTheme } from '@/shared/theme';
+import { announce } from './announcements';
 import { Button } from './Button';
 import { Text } from './Text';
 import { registerToastHost, toaster, useToastStore, type Toast } from './toast-store';
@@ -19,13 +20,20 @@ interface ToastHostProps {
 export function ToastHost({ placement = 'bottom' }: ToastHostProps): ReactElement | null {
   const hostId = useId();
   const toast = useToastStore((state) => (state.hostIds.at(-1) === hostId ? state.toast : null));
+  // Only the oldest host announces, so a toast is not repeated when a sheet opens or closes.
+  const announcedToast = useToastStore((state) => (state.hostIds[0] === hostId ? state.toast : null));
   const { isDark } = useTheme();
 
   useEffect(() => registerToastHost(hostId), [hostId]);
 
   useEffect(() => {
+    if (!announcedToast) return;
+    const { message, action } = announcedToast;
+    return announce(action ? `${message}\n${action.label} is available.` : message);
+  }, [announcedToast]);
+
+  useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.message);
     const timer = setTimeout(toaster.dismiss, toast.action ? TIMEOUT_WITH_ACTION_MS : TIMEOUT_MS);
     return () => clearTimeout(timer);
   }, [toast]);
