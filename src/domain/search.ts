@@ -11,9 +11,12 @@ const REPLACEMENTS: Record<string, string> = {
   '’': '',
 };
 const REPLACEMENT_PATTERN = new RegExp(`[${Object.keys(REPLACEMENTS).join('')}]`, 'g');
+const PLAIN_WORDS_PATTERN = /^[a-z\d]+(?: [a-z\d]+)*$/i;
 
 /** Returns `text` in lower case, without accents, apostrophes or extra spaces. The result also serves as a sort key. */
 export function normalizeForSearch(text: string): string {
+  // Most names need only this step, and lists normalise hundreds of them.
+  if (PLAIN_WORDS_PATTERN.test(text)) return text.toLowerCase();
   return text
     .normalize('NFD')
     .replace(/[\u0300-\u036f]/g, '')

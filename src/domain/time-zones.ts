@@ -9,6 +9,7 @@ import {
   type Instant,
   type TimeOfDay,
 } from './dates';
+import { memoize } from './memoize';
 
 export interface WallClock {
   date: CalendarDate;
@@ -22,17 +23,18 @@ export interface LocalDay {
 }
 
 /** `start` is included and `end` is not. */
-export interface InstantRange {
-  start: Instant;
-  end: Instant;
-}
+export type InstantRange = { start: Instant; end: Instant };
 
 /** Reads Moment Timezone's table. Hermes's Intl reports no offsets, and a polyfill for it is slow to initialise. */
-function getOffsetMs(epochMs: number, timeZone: string): number {
+const getZone = memoize((timeZone: string) => {
   const zone = tz.zone(timeZone);
   if (!zone) throw new RangeError(`timeZone ${timeZone} is not in the time zone database`);
+  return zone;
+});
+
+function getOffsetMs(epochMs: number, timeZone: string): number {
   // The table's offsets are in minutes west of UTC.
-  return -zone.utcOffset(epochMs) * MINUTE_MS;
+  return -getZone(timeZone).utcOffset(epochMs) * MINUTE_MS;
 }
 
 export function toWallClock(instant: Instant, timeZone: string): WallClock {

@@ -5,11 +5,12 @@ import { getDayRange } from '@/domain/dates';
 import type { Client } from '@/domain/records';
 import { sortByName } from '@/domain/search';
 import { toInstantRange, type LocalDay } from '@/domain/time-zones';
-import { listStopsWhere } from './appointments/stops';
+import { prepareStopsQuery } from './appointments/stops';
 import { isLive } from './conditions';
 import type { Database } from './database';
 import { listDueHorses, listOverdueHorseClientIds, type DueHorse } from './horses/due-horses';
 import { aggregateJsonArray, buildJsonObject } from './json-rows';
+import { prepareQuery } from './prepared-query';
 import { findRecord } from './records/find';
 import { deleteRecords, restoreRecords, updateRecords, type RecordChange } from './records/write';
 import { appointments, clients, horses } from './schema/records';
@@ -25,38 +26,51 @@ export interface ClientDetail {
   upcomingStops: Stop[];
 }
 
-const horseNames = aggregateJsonArray(
-  buildJsonObject({ clientId: horses.clientId, name: horses.name, archived: horses.archived }),
-  sql`${horses.name} collate nocase`,
+const selectHorseNames = prepareQuery((db) => {
+  const horseObject = buildJsonObject({ clientId: horses.clientId, name: horses.name, archived: horses.archived });
+  return db
+    .select({ horses: aggregateJsonArray(horseObject, sql`${horses.name} collate nocase`) })
+    .from(horses)
+    .where(isLive(horses));
+});
+
+const selectClientNames = prepareQuery((db) =>
+  db
+    .select({
+      clients: aggregateJsonArray(buildJsonObject({ id: clients.id, name: clients.name, town: clients.town })),
+    })
+    .from(clients)
+    .where(isLive(clients)),
 );
 
-function selectClientNames(db: Database): PromiseLike<ClientName[]> {
-  return db.select({ id: clients.id, name: clients.name, town: clients.town }).from(clients).where(isLive(clients));
-}
+const selectUpcomingStops = prepareStopsQuery(
+  and(
+    eq(appointments.clientId, sql.placeholder('clientId')),
+    gte(appointments.start, sql.placeholder('start')),
+    eq(appointments.status, 'booked'),
+  ),
+);
 
 /** Lists live clients in alphabetical order. */
 export async function listClientNames(db: Database): Promise<ClientName[]> {
-  return sortByName(await selectClientNames(db));
+  const [result] = await selectClientNames(db);
+  return sortByName(result!.clients);
 }
 
 export async function listClientSummaries(db: Database, day: LocalDay): Promise<ClientSummary[]> {
-  const [result] = await db.select({ horses: horseNames }).from(horses).where(isLive(horses));
-  return summarizeClients(await selectClientNames(db), result!.horses, await listOverdueHorseClientIds(db, day));
+  const [clientResult] = await selectClientNames(db);
+  const [horseResult] = await selectHorseNames(db);
+  return summarizeClients(clientResult!.clients, horseResult!.horses, await listOverdueHorseClientIds(db, day));
 }
 
 export async function findClientDetail(db: Database, clientId: string, day: LocalDay): Promise<ClientDetail | null> {
   const client = await findRecord(db, 'client', clientId);
   if (!client) return null;
   const { start } = toInstantRange(getDayRange(day.today), day.timeZone);
-  const isUpcoming = and(
-    eq(appointments.clientId, clientId),
-    gte(appointments.start, start),
-    eq(appointments.status, 'booked'),
-  );
   return {
     client,
     horses: sortByName(await listDueHorses(db, day, { clientId })),
-    upcomingStops: await listStopsWhere(db, isUpcoming),
+    upcomingStops: await selectUpcomingStops(db, { clientId, start }),
   };
 }
 

@@ -1,10 +1,11 @@
-import { sql, type SQL } from 'drizzle-orm';
+import { Placeholder, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteColumn } from 'drizzle-orm/sqlite-core';
 import { appointments } from './schema/records';
 
 /** Like `inArray`, but with one bound parameter, so that the statement is the same for any number of `values`. */
-export function isOneOf(column: SQLiteColumn, values: readonly string[]): SQL {
-  return sql`${column} in (select value from json_each(${JSON.stringify(values)}))`;
+export function isOneOf(column: SQLiteColumn, values: readonly string[] | Placeholder): SQL {
+  const json = values instanceof Placeholder ? values : JSON.stringify(values);
+  return sql`${column} in (select value from json_each(${json}))`;
 }
 
 // SQLite uses a partial index only when the query repeats its condition with literals, not bound parameters.

@@ -33,8 +33,13 @@ export function buildJsonObject<Fields extends Record<string, Field>>(fields: Fi
   return prerenderSql(sql<JsonRow<Fields>>`json_object(${sql.join(pairs, sql`, `)})`);
 }
 
+/** Selects `value` as one cell for each row. */
+export function selectJson<Value>(value: SQL<Value>): SQL<Value> {
+  return sql`${value}`.mapWith((text: string): Value => JSON.parse(text));
+}
+
 /** Aggregates the rows of a select into one array of `element`. */
 export function aggregateJsonArray<Element>(element: SQL<Element>, order?: Field): SQL<Element[]> {
   const orderClause = order && sql` order by ${order}`;
-  return sql`json_group_array(${element}${orderClause})`.mapWith((text: string): Element[] => JSON.parse(text));
+  return selectJson(sql<Element[]>`json_group_array(${element}${orderClause})`);
 }

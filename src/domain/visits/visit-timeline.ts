@@ -9,7 +9,7 @@ export interface TimelineEntry {
   visit: Visit;
   photos: Photo[];
   previousVisitDate: CalendarDate | null;
-  /** The shoes of the newest earlier visit that recorded any. */
+  /** The shoes of the newest earlier visit that recorded any. Empty when this visit recorded none. */
   previousShoes: Shoe[];
 }
 

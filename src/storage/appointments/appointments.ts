@@ -1,34 +1,28 @@
-import { and, eq, gt, lt, ne } from 'drizzle-orm';
+import { and, eq, ne } from 'drizzle-orm';
 import { getSlotEnd, isOverlapping, MAX_DURATION_MIN, type TimeSlot } from '@/domain/appointments/appointments';
 import type { Booking } from '@/domain/appointments/booking-suggestions';
 import { proposeNextAppointment, type NextAppointment } from '@/domain/appointments/next-appointment';
 import type { Stop } from '@/domain/appointments/stops';
 import { indexById } from '@/domain/collections';
 import { addMinutes, type DateRange, type Instant } from '@/domain/dates';
-import type { LocalDay } from '@/domain/time-zones';
+import { toInstantRange, type LocalDay } from '@/domain/time-zones';
 import { isLive } from '@/storage/conditions';
 import type { Database } from '@/storage/database';
 import { listDueHorses } from '@/storage/horses/due-horses';
 import { saveRecords, updateRecords, type RecordChange, type RecordInput } from '@/storage/records/write';
 import { appointments, clients } from '@/storage/schema/records';
 import type { Transaction } from '@/storage/store';
-import { findStop, listStopsWhere, startsInRange } from './stops';
+import { findStop, listStopsStartingIn, startsInRange } from './stops';
 
 export type AppointmentInput = Omit<RecordInput<'appointment'>, 'remindedByHandFor'>;
 
-const isNotCancelled = ne(appointments.status, 'cancelled');
-
 /** Lists the appointments that overlap `slot`, other than cancelled ones and the one with `slot.id`. */
 export async function listOverlappingStops(db: Database, slot: TimeSlot & { id?: string }): Promise<Stop[]> {
-  const nearbyStops = await listStopsWhere(
-    db,
-    and(
-      gt(appointments.start, addMinutes(slot.start, -MAX_DURATION_MIN)),
-      lt(appointments.start, getSlotEnd(slot)),
-      isNotCancelled,
-    ),
+  const nearbyRange = { start: addMinutes(slot.start, -MAX_DURATION_MIN), end: getSlotEnd(slot) };
+  return (await listStopsStartingIn(db, nearbyRange)).filter(
+    ({ appointment }) =>
+      appointment.id !== slot.id && appointment.status !== 'cancelled' && isOverlapping(appointment, slot),
   );
-  return nearbyStops.filter(({ appointment }) => appointment.id !== slot.id && isOverlapping(appointment, slot));
 }
 
 export function listBookings(db: Database, range: DateRange, timeZone: string): Promise<Booking[]> {
@@ -36,8 +30,9 @@ export function listBookings(db: Database, range: DateRange, timeZone: string): 
     .select({ start: appointments.start, durationMin: appointments.durationMin, town: clients.town })
     .from(appointments)
     .innerJoin(clients, eq(clients.id, appointments.clientId))
-    .where(and(startsInRange(range, timeZone), isLive(appointments), isNotCancelled))
-    .orderBy(appointments.start);
+    .where(and(startsInRange, isLive(appointments), ne(appointments.status, 'cancelled')))
+    .orderBy(appointments.start)
+    .all(toInstantRange(range, timeZone));
 }
 
 /** Returns null until every horse is logged, and once the horses have their next bookings. */

@@ -1,4 +1,4 @@
-import { and, gt, inArray, lt } from 'drizzle-orm';
+import { and, inArray } from 'drizzle-orm';
 import { MAX_DURATION_MIN, type TimeSlot } from '@/domain/appointments/appointments';
 import { layOutBlocks, type Block } from '@/domain/appointments/calendar-layout';
 import type { Stop } from '@/domain/appointments/stops';
@@ -9,10 +9,11 @@ import { isLive } from '@/storage/conditions';
 import type { Database } from '@/storage/database';
 import { countHorsesFallingDue, listHorsesFallingDue, type DueHorse } from '@/storage/horses/due-horses';
 import { aggregateJsonArray, buildJsonObject } from '@/storage/json-rows';
+import { prepareQuery } from '@/storage/prepared-query';
 import { appointments } from '@/storage/schema/records';
 import type { Transaction } from '@/storage/store';
 import { listOverlappingStops, rescheduleAppointment } from './appointments';
-import { listStops, listStopsWhere, startsInRange } from './stops';
+import { listStops, listStopsStartingIn, startsInRange } from './stops';
 
 export interface MonthLoad {
   /** Booked and done appointments by their start date. */
@@ -34,20 +35,22 @@ export interface AppointmentMove extends TimeSlot {
 
 const slotObject = buildJsonObject({ start: appointments.start, durationMin: appointments.durationMin });
 
+const selectActiveSlots = prepareQuery((db) =>
+  db
+    .select({ slots: aggregateJsonArray(slotObject) })
+    .from(appointments)
+    .where(and(startsInRange, isLive(appointments), inArray(appointments.status, ['booked', 'done']))),
+);
+
 /** Includes the end of an appointment that started the evening before `range`. */
 export async function listBlocks(db: Database, range: DateRange, timeZone: string): Promise<Block[]> {
   const { start, end } = toInstantRange(range, timeZone);
-  const condition = and(gt(appointments.start, addMinutes(start, -MAX_DURATION_MIN)), lt(appointments.start, end));
-  return layOutBlocks(await listStopsWhere(db, condition), range, timeZone);
+  const stops = await listStopsStartingIn(db, { start: addMinutes(start, -MAX_DURATION_MIN), end });
+  return layOutBlocks(stops, range, timeZone);
 }
 
 export async function getMonthLoad(db: Database, day: LocalDay, range: DateRange): Promise<MonthLoad> {
-  const [result] = await db
-    .select({ slots: aggregateJsonArray(slotObject) })
-    .from(appointments)
-    .where(
-      and(startsInRange(range, day.timeZone), isLive(appointments), inArray(appointments.status, ['booked', 'done'])),
-    );
+  const [result] = await selectActiveSlots(db, toInstantRange(range, day.timeZone));
   return {
     slotsByDate: groupBy(result!.slots, ({ start }) => toLocalDate(start, day.timeZone)),
     dueCountsByDate: await countHorsesFallingDue(db, day, range),

@@ -1,10 +1,11 @@
 import { and, eq, getTableColumns, gte, lt, sql, type SQL } from 'drizzle-orm';
 import type { Stop, StopHorse } from '@/domain/appointments/stops';
 import type { DateRange, Instant } from '@/domain/dates';
-import { toInstantRange } from '@/domain/time-zones';
-import { isBookedAppointment, isLive } from '@/storage/conditions';
+import { toInstantRange, type InstantRange } from '@/domain/time-zones';
+import { isBookedAppointment, isLive, isOneOf } from '@/storage/conditions';
 import type { Database } from '@/storage/database';
 import { aggregateJsonArray, buildJsonObject, prerenderSql } from '@/storage/json-rows';
+import { prepareQuery, type QueryParams } from '@/storage/prepared-query';
 import { appointments, clients, horses, visits } from '@/storage/schema/records';
 
 /** Matches a joined `horses` row unless it has dropped out of the joined `appointments` row. */
@@ -33,39 +34,56 @@ const stopObject: SQL<Stop> = buildJsonObject({
     where ${isHorseStillBooked} or (${isLive(horses)} and ${visitId} is not null)))`,
 });
 
-/** Lists the live appointments that match `condition`, of every status, ordered by start. */
-export async function listStopsWhere(db: Database, condition: SQL | undefined): Promise<Stop[]> {
-  const [result] = await db
-    .select({ stops: aggregateJsonArray(stopObject, appointments.start) })
-    .from(appointments)
-    .innerJoin(clients, eq(clients.id, appointments.clientId))
-    .where(and(isLive(appointments), isLive(clients), condition));
-  return result!.stops;
+/** Returns a query for the live appointments that match `condition`, of every status, ordered by start. */
+export function prepareStopsQuery(condition: SQL | undefined): (db: Database, params: QueryParams) => Promise<Stop[]> {
+  const selectStops = prepareQuery((db) =>
+    db
+      .select({ stops: aggregateJsonArray(stopObject, appointments.start) })
+      .from(appointments)
+      .innerJoin(clients, eq(clients.id, appointments.clientId))
+      .where(and(isLive(appointments), isLive(clients), condition)),
+  );
+  return async (db, params) => (await selectStops(db, params))[0]!.stops;
 }
 
-/** Matches the appointments that start on a date in `range`. */
-export function startsInRange(range: DateRange, timeZone: string): SQL | undefined {
-  const { start, end } = toInstantRange(range, timeZone);
-  return and(gte(appointments.start, start), lt(appointments.start, end));
+/** Its placeholders take an `InstantRange`. */
+export const startsInRange: SQL | undefined = and(
+  gte(appointments.start, sql.placeholder('start')),
+  lt(appointments.start, sql.placeholder('end')),
+);
+
+const selectStopsInRange = prepareStopsQuery(startsInRange);
+const selectStopsByIds = prepareStopsQuery(isOneOf(appointments.id, sql.placeholder('ids')));
+
+export function listStopsStartingIn(db: Database, range: InstantRange): Promise<Stop[]> {
+  return selectStopsInRange(db, range);
 }
 
+/** Lists the appointments that start on a date in `range`. */
 export function listStops(db: Database, range: DateRange, timeZone: string): Promise<Stop[]> {
-  return listStopsWhere(db, startsInRange(range, timeZone));
+  return listStopsStartingIn(db, toInstantRange(range, timeZone));
+}
+
+export async function listStopsByIds(db: Database, ids: readonly string[]): Promise<Stop[]> {
+  return ids.length === 0 ? [] : selectStopsByIds(db, { ids });
 }
 
 export async function findStop(db: Database, appointmentId: string): Promise<Stop | null> {
-  const [stop] = await listStopsWhere(db, eq(appointments.id, appointmentId));
+  const [stop] = await listStopsByIds(db, [appointmentId]);
   return stop ?? null;
 }
 
-/** Returns the first booked appointment that starts at or after `earliestStart`. */
-export async function findNextBookedStop(db: Database, earliestStart: Instant): Promise<Stop | null> {
-  const row = await db
+const selectNextBookedId = prepareQuery((db) =>
+  db
     .select({ id: appointments.id })
     .from(appointments)
-    .where(and(isBookedAppointment, gte(appointments.start, earliestStart)))
+    .where(and(isBookedAppointment, gte(appointments.start, sql.placeholder('earliestStart'))))
     .orderBy(appointments.start)
-    .limit(1)
-    .get();
+    .limit(1),
+);
+
+/** Returns the first booked appointment that starts at or after `earliestStart`. */
+export async function findNextBookedStop(db: Database, earliestStart: Instant): Promise<Stop | null> {
+  const [row] = await selectNextBookedId(db, { earliestStart });
   return row ? findStop(db, row.id) : null;
 }

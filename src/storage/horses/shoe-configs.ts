@@ -5,19 +5,24 @@ import { getShoeConfigId } from '@/domain/ids';
 import type { Shoe } from '@/domain/records';
 import { isLive, isOneOf } from '@/storage/conditions';
 import type { Database } from '@/storage/database';
+import { prepareQuery } from '@/storage/prepared-query';
 import { restoreRecords, saveRecords } from '@/storage/records/write';
 import { shoeConfigs } from '@/storage/schema/records';
 import type { Transaction } from '@/storage/store';
 
 const RECENT_SIZE_COUNT = 6;
 
-/** Maps each horse id to its shoes in the order of `HOOVES`. A horse with no configuration has no entry. */
-export async function getShoesByHorse(db: Database, horseIds: readonly string[]): Promise<Map<string, Shoe[]>> {
+const selectShoes = prepareQuery((db) => {
   const { horseId, hoof, type, size, pads, studs, clips, notes } = shoeConfigs;
-  const rows = await db
+  return db
     .select({ horseId, hoof, type, size, pads, studs, clips, notes })
     .from(shoeConfigs)
-    .where(and(isOneOf(horseId, horseIds), isLive(shoeConfigs)));
+    .where(and(isOneOf(horseId, sql.placeholder('horseIds')), isLive(shoeConfigs)));
+});
+
+/** Maps each horse id to its shoes in the order of `HOOVES`. A horse with no configuration has no entry. */
+export async function getShoesByHorse(db: Database, horseIds: readonly string[]): Promise<Map<string, Shoe[]>> {
+  const rows = await selectShoes(db, { horseIds });
   return new Map([...groupBy(rows, (row) => row.horseId)].map(([id, shoes]) => [id, normalizeShoes(shoes)]));
 }
 

@@ -4,6 +4,7 @@ import { MAX_EDGE_PIXELS, fitWithinEdge, type ImageSize, type PhotoSection } fro
 import type { Photo } from '@/domain/records';
 import { isBookedAppointment, isLive } from '@/storage/conditions';
 import type { Database } from '@/storage/database';
+import { prepareQuery } from '@/storage/prepared-query';
 import { findRecord } from '@/storage/records/find';
 import { saveRecords } from '@/storage/records/write';
 import { photoUploads } from '@/storage/schema/photo-uploads';
@@ -59,14 +60,17 @@ export function listTrayPhotos(db: Database): Promise<Photo[]> {
   return db.select().from(photos).where(isUnassigned).orderBy(photos.takenAt, photos.id);
 }
 
-export async function getTraySummary(db: Database): Promise<TraySummary> {
-  const row = await db
+const selectTraySummary = prepareQuery((db) =>
+  db
     .select({ photoCount: count(), pendingCount: count(photoUploads.photoId) })
     .from(photos)
     .leftJoin(photoUploads, eq(photoUploads.photoId, photos.id))
-    .where(isUnassigned)
-    .get();
-  return row ?? { photoCount: 0, pendingCount: 0 };
+    .where(isUnassigned),
+);
+
+export async function getTraySummary(db: Database): Promise<TraySummary> {
+  const [summary] = await selectTraySummary(db);
+  return summary!;
 }
 
 /** Lists the horses booked from a day before `nowMs` to `dayCount` days after it, soonest first. */

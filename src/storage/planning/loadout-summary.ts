@@ -1,27 +1,24 @@
 import { and, count, sql } from 'drizzle-orm';
 import type { DateRange } from '@/domain/dates';
 import { listLineTotals, type LineTotal } from '@/domain/loadout/loadout-lines';
+import { toInstantRange } from '@/domain/time-zones';
 import { isLive, isOneOf } from '@/storage/conditions';
 import type { Database } from '@/storage/database';
 import { aggregateJsonArray } from '@/storage/json-rows';
+import { prepareQuery } from '@/storage/prepared-query';
 import { horses, shoeConfigs } from '@/storage/schema/records';
-import { aggregateBookedHorses } from './loadout';
+import { prepareBookedHorsesQuery } from './loadout';
 
 export interface LoadoutSummary {
   horseCount: number;
   lines: LineTotal[];
 }
 
-/** Returns the totals of `getLoadout`'s booked horses. SQLite counts the hooves, so no horse or shoe is decoded. */
-export async function getLoadoutSummary(db: Database, range: DateRange, timeZone: string): Promise<LoadoutSummary> {
-  const horseIds = await aggregateBookedHorses(
-    db,
-    range,
-    timeZone,
-    aggregateJsonArray(sql<string>`distinct ${horses.id}`),
-  );
+const selectBookedHorseIds = prepareBookedHorsesQuery(aggregateJsonArray(sql<string>`distinct ${horses.id}`));
+
+const selectShoeTallies = prepareQuery((db) => {
   const { type, size, pads, studs } = shoeConfigs;
-  const tallies = await db
+  return db
     .select({
       type,
       size,
@@ -30,7 +27,12 @@ export async function getLoadoutSummary(db: Database, range: DateRange, timeZone
       studCount: sql<number>`sum(${studs})`,
     })
     .from(shoeConfigs)
-    .where(and(isOneOf(shoeConfigs.horseId, horseIds), isLive(shoeConfigs)))
+    .where(and(isOneOf(shoeConfigs.horseId, sql.placeholder('horseIds')), isLive(shoeConfigs)))
     .groupBy(type, size);
-  return { horseCount: horseIds.length, lines: listLineTotals(tallies) };
+});
+
+/** Returns the totals of `getLoadout`'s booked horses. SQLite counts the hooves, so no horse or shoe is decoded. */
+export async function getLoadoutSummary(db: Database, range: DateRange, timeZone: string): Promise<LoadoutSummary> {
+  const horseIds = await selectBookedHorseIds(db, toInstantRange(range, timeZone));
+  return { horseCount: horseIds.length, lines: listLineTotals(await selectShoeTallies(db, { horseIds })) };
 }

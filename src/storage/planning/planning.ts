@@ -6,11 +6,12 @@ import { getLoadoutRange } from '@/domain/loadout/loadout-ranges';
 import { countReminders, type ReminderCounts } from '@/domain/reminders/reminders';
 import { toInstantRange, type LocalDay } from '@/domain/time-zones';
 import { listTomorrowsReminders } from '@/storage/appointments/reminders';
-import { findNextBookedStop, listStops } from '@/storage/appointments/stops';
+import { findNextBookedStop, listStops, listStopsStartingIn } from '@/storage/appointments/stops';
 import { listUnloggedStops, type UnloggedStops } from '@/storage/appointments/unlogged-stops';
 import { isLive } from '@/storage/conditions';
 import type { Database } from '@/storage/database';
 import { countDueHorses, listHorsesFallingDue, type DueCounts, type DueHorse } from '@/storage/horses/due-horses';
+import { prepareQuery } from '@/storage/prepared-query';
 import { clients } from '@/storage/schema/records';
 import { getLoadoutSummary, type LoadoutSummary } from './loadout-summary';
 
@@ -25,17 +26,21 @@ export interface Hub extends DueCounts {
   nextWeeksLoadout: LoadoutSummary;
 }
 
+const selectFirstClient = prepareQuery((db) =>
+  db.select({ id: clients.id }).from(clients).where(isLive(clients)).limit(1),
+);
+
 export async function getHub(db: Database, day: LocalDay, unloggedStopLimit: number): Promise<Hub> {
   const { today, timeZone } = day;
-  const { start: dayStart, end: dayEnd } = toInstantRange(getDayRange(today), timeZone);
-  const todaysStops = await listStops(db, getDayRange(today), timeZone);
-  const firstClient = await db.select({ id: clients.id }).from(clients).where(isLive(clients)).limit(1).get();
+  const dayRange = toInstantRange(getDayRange(today), timeZone);
+  const todaysStops = await listStopsStartingIn(db, dayRange);
+  const [firstClient] = await selectFirstClient(db);
   return {
     ...(await countDueHorses(db, day)),
     hasClients: firstClient !== undefined,
     todaysStops,
-    nextStop: todaysStops.some(isActiveStop) ? null : await findNextBookedStop(db, dayEnd),
-    unloggedStops: await listUnloggedStops(db, dayStart, unloggedStopLimit),
+    nextStop: todaysStops.some(isActiveStop) ? null : await findNextBookedStop(db, dayRange.end),
+    unloggedStops: await listUnloggedStops(db, dayRange.start, unloggedStopLimit),
     reminderCounts: countReminders(await listTomorrowsReminders(db, day)),
     nextWeeksLoadout: await getLoadoutSummary(db, getLoadoutRange('nextWeek', today), timeZone),
   };

@@ -1,6 +1,8 @@
 import { and, countDistinct, eq, gt, isNull, max, or, sql } from 'drizzle-orm';
 import type { Entity } from '@/domain/records';
 import type { Database } from '@/storage/database';
+import { aggregateJsonArray } from '@/storage/json-rows';
+import { prepareQuery } from '@/storage/prepared-query';
 import { syncOps } from '@/storage/schema/sync';
 import type { QueuedOp } from './queue-ops';
 
@@ -40,15 +42,23 @@ export async function getLatestOpSequence(db: Database): Promise<number> {
   return row?.sequence ?? 0;
 }
 
+const selectPendingIds = prepareQuery((db) =>
+  db
+    .select({ ids: aggregateJsonArray(sql<string>`distinct ${syncOps.entityId}`) })
+    .from(syncOps)
+    .where(eq(syncOps.entity, sql.placeholder('entity'))),
+);
+
 export async function listPendingIds(db: Database, entity: Entity): Promise<string[]> {
-  const rows = await db.selectDistinct({ id: syncOps.entityId }).from(syncOps).where(eq(syncOps.entity, entity));
-  return rows.map(({ id }) => id);
+  const [result] = await selectPendingIds(db, { entity });
+  return result!.ids;
 }
 
+const selectPendingCount = prepareQuery((db) =>
+  db.select({ recordCount: countDistinct(syncOps.entityId) }).from(syncOps),
+);
+
 export async function countPendingRecords(db: Database): Promise<number> {
-  const row = await db
-    .select({ recordCount: countDistinct(syncOps.entityId) })
-    .from(syncOps)
-    .get();
-  return row?.recordCount ?? 0;
+  const [result] = await selectPendingCount(db);
+  return result!.recordCount;
 }

@@ -1,6 +1,7 @@
 import { and, desc, eq, exists, isNotNull, ne, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/sqlite-core';
 import type { Database } from '@/storage/database';
+import { prepareQuery } from '@/storage/prepared-query';
 import type { RecordKey } from '@/storage/records/entities';
 import { applyServerRecords, removeRecords } from '@/storage/replica/apply-records';
 import { rebaseDeletions } from '@/storage/replica/rebase-deletions';
@@ -13,9 +14,9 @@ function isOpFor({ entity, entityId }: RecordKey): SQL | undefined {
   return and(eq(syncOps.entity, entity), eq(syncOps.entityId, entityId));
 }
 
-export function listRejectedOps(db: Database): Promise<QueuedOp[]> {
-  return db.select().from(syncOps).where(isNotNull(syncOps.rejectionCode)).orderBy(syncOps.sequence);
-}
+export const listRejectedOps: (db: Database) => Promise<QueuedOp[]> = prepareQuery((db) =>
+  db.select().from(syncOps).where(isNotNull(syncOps.rejectionCode)).orderBy(syncOps.sequence),
+);
 
 /** Lists the rejected ops that a later upsert of the same record has made obsolete, newest first. */
 export function listOvertakenOps(db: Database): Promise<QueuedOp[]> {

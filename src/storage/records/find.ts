@@ -1,14 +1,22 @@
-import { getTableColumns } from 'drizzle-orm';
+import { getTableColumns, sql } from 'drizzle-orm';
 import { memoize } from '@/domain/memoize';
 import type { Entity, RecordByEntity } from '@/domain/records';
 import { isOneOf } from '@/storage/conditions';
 import type { Database } from '@/storage/database';
 import { aggregateJsonArray, buildJsonObject } from '@/storage/json-rows';
+import { prepareQuery } from '@/storage/prepared-query';
 import { getEntityTable } from './entities';
 
-const getRecordsField = memoize((entity: Entity) =>
-  aggregateJsonArray<unknown>(buildJsonObject(getTableColumns(getEntityTable(entity)))),
-);
+const getRecordsQuery = memoize((entity: Entity) => {
+  const table = getEntityTable(entity);
+  const records = aggregateJsonArray<unknown>(buildJsonObject(getTableColumns(table)));
+  return prepareQuery((db) =>
+    db
+      .select({ records })
+      .from(table)
+      .where(isOneOf(table.id, sql.placeholder('ids'))),
+  );
+});
 
 /** Returns the stored records among `ids`, tombstones included, in no particular order. */
 export async function listStoredRecords<E extends Entity>(
@@ -17,11 +25,7 @@ export async function listStoredRecords<E extends Entity>(
   ids: readonly string[],
 ): Promise<RecordByEntity[E][]> {
   if (ids.length === 0) return [];
-  const table = getEntityTable(entity);
-  const [result] = await db
-    .select({ records: getRecordsField(entity) })
-    .from(table)
-    .where(isOneOf(table.id, ids));
+  const [result] = await getRecordsQuery(entity)(db, { ids });
   return result!.records as RecordByEntity[E][];
 }
 

@@ -3,6 +3,7 @@ import { groupBy } from '@/domain/collections';
 import type { Instant } from '@/domain/dates';
 import type { Entity, RecordByEntity } from '@/domain/records';
 import type { Database } from '@/storage/database';
+import { prepareQuery } from '@/storage/prepared-query';
 import { ENTITIES, getEntityTable } from '@/storage/records/entities';
 import { staleRecords, syncState } from '@/storage/schema/sync';
 import type { Transaction } from '@/storage/store';
@@ -22,8 +23,12 @@ export interface PulledPage {
   hasMore: boolean;
 }
 
+const selectPullState = prepareQuery((db) =>
+  db.select({ cursor: syncState.cursor, lastSyncedAt: syncState.lastSyncedAt }).from(syncState),
+);
+
 export async function getPullState(db: Database): Promise<PullState> {
-  const row = await db.select({ cursor: syncState.cursor, lastSyncedAt: syncState.lastSyncedAt }).from(syncState).get();
+  const [row] = await selectPullState(db);
   return row ?? { cursor: null, lastSyncedAt: null };
 }
 

@@ -2,6 +2,7 @@ import { desc } from 'drizzle-orm';
 import type { SyncConflict } from '@/domain/records';
 import { isLive } from '@/storage/conditions';
 import type { Database } from '@/storage/database';
+import { prepareQuery } from '@/storage/prepared-query';
 import { deleteRecords, updateRecords } from '@/storage/records/write';
 import { syncConflicts } from '@/storage/schema/records';
 import type { Transaction } from '@/storage/store';
@@ -13,13 +14,13 @@ export interface ReplacedEdit extends SyncConflict {
   names: Record<string, string>;
 }
 
+const selectConflicts = prepareQuery((db) =>
+  db.select().from(syncConflicts).where(isLive(syncConflicts)).orderBy(desc(syncConflicts.replacedAt)),
+);
+
 /** Lists the versions that lost to another device's, newest first. One whose record was purged is left out. */
 export async function listReplacedEdits(db: Database): Promise<ReplacedEdit[]> {
-  const conflicts = await db
-    .select()
-    .from(syncConflicts)
-    .where(isLive(syncConflicts))
-    .orderBy(desc(syncConflicts.replacedAt));
+  const conflicts = await selectConflicts(db);
   if (conflicts.length === 0) return [];
   const edits = await attachSubjects(db, conflicts);
   const versions = edits.flatMap(({ replacedPayload, subject }) => [replacedPayload, subject.record]);

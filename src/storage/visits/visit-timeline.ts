@@ -1,4 +1,4 @@
-import { and, eq, sql, type SQL } from 'drizzle-orm';
+import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { groupBy } from '@/domain/collections';
 import type { CalendarDate } from '@/domain/dates';
 import type { Photo, Shoe } from '@/domain/records';
@@ -11,10 +11,10 @@ import {
 } from '@/domain/visits/visit-timeline';
 import { isLive, isOneOf } from '@/storage/conditions';
 import type { Database } from '@/storage/database';
+import { buildJsonObject, selectJson } from '@/storage/json-rows';
 import { photos, visits } from '@/storage/schema/records';
 import { isVisitOfHorse, listVisitPhotos, NEWEST_VISIT_FIRST } from './visits';
 
-// Drizzle drops the table name from columns in a single-table select list, so the outer row is named as text.
 function selectFromPreviousVisit<Value>(column: 'date' | 'shoesUsed', condition: SQL): SQL<Value> {
   return sql`(
     select earlier.${sql.identifier(column)} from ${visits} earlier
@@ -23,8 +23,14 @@ function selectFromPreviousVisit<Value>(column: 'date' | 'shoesUsed', condition:
     order by earlier.date desc, earlier.id desc limit 1)`;
 }
 
-const previousVisitDate = selectFromPreviousVisit<CalendarDate | null>('date', sql`true`);
-const previousShoesJson = selectFromPreviousVisit<string | null>('shoesUsed', sql`earlier.shoesUsed <> '[]'`);
+const previousShoes = selectFromPreviousVisit('shoesUsed', sql`earlier.shoesUsed <> '[]'`);
+
+const entryObject = buildJsonObject({
+  visit: buildJsonObject(getTableColumns(visits)),
+  previousVisitDate: selectFromPreviousVisit<CalendarDate | null>('date', sql`true`),
+  // A visit with no shoes skips the subquery, which would read the whole history of a barefoot horse.
+  previousShoes: sql<Shoe[]>`json(iif(${visits.shoesUsed} = '[]', '[]', coalesce(${previousShoes}, '[]')))`,
+});
 
 function isPhotoShown(photo: Photo, { hoof, tag }: TimelineFilter): boolean {
   return (hoof === null || photo.section === hoof) && (tag === null || photo.tags.includes(tag));
@@ -61,20 +67,15 @@ async function listEntriesWhere(
   limit: number,
 ): Promise<TimelineEntry[]> {
   const rows = await db
-    .select({ visit: visits, previousVisitDate, previousShoesJson })
+    .select({ entry: selectJson(entryObject) })
     .from(visits)
     .where(condition)
     .orderBy(...NEWEST_VISIT_FIRST)
     .limit(limit);
-  const visitIds = rows.map(({ visit }) => visit.id);
+  const visitIds = rows.map(({ entry }) => entry.visit.id);
   const shownPhotos = (await listVisitPhotos(db, visitIds)).filter((photo) => isPhotoShown(photo, filter));
   const photosByVisit = groupBy(shownPhotos, ({ visitId }) => visitId);
-  return rows.map((row) => ({
-    visit: row.visit,
-    photos: sortPhotosByHoof(photosByVisit.get(row.visit.id) ?? []),
-    previousVisitDate: row.previousVisitDate,
-    previousShoes: JSON.parse(row.previousShoesJson ?? '[]') as Shoe[],
-  }));
+  return rows.map(({ entry }) => ({ ...entry, photos: sortPhotosByHoof(photosByVisit.get(entry.visit.id) ?? []) }));
 }
 
 export interface Timeline {

@@ -1,4 +1,4 @@
-import { and, desc, eq, ne, type SQL } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, ne, sql, type SQL } from 'drizzle-orm';
 import type { CalendarDate } from '@/domain/dates';
 import { createId } from '@/domain/ids';
 import type { Photo, Visit } from '@/domain/records';
@@ -6,11 +6,23 @@ import type { VisitSummary } from '@/domain/visits/visit-timeline';
 import { NO_WORK } from '@/domain/visits/visit-work';
 import { isLive, isOneOf } from '@/storage/conditions';
 import type { Database } from '@/storage/database';
+import { aggregateJsonArray, buildJsonObject, prerenderSql } from '@/storage/json-rows';
+import { prepareQuery } from '@/storage/prepared-query';
 import type { RecordInput } from '@/storage/records/write';
-import { photos, visits } from '@/storage/schema/records';
+import { horses, photos, visits } from '@/storage/schema/records';
 
 /** Ids are time-ordered, so they order the visits of one date. */
 export const NEWEST_VISIT_FIRST = [desc(visits.date), desc(visits.id)];
+
+/** Matches the visits that a due date can count from. */
+export const movesDueDate: SQL = sql`${visits.keepsDueDate} = 0`;
+
+/** A subquery for the date of the newest live visit of the outer `horses` row, among those that match `condition`. */
+export function selectNewestVisitDate(condition?: SQL): SQL<CalendarDate | null> {
+  return prerenderSql(sql<CalendarDate | null>`(
+    select ${visits.date} from ${visits} where ${and(eq(visits.horseId, horses.id), isLive(visits), condition)}
+    order by ${visits.date} desc limit 1)`);
+}
 
 export function isVisitOfHorse(horseId: string): SQL | undefined {
   return and(eq(visits.horseId, horseId), isLive(visits));
@@ -55,7 +67,7 @@ export function findLastVisit(
   excludedVisitId: string | null = null,
 ): Promise<Visit | null> {
   const isOtherVisit = excludedVisitId === null ? undefined : ne(visits.id, excludedVisitId);
-  return findNewestVisit(db, horseId, and(eq(visits.keepsDueDate, false), isOtherVisit));
+  return findNewestVisit(db, horseId, and(movesDueDate, isOtherVisit));
 }
 
 export async function findLastVisitDate(
@@ -74,11 +86,17 @@ export function buildPlaceholderVisit(
   return { id: createId(), ...emptyFields, ...fields };
 }
 
-/** Lists the live photos of the visits, oldest first. */
-export function listVisitPhotos(db: Database, visitIds: readonly string[]): Promise<Photo[]> {
-  return db
-    .select()
+const selectVisitPhotos = prepareQuery((db) =>
+  db
+    .select({
+      photos: aggregateJsonArray(buildJsonObject(getTableColumns(photos)), sql`${photos.takenAt}, ${photos.id}`),
+    })
     .from(photos)
-    .where(and(isOneOf(photos.visitId, visitIds), isLive(photos)))
-    .orderBy(photos.takenAt, photos.id);
+    .where(and(isOneOf(photos.visitId, sql.placeholder('visitIds')), isLive(photos))),
+);
+
+/** Lists the live photos of the visits, oldest first. */
+export async function listVisitPhotos(db: Database, visitIds: readonly string[]): Promise<Photo[]> {
+  const [result] = await selectVisitPhotos(db, { visitIds });
+  return result!.photos;
 }

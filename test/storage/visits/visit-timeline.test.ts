@@ -62,6 +62,11 @@ describe('getTimeline', () => {
     expect(entries[0].previousShoes).toEqual(buildShoeSet({ size: '1' }));
   });
 
+  test('looks for no previous shoes for a visit that recorded none', async () => {
+    const { entries } = await readTimeline(await openStore());
+    expect(entries[1]).toMatchObject({ visit: { id: november.id, shoesUsed: [] }, previousShoes: [] });
+  });
+
   test('skips a deleted visit', async () => {
     const store = await openStore();
     await store.write((transaction) => deleteVisit(transaction, november.id));
