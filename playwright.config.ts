@@ -10,7 +10,7 @@ export default defineConfig({
   timeout: 90_000,
   expect: { timeout: 15_000 },
   reporter: 'list',
-  globalSetup: './e2e/support/build-preview.ts',
+  globalSetup: ['./e2e/support/adopt-server-clock.ts', './e2e/support/build-preview.ts'],
   projects: [
     { name: 'flows', testMatch: '**/*.@(spec|test).ts' },
     { name: 'screenshots', testMatch: 'screenshots/*.screens.ts' },

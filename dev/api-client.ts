@@ -2,6 +2,7 @@
 import { v4 as createUuid } from 'uuid';
 import type { components } from '@/api/schema';
 import { DAY_MS, toInstant, type Instant } from '@/domain/dates';
+import { devClock, getDevTime } from './clock';
 import { TEST_PASSWORD } from './seed/logins';
 
 const MAX_PUSH_OP_COUNT = 500;
@@ -95,7 +96,7 @@ export async function pushRecords<Records extends RecordsByEntity>(
   account: Account,
   recordsByEntity: Records,
 ): Promise<void> {
-  const createdAt = toInstant(Date.now());
+  const createdAt = getDevTime();
   const ops = Object.entries(recordsByEntity).flatMap(([entity, records]) =>
     records.map((record) => ({
       id: createUuid(),
@@ -148,7 +149,7 @@ export async function setEntitlement(
 }
 
 export function expireEntitlement(account: Account): Promise<void> {
-  return setEntitlement(account, { trialEndsAt: toInstant(Date.now() - 30 * DAY_MS), entitlementExpiresAt: null });
+  return setEntitlement(account, { trialEndsAt: toInstant(devClock.now() - 30 * DAY_MS), entitlementExpiresAt: null });
 }
 
 /** Returns the emails that the fake sender recorded for `address`, oldest first. */

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
-import { addDays, toInstant } from '@/domain/dates';
+import { addDays } from '@/domain/dates';
 import { createId } from '@/domain/ids';
-import { toLocalDate } from '@/domain/time-zones';
 import type { Account } from '../dev/api-client';
+import { getDevTime } from '../dev/clock';
 import {
   buildAppointment,
   buildClient,
@@ -13,6 +13,7 @@ import {
 } from '../test/support/factories';
 import { expect, expireEntitlement, pullRecords, pushRecords, requestJson, test } from './support';
 import { createCrawler } from './support/crawler';
+import { getDateFromToday } from './support/visit-steps';
 
 const PROMPT_TITLE = 'Subscribe to make changes';
 
@@ -30,7 +31,7 @@ function listUngatedRouteNames(): string[] {
 }
 
 function buildPractice() {
-  const today = toLocalDate(toInstant(Date.now()), 'Europe/London');
+  const today = getDateFromToday(0);
   const client = buildClient({ phone: '+447700900123', remindersOptIn: true });
   const horse = buildHorse(client.id);
   const visits = [-120, -60].map((dayCount) => buildVisit(horse.id, { date: addDays(today, dayCount) }));
@@ -57,7 +58,7 @@ async function pushDeletedClient(account: Account) {
     payload: null,
     baseVersionId: null,
   };
-  await requestJson(account, 'POST', '/sync/push', { ops: [{ ...op, createdAt: toInstant(Date.now()) }] });
+  await requestJson(account, 'POST', '/sync/push', { ops: [{ ...op, createdAt: getDevTime() }] });
 }
 
 test.use({ reducedMotion: 'reduce' });

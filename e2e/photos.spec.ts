@@ -1,4 +1,5 @@
-import { addMinutes, toInstant } from '@/domain/dates';
+import { addMinutes } from '@/domain/dates';
+import { getDevTime } from '../dev/clock';
 import { buildAppointment, buildClient, buildHorse, buildVisit } from '../test/support/factories';
 import { expect, pullRecords, pushRecords, setAirplaneMode, test, waitUntilSynced } from './support';
 import { expectImageLoaded, getTrayPhotos, openTray, takeQuickPhotos } from './support/photos';
@@ -8,7 +9,7 @@ const bramble = buildHorse(client.id, { name: 'Bramble' });
 const otto = buildHorse(client.id, { name: 'Otto' });
 
 test('a burst taken during an appointment is assigned in four taps', async ({ account, openDevice }) => {
-  const start = addMinutes(toInstant(Date.now()), -30);
+  const start = addMinutes(getDevTime(), -30);
   const appointment = buildAppointment(client.id, [bramble.id, otto.id], { start });
   await pushRecords(account, { client: [client], horse: [bramble, otto], appointment: [appointment] });
   const page = await openDevice();

@@ -1,4 +1,3 @@
-import { systemClock } from '@/platform/clock';
 import type { Device } from '@/platform/device';
 import { createSkiaImageCodec } from '@/platform/skia-image-codec';
 import { createFakeBilling } from '../../test/fakes/billing';
@@ -6,6 +5,7 @@ import { createFakeHaptics } from '../../test/fakes/haptics';
 import { createFakeLocale } from '../../test/fakes/locale';
 import { createFakeSystemAppearance } from '../../test/fakes/system-appearance';
 import { createPreviewCamera } from '../stand-ins/camera';
+import { createPreviewClock } from '../stand-ins/clock';
 import { createPreviewConnectivity } from '../stand-ins/connectivity';
 import { createPreviewCredentialStore } from '../stand-ins/credentials';
 import type { DeviceStorage } from '../stand-ins/device-storage';
@@ -25,13 +25,14 @@ import { createPreviewSqlDriver } from '../stand-ins/sql';
 
 /** The return type is inferred, so that each stand-in's own controls are visible to the panel and to Playwright. */
 export function createPreviewDevice(storage: DeviceStorage, apiUrl: string) {
+  const clock = createPreviewClock();
   const connectivity = createPreviewConnectivity(storage);
   const network = createPreviewNetwork(apiUrl, connectivity);
-  const files = createSimulatedFileSystem(createIndexedDbFileBackend(storage), network);
+  const files = createSimulatedFileSystem(createIndexedDbFileBackend(storage), network, clock);
   return {
-    billing: storage.deviceName === 'android' ? null : createFakeBilling(systemClock),
+    billing: storage.deviceName === 'android' ? null : createFakeBilling(clock),
     camera: createPreviewCamera(storage, files),
-    clock: systemClock,
+    clock,
     connectivity,
     credentials: createPreviewCredentialStore(storage),
     documentPicker: createPreviewDocumentPicker(),

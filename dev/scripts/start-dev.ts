@@ -2,10 +2,12 @@
  * Runs the API, the job worker, the preview and Metro until one exits or Ctrl-C is pressed.
  *
  * --reset  Drops the database first, so that the sample practice is dated from today again.
- * --e2e    Runs Playwright's servers instead: other ports, another, empty database, and no Metro for phones.
+ * --e2e    Runs Playwright's servers instead: other ports, another, empty database, a clock that starts at
+ *          `TEST_START_TIME`, and no Metro for phones.
  */
 import { parseArgs } from 'node:util';
 import concurrently, { type ConcurrentlyCommandInput } from 'concurrently';
+import { startTestClock } from '../clock';
 import { HOST, METRO_PORT } from '../ports';
 import { TEST_LOGINS, TEST_PASSWORD } from '../seed/logins';
 import { seedAccounts } from '../seed/seed-accounts';
@@ -70,6 +72,7 @@ async function main(): Promise<void> {
   await checkPortIsFree(environment.apiPort, 'PRITCHEL_API_PORT');
   await checkPortIsFree(environment.previewPort, 'PRITCHEL_PREVIEW_PORT');
   if (!flags.e2e) await checkPortIsFree(METRO_PORT, 'PRITCHEL_METRO_PORT');
+  if (flags.e2e) startTestClock();
   prepareDatabase(environment.databaseUrl, { shouldReset: flags.reset || flags.e2e });
 
   const { commands, result } = concurrently(listCommands(), {

@@ -1,5 +1,6 @@
 import { DAY_MS, toInstant } from '@/domain/dates';
 import { createAccount, expireEntitlement, HttpError, logIn, setEntitlement, type Account } from '../api-client';
+import { devClock } from '../clock';
 import { TEST_LOGINS, TEST_PASSWORD } from './logins';
 import type { PracticeSize } from './practice';
 import { seedPractice } from './seed-practice';
@@ -28,8 +29,8 @@ async function openAccount(apiUrl: string, login: { email: string; displayName: 
 
 function subscribeForYear(account: Account): Promise<void> {
   return setEntitlement(account, {
-    trialEndsAt: toInstant(Date.now() - 365 * DAY_MS),
-    entitlementExpiresAt: toInstant(Date.now() + 365 * DAY_MS),
+    trialEndsAt: toInstant(devClock.now() - 365 * DAY_MS),
+    entitlementExpiresAt: toInstant(devClock.now() + 365 * DAY_MS),
   });
 }
 

@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
 import path from 'node:path';
-import { toInstant } from '@/domain/dates';
 import { toLocalDate } from '@/domain/time-zones';
 import { pullRecords, pushRecords, uploadPhoto, type Account } from '../api-client';
+import { getDevTime } from '../clock';
 import { PROJECT_DIRECTORY } from '../scripts/paths';
 import { generatePractice, type Practice } from './generate-practice';
 import type { PracticeSize } from './practice';
@@ -18,7 +18,7 @@ export async function seedPractice(account: Account, size?: PracticeSize): Promi
   const stored = await pullRecords(account);
   const settings = stored.settings[0]!;
   const { timeZone } = settings;
-  const practice = generatePractice({ today: toLocalDate(toInstant(Date.now()), timeZone), size, timeZone });
+  const practice = generatePractice({ today: toLocalDate(getDevTime(), timeZone), size, timeZone });
 
   const storedIds = new Set(Object.values(stored).flatMap((records) => records.map((record) => record.id)));
   if (stored.clients.length === 0) await pushRecords(account, { settings: [{ ...settings, equipment: EQUIPMENT }] });

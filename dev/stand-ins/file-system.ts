@@ -1,3 +1,4 @@
+import type { Clock } from '@/platform/clock';
 import type { FileSystem, TransferRequest } from '@/platform/file-system';
 import type { Network } from '@/platform/network';
 
@@ -46,7 +47,7 @@ async function readBody({ body }: Response, onProgress?: (byteCount: number) => 
 }
 
 /** Keeps files in `backend` and transfers them over `network`. */
-export function createSimulatedFileSystem(backend: FileBackend, network: Network, root = ''): SimulatedFileSystem {
+export function createSimulatedFileSystem(backend: FileBackend, network: Network, clock: Clock): SimulatedFileSystem {
   let isDiskFull = false;
 
   async function getFile(path: string): Promise<StoredFile> {
@@ -61,7 +62,7 @@ export function createSimulatedFileSystem(backend: FileBackend, network: Network
 
   async function writeBytes(path: string, bytes: StoredFile['bytes']): Promise<void> {
     if (isDiskFull) throw new Error(`ENOSPC: no space left to write path ${path}`);
-    await backend.set(path, { bytes, modifiedAtMs: Date.now() });
+    await backend.set(path, { bytes, modifiedAtMs: clock.now() });
   }
 
   const readBytes = async (path: string) => (await getFile(path)).bytes;
@@ -70,8 +71,8 @@ export function createSimulatedFileSystem(backend: FileBackend, network: Network
     network.fetch(new Request(url, { headers, signal, cache: 'no-store', ...init }));
 
   return {
-    documentsDirectory: `${root}/documents`,
-    cacheDirectory: `${root}/cache`,
+    documentsDirectory: '/documents',
+    cacheDirectory: '/cache',
     readBytes,
     writeBytes,
     readBase64,

@@ -1,10 +1,11 @@
-import { addDays, toInstant } from '@/domain/dates';
+import { addDays } from '@/domain/dates';
 import { fromWallClock, toLocalDate } from '@/domain/time-zones';
+import { getDevTime } from '../../dev/clock';
 import { buildAppointment, buildClient, buildHorse, buildShoeConfig, buildVisit } from '../../test/support/factories';
 import { pickTime, pushRecords, takeScreenshots, test } from '../support';
 
 const TIME_ZONE = 'Europe/London';
-const today = toLocalDate(toInstant(Date.now()), TIME_ZONE);
+const today = toLocalDate(getDevTime(), TIME_ZONE);
 const getStart = (dayOffset: number, time: string) =>
   fromWallClock({ date: addDays(today, dayOffset), time }, TIME_ZONE);
 

@@ -1,7 +1,7 @@
-import { toInstant } from '@/domain/dates';
 import { createId } from '@/domain/ids';
 import type { Entity } from '@/domain/records';
 import { pullRecords, requestJson, type Account } from '../../dev/api-client';
+import { getDevTime } from '../../dev/clock';
 
 /** Deletes a record as another device would. */
 export async function pushDeletion(account: Account, entity: Entity, entityId: string) {
@@ -14,7 +14,7 @@ export async function pushDeletion(account: Account, entity: Entity, entityId: s
     op: 'delete',
     payload: null,
     baseVersionId,
-    createdAt: toInstant(Date.now()),
+    createdAt: getDevTime(),
   };
   await requestJson(account, 'POST', '/sync/push', { ops: [op] });
 }

@@ -38,6 +38,6 @@ export function pickTime(page: Page, time: TimeOfDay): Promise<void> {
 
 /** Sets the device's clock to `now`, and returns the app to the foreground. */
 export async function resumeAt(page: Page, now: Instant): Promise<void> {
-  await page.clock.setSystemTime(now);
+  await page.evaluate((instant) => previewDevice.clock.setTime(instant), now);
   await page.evaluate(() => document.dispatchEvent(new Event('visibilitychange')));
 }

@@ -1,14 +1,16 @@
 import { test as base, expect, type BrowserContext, type Page } from '@playwright/test';
 import type { Instant } from '@/domain/dates';
 import { createAccount, logIn, type Account } from '../../dev/api-client';
+import { getClockOffsetMs, measureOffsetMs } from '../../dev/clock';
 import { E2E_ENVIRONMENT } from '../../dev/scripts/environment';
+import { CLOCK_OFFSET_KEY } from '../../dev/stand-ins/clock';
 import { createConsoleGuard, type ConsoleGuard } from './console-guard';
 import { waitUntilStarted, waitUntilSynced } from './device-controls';
 
 interface DeviceOptions {
   /** Defaults to the test's own account. Null opens the Sign-in screen. */
   account?: Account | null;
-  /** The device's time when it opens. Its clock runs on from there. */
+  /** The device's time when it opens, by default the API's. Its clock runs on from there. */
   now?: Instant;
 }
 
@@ -20,14 +22,20 @@ interface Fixtures {
   openDevice(options?: DeviceOptions): Promise<Page>;
 }
 
-/** Returns the browser storage of a device whose keychain stand-in holds a new session for `account`. */
-async function createSignedInStorage({ apiUrl, email, password }: Account) {
+/** Returns the local storage item in which the keychain stand-in holds a new session for `account`. */
+async function createKeychainItem({ apiUrl, email, password }: Account) {
   const { farrierId, token } = await logIn(apiUrl, email, password);
-  const keychain = {
+  return {
     name: 'pritchel/first/keychain',
     value: JSON.stringify({ state: { credentials: { farrierId, token } }, version: 0 }),
   };
-  return { cookies: [], origins: [{ origin: E2E_ENVIRONMENT.previewUrl, localStorage: [keychain] }] };
+}
+
+async function createStorageState(account: Account | null, now: Instant | undefined) {
+  const localStorage = account ? [await createKeychainItem(account)] : [];
+  const clockOffsetMs = now ? measureOffsetMs(now) : getClockOffsetMs();
+  localStorage.push({ name: CLOCK_OFFSET_KEY, value: String(clockOffsetMs) });
+  return { cookies: [], origins: [{ origin: E2E_ENVIRONMENT.previewUrl, localStorage }] };
 }
 
 export const test = base.extend<Fixtures>({
@@ -49,12 +57,9 @@ export const test = base.extend<Fixtures>({
   openDevice: async ({ browser, account: testAccount, consoleGuard }, provide) => {
     const contexts: BrowserContext[] = [];
     await provide(async ({ account = testAccount, now } = {}) => {
-      const context = await browser.newContext({
-        storageState: account ? await createSignedInStorage(account) : undefined,
-      });
+      const context = await browser.newContext({ storageState: await createStorageState(account, now) });
       contexts.push(context);
       consoleGuard.watchContext(context);
-      if (now) await context.clock.setSystemTime(now);
       const page = await context.newPage();
       await page.goto('/preview');
       await (account ? waitUntilSynced(page) : waitUntilStarted(page));

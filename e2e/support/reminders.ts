@@ -1,15 +1,16 @@
 import type { Page } from '@playwright/test';
-import { addDays, toInstant, type Instant, type TimeOfDay } from '@/domain/dates';
+import { addDays, type Instant, type TimeOfDay } from '@/domain/dates';
 import type { ClientFields } from '@/domain/records';
 import { fromWallClock, toLocalDate } from '@/domain/time-zones';
 import { listTexts, pushRecords, type Account } from '../../dev/api-client';
+import { getDevTime } from '../../dev/clock';
 import { buildAppointment, buildClient, buildHorse } from '../../test/support/factories';
 import { createUniquePhone } from '../../test/support/phones';
 
 const TIME_ZONE = 'Europe/London';
 
 export function getTomorrowAt(time: TimeOfDay): Instant {
-  return fromWallClock({ date: addDays(toLocalDate(toInstant(Date.now()), TIME_ZONE), 1), time }, TIME_ZONE);
+  return fromWallClock({ date: addDays(toLocalDate(getDevTime(), TIME_ZONE), 1), time }, TIME_ZONE);
 }
 
 export async function bookTomorrow(

@@ -1,8 +1,9 @@
 import type { Page } from '@playwright/test';
 import { DAY_MS, toInstant, type Instant } from '@/domain/dates';
+import { devClock } from '../../dev/clock';
 
 export function getInstantInDays(dayCount: number): Instant {
-  return toInstant(Date.now() + dayCount * DAY_MS);
+  return toInstant(devClock.now() + dayCount * DAY_MS);
 }
 
 /** Opens the Settings tab, and then the row whose name matches `rowName`. */

@@ -1,10 +1,11 @@
 import type { Locator, Page } from '@playwright/test';
-import { addDays, toInstant, type CalendarDate } from '@/domain/dates';
+import { addDays, type CalendarDate } from '@/domain/dates';
 import { toLocalDate } from '@/domain/time-zones';
+import { getDevTime } from '../../dev/clock';
 import { openClient, pressButton } from './client-steps';
 
 export function getDateFromToday(dayCount: number): CalendarDate {
-  return addDays(toLocalDate(toInstant(Date.now()), 'Europe/London'), dayCount);
+  return addDays(toLocalDate(getDevTime(), 'Europe/London'), dayCount);
 }
 
 export async function openHorse(page: Page, clientName: string, horseName: string): Promise<void> {

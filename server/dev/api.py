@@ -7,7 +7,7 @@ import typer
 from fastapi import FastAPI
 from fastapi.middleware.cors import CORSMiddleware
 
-from dev import accounts, mail, sms
+from dev import accounts, clock, mail, sms
 from dev.environment import load_dev_environment
 from pritchel.app import create_app
 from pritchel.logs import configure_logging
@@ -17,6 +17,7 @@ LOOPBACK_ORIGIN_PATTERN = r"http://(127\.0\.0\.1|localhost|\[::1\])(:[0-9]+)?"
 
 DEV_ROUTERS = [
     accounts.router,
+    clock.router,
     mail.router,
     sms.router,
 ]

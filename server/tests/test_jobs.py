@@ -1,4 +1,4 @@
-from datetime import UTC, datetime, timedelta
+from datetime import timedelta
 
 import pytest
 
@@ -26,7 +26,7 @@ def test_failed_job_releases_its_lock(context):
 
 
 def test_worker_process_purges_at_start_and_stops_on_sigterm(database_url, clock, farrier):
-    clock.instant = datetime.now(UTC) - timedelta(days=31)
+    clock.advance(days=-31)
     farrier.delete("client", farrier.create("client"))
 
     with run_python_module(["dev.worker"], {"DATABASE_URL": database_url}) as worker:

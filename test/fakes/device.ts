@@ -50,5 +50,5 @@ export function createFakeDevice<Overrides extends Partial<Device> = object>(
 ): FakeDevice & Overrides {
   const device = Object.assign(createDefaultFakes(), overrides);
   const network = createInterruptibleNetwork(device.network, device.connectivity);
-  return { ...createFakePhotoDevices(network), ...device, network };
+  return { ...createFakePhotoDevices(network, device.clock), ...device, network };
 }

@@ -4,6 +4,7 @@ import { useEffect, useImperativeHandle } from 'react';
 import { createStore } from 'zustand';
 import { createId } from '@/domain/ids';
 import type { Camera, CameraStatus, ViewfinderProps } from '@/platform/camera';
+import type { Clock } from '@/platform/clock';
 import type { ImageCodec } from '@/platform/image-codec';
 import type { Network } from '@/platform/network';
 import type { PhotoLibrary, PickedPhoto } from '@/platform/photo-library';
@@ -59,9 +60,10 @@ function createFakePhotoLibrary() {
   return library;
 }
 
-/** Returns the fakes that share one in-memory disk. `root` is the parent of the documents directory. */
-export function createFakePhotoDevices(network: Network, disk = new Map<string, StoredFile>(), root = '') {
-  const files = Object.assign(createSimulatedFileSystem(disk, network, root), { disk });
+/** Returns the fakes that share one in-memory disk. */
+export function createFakePhotoDevices(network: Network, clock: Clock) {
+  const disk = new Map<string, StoredFile>();
+  const files = Object.assign(createSimulatedFileSystem(disk, network, clock), { disk });
   return {
     camera: createFakeCamera(files),
     files,

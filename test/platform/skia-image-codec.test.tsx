@@ -1,9 +1,10 @@
 import { AlphaType, ColorType, ImageFormat, Skia } from '@shopify/react-native-skia';
 import { createSkiaImageCodec } from '@/platform/skia-image-codec';
+import { createFakeClock } from '../fakes/clock';
 import { createFakeNetwork } from '../fakes/network';
 import { createFakePhotoDevices, writeTemporaryPhoto } from '../fakes/photo-devices';
 
-const { files } = createFakePhotoDevices(createFakeNetwork());
+const { files } = createFakePhotoDevices(createFakeNetwork(), createFakeClock());
 const codec = createSkiaImageCodec(files);
 
 /** Corner colours are listed as top left, top right, bottom left, bottom right. */

@@ -1,7 +1,8 @@
 import { ConnectionError } from '@/api/errors';
-import { addMinutes, toInstant } from '@/domain/dates';
+import { addMinutes } from '@/domain/dates';
 import { sendReminders } from '@/queries/reminders';
 import { createAccount, listTexts, pushRecords } from '../../dev/api-client';
+import { getDevTime } from '../../dev/clock';
 import { getSharedApiServer } from '../support/api-server';
 import { createUniquePhone } from '../support/phones';
 import { dropRequest, dropResponse, openSyncDevice } from '../support/sync-device';
@@ -10,7 +11,7 @@ import { buildYards } from '../support/yards';
 async function openDeviceWithBooking() {
   const account = await createAccount(getSharedApiServer().apiUrl, { timeZone: 'UTC' });
   const phone = createUniquePhone();
-  const start = addMinutes(toInstant(Date.now()), 24 * 60);
+  const start = addMinutes(getDevTime(), 24 * 60);
   const records = buildYards({ phone, horses: [{}], bookings: [{ start }] });
   await pushRecords(account, records);
   const device = await openSyncDevice(account);

@@ -1,3 +1,4 @@
+import { startTestClock } from '../../dev/clock';
 import { startApiServer, type ApiServer } from './api-server';
 
 declare global {
@@ -6,6 +7,7 @@ declare global {
 }
 
 export default async function startSharedApiServer(): Promise<void> {
+  startTestClock();
   globalThis.sharedApiServer = await startApiServer('jest');
   process.env.TEST_API_URL = globalThis.sharedApiServer.apiUrl;
   process.env.TEST_DATABASE_URL = globalThis.sharedApiServer.databaseUrl;

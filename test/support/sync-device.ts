@@ -9,6 +9,7 @@ import { getSyncReport } from '@/storage/sync-reports/sync-report';
 import { getSyncSummary } from '@/storage/sync-reports/sync-summary';
 import { eraseAccountFiles, openAccount, type Account } from '@/sync/account';
 import type { Account as ServerAccount } from '../../dev/api-client';
+import { devClock } from '../../dev/clock';
 import { createFakeDevice } from '../fakes/device';
 import { createServerNetwork } from './server-network';
 import { saveAllRecords, type RecordInputs } from './store';
@@ -52,7 +53,7 @@ export async function openSyncDevice(
   { clockSkewMs = 0, baseNetwork = createServerNetwork(serverAccount.apiUrl) } = {},
 ) {
   const network = createInterceptableNetwork(baseNetwork);
-  const clock = { skewMs: clockSkewMs, now: () => Date.now() + clock.skewMs };
+  const clock = { skewMs: clockSkewMs, now: () => devClock.now() + clock.skewMs };
   const device = createFakeDevice({ network, clock });
   let account: Account;
 
@@ -78,7 +79,7 @@ export async function openSyncDevice(
     },
     /** Dates the next edits `hourCount` hours back, until a sync corrects the clock. */
     backdateEdits: (hourCount: number) =>
-      account.store.clock.setServerTime(toInstant(Date.now() - hourCount * 3_600_000)),
+      account.store.clock.setServerTime(toInstant(devClock.now() - hourCount * 3_600_000)),
     save: (records: RecordInputs) => saveAllRecords(account.store, records),
     update: <E extends Entity>(entity: E, change: RecordChange<E>) =>
       account.store.write((transaction) => updateRecords(transaction, entity, [change])),

@@ -4,9 +4,9 @@ const POLL_INTERVAL_MS = 10;
 
 /** Resolves once `isDone` returns a truthy value. */
 export async function waitUntil(isDone: () => unknown, timeoutMs = 20_000) {
-  const deadline = Date.now() + timeoutMs;
+  const deadline = performance.now() + timeoutMs;
   while (!(await isDone())) {
-    if (Date.now() > deadline) throw new Error(`condition ${isDone} was not met within ${timeoutMs} ms`);
+    if (performance.now() > deadline) throw new Error(`condition ${isDone} was not met within ${timeoutMs} ms`);
     await sleep(POLL_INTERVAL_MS);
   }
 }

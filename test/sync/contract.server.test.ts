@@ -1,8 +1,8 @@
 import { createApi } from '@/api/client';
 import { toInstant } from '@/domain/dates';
 import { createId } from '@/domain/ids';
-import { systemClock } from '@/platform/clock';
 import { createAccount } from '../../dev/api-client';
+import { devClock } from '../../dev/clock';
 import { createFakeNetwork } from '../fakes/network';
 import { createInMemorySyncServer } from '../fakes/sync-server';
 import { getSharedApiServer } from '../support/api-server';
@@ -11,7 +11,7 @@ import { createServerNetwork } from '../support/server-network';
 
 const SERVERS = {
   'the in-memory server': async () =>
-    createApi(createFakeNetwork(createInMemorySyncServer(buildFarrier(), systemClock)), null),
+    createApi(createFakeNetwork(createInMemorySyncServer(buildFarrier(), devClock)), null),
   async 'the real server'() {
     const { apiUrl, token } = await createAccount(getSharedApiServer().apiUrl);
     return createApi(createServerNetwork(apiUrl), { token, onExpired: () => undefined });
@@ -105,7 +105,7 @@ describe.each(Object.entries(SERVERS))('%s', (_, connect) => {
   test("clamps a future updatedAt to the server's time", async () => {
     const [{ record }] = await push(editHorse('From the future', 100_000));
 
-    expect(Date.parse(record.updatedAt)).toBeLessThanOrEqual(Date.now());
+    expect(Date.parse(record.updatedAt)).toBeLessThanOrEqual(devClock.now());
   });
 
   test('rejects an invalid op alone', async () => {

@@ -9,7 +9,9 @@ from contextlib import contextmanager, suppress
 
 import httpx
 
+from dev.clock import OFFSET_VARIABLE
 from dev.settings import SERVER_DIRECTORY
+from tests.support.clock import FakeClock
 
 TIMEOUT_SECONDS = 30
 
@@ -28,6 +30,9 @@ def wait_until(condition):
 
 @contextmanager
 def run_python_module(arguments, environment, **options):
+    """The process's clock starts where a `FakeClock` does."""
+    offset_ms = round((FakeClock().now().timestamp() - time.time()) * 1000)
+    environment = {OFFSET_VARIABLE: str(offset_ms)} | environment
     process = subprocess.Popen(
         [sys.executable, "-m", *arguments], cwd=SERVER_DIRECTORY, env=os.environ | environment, text=True, **options
     )

@@ -1,7 +1,7 @@
 import { screen, userEvent, render } from '@testing-library/react-native';
 import { App } from '@/app/App';
 import { createId } from '@/domain/ids';
-import { systemClock } from '@/platform/clock';
+import { createFakeClock } from '../../fakes/clock';
 import { createFakeDevice } from '../../fakes/device';
 import { createFakeNetwork } from '../../fakes/network';
 import { createInMemorySyncServer } from '../../fakes/sync-server';
@@ -18,7 +18,7 @@ function buildUpsert(entity, { id: entityId, ...fields }, updatedAt = '2026-01-0
 
 async function renderNewDevice(ops, wrapServer = (handleRequest) => handleRequest) {
   const farrier = buildFarrier();
-  const handleRequest = createInMemorySyncServer(farrier, systemClock);
+  const handleRequest = createInMemorySyncServer(farrier, createFakeClock());
   await handleRequest(
     new Request('https://api.pritchel.test/sync/push', { method: 'POST', body: JSON.stringify({ ops }) }),
   );

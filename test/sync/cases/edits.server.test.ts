@@ -1,7 +1,8 @@
-import { addDays, DAY_MS, toInstant } from '@/domain/dates';
+import { addDays, DAY_MS } from '@/domain/dates';
 import { fromWallClock, toLocalDate } from '@/domain/time-zones';
 import { restoreReplacedEdit } from '@/storage/sync-reports/replaced-edits';
 import { requestJson } from '../../../dev/api-client';
+import { getDevTime } from '../../../dev/clock';
 import { buildAppointment, buildVisit } from '../../support/factories';
 import { syncInOrder } from '../../support/sync-device';
 import { openSharedPractice } from './shared-practice';
@@ -80,7 +81,7 @@ test.each([
 
 test('case 15: an appointment edited offline after its reminder was sent still reads sent', async () => {
   const { account, deviceA, deviceB, client, horse } = await openSharedPractice();
-  const tomorrow = addDays(toLocalDate(toInstant(Date.now()), 'Europe/London'), 1);
+  const tomorrow = addDays(toLocalDate(getDevTime(), 'Europe/London'), 1);
   const start = fromWallClock({ date: tomorrow, time: '09:00' }, 'Europe/London');
   const appointment = buildAppointment(client.id, [horse.id], { start });
   await deviceA.save({ appointment: [appointment] });

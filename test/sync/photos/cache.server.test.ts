@@ -1,6 +1,7 @@
-import { addMinutes, toInstant } from '@/domain/dates';
+import { addMinutes } from '@/domain/dates';
 import { createPhotoCache } from '@/sync/photos/cache';
 import { createAccount, pushRecords, uploadPhoto, type Account } from '../../../dev/api-client';
+import { getDevTime } from '../../../dev/clock';
 import { SAMPLE_JPEG } from '../../fakes/photo-devices';
 import { getSharedApiServer } from '../../support/api-server';
 import { buildAppointment, buildClient, buildHorse, buildPhoto } from '../../support/factories';
@@ -91,7 +92,7 @@ test('photos are fetched ahead only for horses booked in the next 7 days', async
   const client = buildClient();
   const [soonHorse, laterHorse] = [buildHorse(client.id), buildHorse(client.id)];
   const bookHorse = (horseId: string, dayCount: number) =>
-    buildAppointment(client.id, [horseId], { start: addMinutes(toInstant(Date.now()), dayCount * 24 * 60) });
+    buildAppointment(client.id, [horseId], { start: addMinutes(getDevTime(), dayCount * 24 * 60) });
   const appointment = [bookHorse(soonHorse.id, 6), bookHorse(laterHorse.id, 8)];
   await pushRecords(account, { client: [client], horse: [soonHorse, laterHorse], appointment });
   const photoId = await createUploadedPhoto({ horseId: soonHorse.id });
