@@ -12,6 +12,7 @@ import {
 } from '@tanstack/react-query';
 import type { Database } from '@/storage/database';
 import type { Store, TrackedResult, Transaction } from '@/storage/store';
+import { isReadAffected } from '@/storage/table-tracker';
 import { useAccount } from './account-context';
 
 /** A read of the local store. `key` must contain every argument that `read` uses. */
@@ -44,7 +45,7 @@ export function createStoreQueryOptions<Value>(
   };
 }
 
-/** Runs `query`, and runs it again after any commit to a table that it read. */
+/** Runs `query`, and runs it again after any commit to a table, or partition of one, that it read. */
 export function useStoreQuery<Value>(query: StoreQuery<Value>, options: StoreQueryOptions = {}): UseQueryResult<Value> {
   const { store } = useAccount();
   return useQuery({
@@ -69,10 +70,10 @@ export function useStoreWrite<Input = void, Result = void>(
 
 /** Refreshes store queries after each commit. Returns a function that stops doing so. */
 export function refreshQueriesOnCommit(queryClient: QueryClient, store: Store): () => void {
-  return store.subscribe((writtenTableNames) => {
+  return store.subscribe((tableNames, partitionKeys) => {
     function isAffected(query: Query): boolean {
       const result = query.state.data as TrackedResult<unknown> | undefined;
-      return result !== undefined && [...result.tableNames].some((tableName) => writtenTableNames.has(tableName));
+      return result !== undefined && isReadAffected(result, { tableNames, partitionKeys });
     }
     const filters = { queryKey: [STORE_KEY_PREFIX], predicate: isAffected };
     // An unobserved result is dropped, so that a screen never opens on an outdated value.

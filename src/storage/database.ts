@@ -3,9 +3,17 @@ import type { SqlConnection } from '@/platform/sql';
 import migrations from './migrations/statements.json';
 
 /** Drizzle's query builder. Transactions come from `Store.write`. */
-export type Database = Omit<SqliteRemoteDatabase, 'transaction' | 'batch'>;
+export type QueryBuilder = Omit<SqliteRemoteDatabase, 'transaction' | 'batch'>;
 
-export function createDatabase(execute: SqlConnection['execute']): Database {
+export interface Database extends QueryBuilder {
+  /**
+   * Declares that the one statement of `runStatement` accesses only the rows of one partition of its table, so that a
+   * write to another partition does not refetch it. `deviceValues` is partitioned by key, and `syncOps` by entity.
+   */
+  runInPartition<Value>(partitionKey: string, runStatement: () => PromiseLike<Value>): Promise<Value>;
+}
+
+export function createQueryBuilder(execute: SqlConnection['execute']): QueryBuilder {
   return drizzle(async (sql, params, method) => {
     const rows = await execute(sql, params);
     // For `get`, the proxy driver expects one row, or undefined when there is none.

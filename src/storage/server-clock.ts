@@ -1,19 +1,28 @@
-import { toInstant, type Instant } from '@/domain/dates';
+import { MINUTE_MS, toInstant, type Instant } from '@/domain/dates';
 import type { Clock } from '@/platform/clock';
 import type { Database } from './database';
 import { clockState } from './schema/sync';
+
+type ClockState = Omit<typeof clockState.$inferSelect, 'id'>;
 
 /** The device's clock, corrected by its last known offset to the server's. Only the server can move it backwards. */
 export interface ServerClock {
   now(): Instant;
   setServerTime(serverTime: Instant): void;
-  save(db: Database): Promise<void>;
+  /** Returns null while the saved state has the same corrections and a time within `SAVE_INTERVAL_MS`. */
+  getUnsavedState(): ClockState | null;
+  /** Call it once the transaction that saved `state` has committed. */
+  markSaved(state: ClockState): void;
 }
 
-const INITIAL_STATE = { offsetMs: 0, rewindMs: 0, latestTimeMs: 0 };
+/** Bounds how far behind the last commit the time can resume after a restart with the device's clock set back. */
+const SAVE_INTERVAL_MS = MINUTE_MS;
+
+const INITIAL_STATE: ClockState = { offsetMs: 0, rewindMs: 0, latestTimeMs: 0 };
 
 export async function loadServerClock(db: Database, deviceClock: Clock): Promise<ServerClock> {
-  let { offsetMs, rewindMs, latestTimeMs } = (await db.select().from(clockState).get()) ?? INITIAL_STATE;
+  let savedState: ClockState = (await db.select().from(clockState).get()) ?? INITIAL_STATE;
+  let { offsetMs, rewindMs, latestTimeMs } = savedState;
 
   function now(): Instant {
     const correctedTimeMs = deviceClock.now() + offsetMs;
@@ -33,12 +42,22 @@ export async function loadServerClock(db: Database, deviceClock: Clock): Promise
       offsetMs = serverTimeMs - deviceClock.now();
       rewindMs = 0;
     },
-    async save(transactionDb) {
-      const state = { offsetMs, rewindMs, latestTimeMs };
-      await transactionDb
-        .insert(clockState)
-        .values({ id: 1, ...state })
-        .onConflictDoUpdate({ target: clockState.id, set: state });
+    getUnsavedState() {
+      const isSaved =
+        offsetMs === savedState.offsetMs &&
+        rewindMs === savedState.rewindMs &&
+        Math.abs(latestTimeMs - savedState.latestTimeMs) < SAVE_INTERVAL_MS;
+      return isSaved ? null : { offsetMs, rewindMs, latestTimeMs };
+    },
+    markSaved(state) {
+      savedState = state;
     },
   };
+}
+
+export async function saveClockState(db: Database, state: ClockState): Promise<void> {
+  await db
+    .insert(clockState)
+    .values({ id: 1, ...state })
+    .onConflictDoUpdate({ target: clockState.id, set: state });
 }

@@ -1,9 +1,15 @@
 import type { Instant } from '@/domain/dates';
 import type { Clock } from '@/platform/clock';
 import type { SqlConnection } from '@/platform/sql';
-import { createDatabase, migrateDatabase, runTransaction, type Database } from './database';
-import { loadServerClock, type ServerClock } from './server-clock';
-import { listReadTables, listWrittenTables } from './table-tracker';
+import { createQueryBuilder, migrateDatabase, runTransaction, type Database } from './database';
+import { loadServerClock, saveClockState, type ServerClock } from './server-clock';
+import {
+  getReadAccess,
+  getWriteAccess,
+  type PartitionKeys,
+  type TableAccess,
+  type TrackedStatement,
+} from './table-tracker';
 
 export interface Transaction {
   db: Database;
@@ -13,11 +19,12 @@ export interface Transaction {
   now: Instant;
 }
 
-export interface TrackedResult<Value> {
+/** A value with the tables that it was read from. */
+export interface TrackedResult<Value> extends TableAccess {
   value: Value;
-  /** The tables that the value was read from. */
-  tableNames: ReadonlySet<string>;
 }
+
+type CommitListener = (tableNames: ReadonlySet<string>, partitionKeys: PartitionKeys) => void;
 
 /** One account's SQLite database. Reads and writes share one queue, so calling either inside a callback deadlocks. */
 export interface Store {
@@ -26,22 +33,29 @@ export interface Store {
   readTracked<Value>(callback: (db: Database) => PromiseLike<Value>): Promise<TrackedResult<Value>>;
   write<Value>(callback: (transaction: Transaction) => PromiseLike<Value>): Promise<Value>;
   /** Calls `listener` after each commit with the tables that it wrote. Returns a function that unsubscribes it. */
-  subscribe(listener: (tableNames: ReadonlySet<string>) => void): () => void;
+  subscribe(listener: CommitListener): () => void;
   close(): Promise<void>;
 }
 
 export async function openStore(connection: SqlConnection, deviceClock: Clock): Promise<Store> {
   await migrateDatabase(connection);
 
-  const listeners = new Set<(tableNames: ReadonlySet<string>) => void>();
+  const listeners = new Set<CommitListener>();
   let queueTail: Promise<unknown> = Promise.resolve();
-  let taskStatements: string[] = [];
+  let taskStatements: TrackedStatement[] = [];
 
   const execute: SqlConnection['execute'] = (sql, params) => {
-    taskStatements.push(sql);
+    taskStatements.push({ sql });
     return connection.execute(sql, params);
   };
-  const db = createDatabase(execute);
+  const runInPartition: Database['runInPartition'] = async (partitionKey, runStatement) => {
+    const startIndex = taskStatements.length;
+    const value = await runStatement();
+    // If other statements ran meanwhile, each counts for its whole table.
+    if (taskStatements.length === startIndex + 1) taskStatements[startIndex]!.partitionKey = partitionKey;
+    return value;
+  };
+  const db = Object.assign(createQueryBuilder(execute), { runInPartition });
   const clock = await loadServerClock(db, deviceClock);
 
   function enqueueTask<Value>(task: () => PromiseLike<Value>): Promise<Value> {
@@ -59,17 +73,19 @@ export async function openStore(connection: SqlConnection, deviceClock: Clock): 
     readTracked: (callback) =>
       enqueueTask(async () => {
         const value = await callback(db);
-        return { value, tableNames: listReadTables(taskStatements) };
+        return { value, ...getReadAccess(taskStatements) };
       }),
     write: (callback) =>
       enqueueTask(async () => {
+        const now = clock.now();
+        const clockState = clock.getUnsavedState();
         const value = await runTransaction(connection, async () => {
-          const now = clock.now();
-          await clock.save(db);
+          if (clockState) await saveClockState(db, clockState);
           return callback({ db, execute, now });
         });
-        const tableNames = listWrittenTables(taskStatements);
-        listeners.forEach((listener) => listener(tableNames));
+        if (clockState) clock.markSaved(clockState);
+        const { tableNames, partitionKeys } = getWriteAccess(taskStatements);
+        listeners.forEach((listener) => listener(tableNames, partitionKeys));
         return value;
       }),
     subscribe(listener) {

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@/domain/dates';
+import { DAY_MS, MINUTE_MS } from '@/domain/dates';
 import { SubscriptionRequiredError } from '@/domain/entitlement';
 import { openStore } from '@/storage/store';
 import { createFakeClock } from '../fakes/clock';
@@ -45,6 +45,44 @@ test('the time of the last commit survives a restart with the device clock set b
   const reopenedStore = await openStore(await sql.open('test'), createFakeClock('2026-06-01T00:00:00.000Z'));
 
   expect(reopenedStore.clock.now()).toBe('2027-01-11T09:00:00.000Z');
+});
+
+describe('a commit', () => {
+  async function openSavedStore() {
+    const clock = createFakeClock('2027-01-11T09:00:00.000Z');
+    const store = await openTestStore({}, { clock });
+    const listener = jest.fn();
+    store.subscribe((tableNames) => listener([...tableNames]));
+    return { clock, store, listener };
+  }
+
+  test('within a minute of the saved time does not write the clock', async () => {
+    const { clock, store, listener } = await openSavedStore();
+    clock.advanceTime(MINUTE_MS - 1);
+
+    await store.write(async () => {});
+
+    expect(listener).toHaveBeenCalledWith([]);
+  });
+
+  test('a minute after the saved time writes the clock', async () => {
+    const { clock, store, listener } = await openSavedStore();
+    clock.advanceTime(MINUTE_MS);
+
+    await store.write(async () => {});
+
+    expect(listener).toHaveBeenCalledWith(['clockState']);
+  });
+
+  test('writes a new server offset that a rolled-back transaction lost', async () => {
+    const { store, listener } = await openSavedStore();
+    store.clock.setServerTime('2027-01-11T09:00:01.000Z');
+    await expect(store.write(() => Promise.reject(new Error('disk is full')))).rejects.toThrow('disk is full');
+
+    await store.write(async () => {});
+
+    expect(listener).toHaveBeenCalledWith(['clockState']);
+  });
 });
 
 test('the server corrects a device clock that was set forward by mistake', async () => {

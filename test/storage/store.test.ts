@@ -34,7 +34,7 @@ test('a commit reports only the tables that it wrote', async () => {
 
   await saveAllRecords(store, { client: [buildClient()] });
 
-  expect(listener).toHaveBeenCalledWith(new Set(['clockState', 'clients', 'syncOps']));
+  expect(listener).toHaveBeenCalledWith(new Set(['clients', 'syncOps']), new Map([['syncOps', new Set(['client'])]]));
 });
 
 test('stores text that looks like SQL as text', async () => {

@@ -20,10 +20,10 @@ import { findDeviceValue, saveDeviceValue } from '@/storage/device-values';
 import { listDueHorses, type DueHorse } from '@/storage/horses/due-horses';
 import { listStoredRecords } from '@/storage/records/find';
 import { saveRecords, updateRecords } from '@/storage/records/write';
-import { horses, visits } from '@/storage/schema/records';
+import { horses } from '@/storage/schema/records';
 import type { Transaction } from '@/storage/store';
 import { deleteEmptyPhotoVisits } from '@/storage/visits/photo-visits';
-import { buildPlaceholderVisit, listVisitSummaries } from '@/storage/visits/visits';
+import { buildPlaceholderVisit, listVisitSummaries, selectNewestVisitDate } from '@/storage/visits/visits';
 
 const RECENT_HORSE_IDS_KEY = 'photoAssignment/recentHorseIds';
 const RECENT_HORSE_COUNT = 3;
@@ -67,12 +67,11 @@ async function listRecentHorseIds(db: Database): Promise<string[]> {
 }
 
 async function listLastVisitedHorseIds(db: Database): Promise<string[]> {
-  const lastVisitDate = sql`(select max(${visits.date}) from ${visits} where ${visits.horseId} = ${horses.id} and ${isLive(visits)})`;
   const rows = await db
     .select({ id: horses.id })
     .from(horses)
     .where(and(isLive(horses), eq(horses.archived, false)))
-    .orderBy(desc(sql`coalesce(${lastVisitDate}, ${horses.addedOn})`), horses.name)
+    .orderBy(desc(sql`coalesce(${selectNewestVisitDate()}, ${horses.addedOn})`), horses.name)
     .limit(RECENT_HORSE_COUNT);
   return rows.map(({ id }) => id);
 }

@@ -3,6 +3,7 @@ import type { UploadRejectionCode } from '@/domain/photos/photos';
 import type { Photo } from '@/domain/records';
 import { isLive } from '@/storage/conditions';
 import type { Database } from '@/storage/database';
+import { prepareQuery } from '@/storage/prepared-query';
 import { photoUploads } from '@/storage/schema/photo-uploads';
 import { photos } from '@/storage/schema/records';
 import { syncOps } from '@/storage/schema/sync';
@@ -25,34 +26,40 @@ export interface RejectedUpload {
 const isPhotoOp = eq(syncOps.entity, 'photo');
 const isSendable = isNull(photoUploads.rejectionCode);
 
-export function listPhotoUploads(db: Database): Promise<PhotoUpload[]> {
-  return db.select().from(photoUploads).orderBy(photoUploads.photoId);
-}
+export const listPhotoUploads: (db: Database) => Promise<PhotoUpload[]> = prepareQuery((db) =>
+  db.select().from(photoUploads).orderBy(photoUploads.photoId),
+);
 
-/** Lists the live photos whose file the server rejected, oldest first. */
-export async function listRejectedUploads(db: Database): Promise<RejectedUpload[]> {
-  const rows = await db
+const selectRejectedUploads = prepareQuery((db) =>
+  db
     .select({ photo: photos, code: photoUploads.rejectionCode })
     .from(photoUploads)
     .innerJoin(photos, eq(photos.id, photoUploads.photoId))
     .where(and(isNotNull(photoUploads.rejectionCode), isLive(photos)))
-    .orderBy(photoUploads.photoId);
-  return rows as RejectedUpload[];
+    .orderBy(photoUploads.photoId),
+);
+
+/** Lists the live photos whose file the server rejected, oldest first. */
+export async function listRejectedUploads(db: Database): Promise<RejectedUpload[]> {
+  return (await selectRejectedUploads(db)) as RejectedUpload[];
 }
+
+const selectUploadCountWithoutOp = prepareQuery((db) => {
+  const queuedIds = db.select({ id: syncOps.entityId }).from(syncOps).where(isPhotoOp);
+  return db
+    .select({ count: count() })
+    .from(photoUploads)
+    .leftJoin(photos, eq(photos.id, photoUploads.photoId))
+    .where(and(notInArray(photoUploads.photoId, queuedIds), or(isSendable, isLive(photos))));
+});
 
 /**
  * Counts the waiting files whose record has no queued op, and so is not already counted as pending. A rejected file
  * counts until its photo is deleted.
  */
 export async function countUploadsWithoutOp(db: Database): Promise<number> {
-  const queuedIds = db.select({ id: syncOps.entityId }).from(syncOps).where(isPhotoOp);
-  const row = await db
-    .select({ count: count() })
-    .from(photoUploads)
-    .leftJoin(photos, eq(photos.id, photoUploads.photoId))
-    .where(and(notInArray(photoUploads.photoId, queuedIds), or(isSendable, isLive(photos))))
-    .get();
-  return row?.count ?? 0;
+  const [result] = await selectUploadCountWithoutOp(db);
+  return result!.count;
 }
 
 /**

@@ -50,7 +50,7 @@ const selectPendingIds = prepareQuery((db) =>
 );
 
 export async function listPendingIds(db: Database, entity: Entity): Promise<string[]> {
-  const [result] = await selectPendingIds(db, { entity });
+  const [result] = await db.runInPartition(entity, () => selectPendingIds(db, { entity }));
   return result!.ids;
 }
 

@@ -82,5 +82,7 @@ export function listEditableFieldNames(entity: Entity): string[] {
 export type FieldValues = Record<string, unknown>;
 
 export function pickFields(source: object, fieldNames: string[]): FieldValues {
-  return Object.fromEntries(fieldNames.map((fieldName) => [fieldName, (source as FieldValues)[fieldName]]));
+  const fields: FieldValues = {};
+  for (const fieldName of fieldNames) fields[fieldName] = (source as FieldValues)[fieldName];
+  return fields;
 }

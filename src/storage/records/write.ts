@@ -27,6 +27,12 @@ function getNextUpdatedAt(now: Instant, previous: RecordMetadata | undefined): I
   return previous && previous.updatedAt >= now ? toInstant(Date.parse(previous.updatedAt) + 1) : now;
 }
 
+function hasSameFields(record: object, fields: FieldValues): boolean {
+  return Object.keys(fields).every(
+    (fieldName) => JSON.stringify((record as FieldValues)[fieldName]) === JSON.stringify(fields[fieldName]),
+  );
+}
+
 async function restoreDeletedParents(transaction: Transaction, entity: Entity, records: object[]): Promise<void> {
   for (const { parent, parentIdColumn } of RELATIONS.filter(({ child }) => child === entity)) {
     const parentIds = records.map((record) => (record as FieldValues)[parentIdColumn.name] as string | null);
@@ -46,25 +52,24 @@ async function writeVersions(transaction: Transaction, entity: Entity, changes: 
   const ops: NewOp[] = [];
   const revivedDeletionIds = new Set<string>();
 
+  // Without a JIT, Object.assign merges several objects faster than spread syntax.
   for (const change of changes) {
     const stored = storedRecords.get(change.id);
-    const fields = pickFields({ ...stored, ...change }, fieldNames);
+    const fields = pickFields(Object.assign({}, stored, change), fieldNames);
     const missingFieldName = fieldNames.find((fieldName) => fields[fieldName] === undefined);
     if (missingFieldName) throw new Error(`${entity} ${change.id} has no value for field ${missingFieldName}`);
-    if (stored && !stored.deleted && JSON.stringify(fields) === JSON.stringify(pickFields(stored, fieldNames)))
-      continue;
+    if (stored && !stored.deleted && hasSameFields(stored, fields)) continue;
 
     const version = { id: change.id, versionId: createId(), updatedAt: getNextUpdatedAt(transaction.now, stored) };
-    const record = { ...getInitialServerFields(entity), ...stored, ...fields, ...version, ...NOT_DELETED };
+    const record = Object.assign({}, stored ?? getInitialServerFields(entity), fields, version, NOT_DELETED);
     records.push(record);
     storedRecords.set(record.id, record);
     if (stored?.deletionId) revivedDeletionIds.add(stored.deletionId);
     ops.push({
       id: version.versionId,
-      entity,
       entityId: change.id,
       op: 'upsert',
-      payload: { ...fields, updatedAt: version.updatedAt },
+      payload: Object.assign(fields, { updatedAt: version.updatedAt }),
       baseVersionId: stored?.versionId ?? null,
       changesDeletion: stored?.deleted ?? false,
     });
@@ -74,7 +79,7 @@ async function writeVersions(transaction: Transaction, entity: Entity, changes: 
   await restoreDeletedParents(transaction, entity, records);
   for (const deletionId of revivedDeletionIds) await reviveDeletionSet(transaction, deletionId);
   await upsertRows(transaction, getEntityTable(entity), records);
-  await queueOps(transaction, ops);
+  await queueOps(transaction, entity, ops);
 }
 
 /**
@@ -116,7 +121,6 @@ export async function deleteRecords(transaction: Transaction, entity: Entity, id
     await transaction.db.update(table).set({ versionId: opId, updatedAt }).where(eq(table.id, stored.id));
     ops.push({
       id: opId,
-      entity,
       entityId: stored.id,
       op: 'delete',
       payload: { updatedAt },
@@ -124,5 +128,5 @@ export async function deleteRecords(transaction: Transaction, entity: Entity, id
       changesDeletion: true,
     });
   }
-  if (ops.length > 0) await queueOps(transaction, ops);
+  if (ops.length > 0) await queueOps(transaction, entity, ops);
 }

@@ -1,6 +1,7 @@
 import { and, desc, eq, isNull, max } from 'drizzle-orm';
 import type { Database } from '@/storage/database';
 import { listRejectedUploads, type RejectedUpload } from '@/storage/photos/photo-uploads';
+import { prepareQuery } from '@/storage/prepared-query';
 import { listRejectedOps } from '@/storage/queue/rejected-ops';
 import type { RecordKey } from '@/storage/records/entities';
 import { updateRecords } from '@/storage/records/write';
@@ -59,8 +60,10 @@ export async function listRejectedChanges(db: Database): Promise<FlaggedChange[]
   return attachSubjects(db, [...new Map(changes.map((change) => [change.entityId, change])).values()]);
 }
 
+const selectNotices = prepareQuery((db) => db.select().from(syncNotices).orderBy(desc(syncNotices.createdAt)));
+
 export async function listNotices(db: Database): Promise<FlaggedChange[]> {
-  return attachSubjects(db, await db.select().from(syncNotices).orderBy(desc(syncNotices.createdAt)));
+  return attachSubjects(db, await selectNotices(db));
 }
 
 export async function dismissNotice({ db }: Transaction, { entity, entityId }: RecordKey): Promise<void> {

@@ -1,4 +1,4 @@
-import { and, eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
+import { and, eq, sql, type SQL } from 'drizzle-orm';
 import { groupBy } from '@/domain/collections';
 import type { CalendarDate } from '@/domain/dates';
 import type { Photo, Shoe } from '@/domain/records';
@@ -13,7 +13,7 @@ import { isLive, isOneOf } from '@/storage/conditions';
 import type { Database } from '@/storage/database';
 import { buildJsonObject, selectJson } from '@/storage/json-rows';
 import { photos, visits } from '@/storage/schema/records';
-import { isVisitOfHorse, listVisitPhotos, NEWEST_VISIT_FIRST } from './visits';
+import { isVisitOfHorse, listVisitPhotos, NEWEST_VISIT_FIRST, visitObject } from './visits';
 
 function selectFromPreviousVisit<Value>(column: 'date' | 'shoesUsed', condition: SQL): SQL<Value> {
   return sql`(
@@ -26,7 +26,7 @@ function selectFromPreviousVisit<Value>(column: 'date' | 'shoesUsed', condition:
 const previousShoes = selectFromPreviousVisit('shoesUsed', sql`earlier.shoesUsed <> '[]'`);
 
 const entryObject = buildJsonObject({
-  visit: buildJsonObject(getTableColumns(visits)),
+  visit: visitObject,
   previousVisitDate: selectFromPreviousVisit<CalendarDate | null>('date', sql`true`),
   // A visit with no shoes skips the subquery, which would read the whole history of a barefoot horse.
   previousShoes: sql<Shoe[]>`json(iif(${visits.shoesUsed} = '[]', '[]', coalesce(${previousShoes}, '[]')))`,

@@ -6,13 +6,15 @@ import type { VisitSummary } from '@/domain/visits/visit-timeline';
 import { NO_WORK } from '@/domain/visits/visit-work';
 import { isLive, isOneOf } from '@/storage/conditions';
 import type { Database } from '@/storage/database';
-import { aggregateJsonArray, buildJsonObject, prerenderSql } from '@/storage/json-rows';
+import { aggregateJsonArray, buildJsonObject, prerenderSql, selectJson } from '@/storage/json-rows';
 import { prepareQuery } from '@/storage/prepared-query';
 import type { RecordInput } from '@/storage/records/write';
 import { horses, photos, visits } from '@/storage/schema/records';
 
 /** Ids are time-ordered, so they order the visits of one date. */
 export const NEWEST_VISIT_FIRST = [desc(visits.date), desc(visits.id)];
+
+export const visitObject: SQL<Visit> = buildJsonObject(getTableColumns(visits));
 
 /** Matches the visits that a due date can count from. */
 export const movesDueDate: SQL = sql`${visits.keepsDueDate} = 0`;
@@ -37,12 +39,12 @@ export function listVisitSummaries(db: Database, horseId: string): Promise<Visit
     .orderBy(...NEWEST_VISIT_FIRST);
 }
 
-export function listVisitsOnDate(db: Database, horseId: string, date: CalendarDate): Promise<Visit[]> {
-  return db
-    .select()
+export async function listVisitsOnDate(db: Database, horseId: string, date: CalendarDate): Promise<Visit[]> {
+  const [result] = await db
+    .select({ visits: aggregateJsonArray(visitObject, desc(visits.id)) })
     .from(visits)
-    .where(and(isVisitOfHorse(horseId), eq(visits.date, date)))
-    .orderBy(...NEWEST_VISIT_FIRST);
+    .where(and(isVisitOfHorse(horseId), eq(visits.date, date)));
+  return result!.visits;
 }
 
 export async function findNewestVisit(
@@ -50,14 +52,14 @@ export async function findNewestVisit(
   horseId: string,
   condition: SQL | undefined,
 ): Promise<Visit | null> {
-  const visit = await db
-    .select()
+  const row = await db
+    .select({ visit: selectJson(visitObject) })
     .from(visits)
     .where(and(isVisitOfHorse(horseId), condition))
     .orderBy(...NEWEST_VISIT_FIRST)
     .limit(1)
     .get();
-  return visit ?? null;
+  return row?.visit ?? null;
 }
 
 /** Returns the visit that the horse's due date counts from, leaving out the visit `excludedVisitId`. */
