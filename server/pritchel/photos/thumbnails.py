@@ -29,16 +29,17 @@ def create_thumbnail(content: bytes) -> bytes:
     if image.width * image.height > MAX_PIXEL_COUNT:
         raise _build_pixel_limit_error()
 
+    # `Image.thumbnail` rounds the short edge of a very narrow image to 0 pixels, which JPEG cannot encode.
+    scale = min(1, THUMBNAIL_EDGE_PIXELS / max(image.size))
+    thumbnail_size = (max(1, round(image.width * scale)), max(1, round(image.height * scale)))
     try:
         # The decoder reads the whole stream, but at a reduced scale.
-        image.draft("RGB", (THUMBNAIL_EDGE_PIXELS, THUMBNAIL_EDGE_PIXELS))
+        image.draft("RGB", thumbnail_size)
         image.load()
     except OSError as error:
         raise ApiError(422, "damaged_jpeg", "The JPEG data is truncated or corrupt.") from error
 
-    # `Image.thumbnail` rounds the short edge of a very narrow image to 0 pixels, which JPEG cannot encode.
-    scale = min(1, THUMBNAIL_EDGE_PIXELS / max(image.size))
-    thumbnail = image.resize((max(1, round(image.width * scale)), max(1, round(image.height * scale))))
+    thumbnail = image.resize(thumbnail_size)
     # Pillow raises many unrelated exception types for malformed EXIF data, which does not make the photo unusable.
     with suppress(Exception):
         ImageOps.exif_transpose(thumbnail, in_place=True)
