@@ -10,7 +10,7 @@ from sqlalchemy.orm import Session
 
 from pritchel.auth.accounts import find_farrier_by_email
 from pritchel.auth.models import Farrier
-from pritchel.dependencies import Context, DatabaseSession, Now
+from pritchel.dependencies import Context, Now
 from pritchel.errors import ApiError
 from pritchel.schemas import Instant, Schema
 from pritchel.sync.changes import lock_owner, update_account_fields
@@ -40,9 +40,11 @@ def get_farrier(session: Session, email: str) -> Farrier:
 
 
 @router.post("/entitlement")
-def set_entitlement(body: EntitlementRequest, session: DatabaseSession, now: Now) -> SettingsRecord:
-    farrier = update_account_fields(session, get_farrier(session, body.email).id, **body.model_dump(exclude={"email"}))
-    return build_settings_record(farrier, now)
+def set_entitlement(body: EntitlementRequest, context: Context, now: Now) -> SettingsRecord:
+    with context.database.begin() as session:
+        farrier_id = get_farrier(session, body.email).id
+        farrier = update_account_fields(session, farrier_id, **body.model_dump(exclude={"email"}))
+        return build_settings_record(farrier, now)
 
 
 @router.post("/purge", status_code=204)

@@ -1,6 +1,5 @@
 """Wires the feature routers and the middleware into an application."""
 
-import asyncio
 from collections.abc import AsyncIterator
 from contextlib import asynccontextmanager
 
@@ -14,7 +13,6 @@ from pritchel.auth.router import router as auth_router
 from pritchel.billing.router import router as billing_router
 from pritchel.body_limit import BodyLimitMiddleware
 from pritchel.context import Adapters, create_context
-from pritchel.dependencies import MAX_REQUEST_TRANSACTIONS
 from pritchel.errors import ErrorResponse, install_error_handlers
 from pritchel.exports.router import router as exports_router
 from pritchel.imports.router import router as imports_router
@@ -64,7 +62,6 @@ def create_app(settings: Settings, adapters: Adapters) -> FastAPI:
     )
     app.state.context = context
     app.state.notification_relay = notification_relay
-    app.state.transaction_semaphore = asyncio.Semaphore(MAX_REQUEST_TRANSACTIONS)
     install_error_handlers(app)
     app.add_middleware(BodyLimitMiddleware)
     app.add_middleware(GZipMiddleware, compresslevel=1)

@@ -3,7 +3,7 @@ from typing import Literal
 from fastapi import APIRouter
 
 from pritchel.database import has_pending_migrations
-from pritchel.dependencies import DatabaseSession
+from pritchel.dependencies import Context
 from pritchel.errors import ApiError
 from pritchel.schemas import Schema
 
@@ -21,8 +21,9 @@ async def check_health() -> HealthResponse:
 
 
 @router.get("/ready")
-def check_readiness(session: DatabaseSession) -> HealthResponse:
+def check_readiness(context: Context) -> HealthResponse:
     """Readiness: the database answers and is migrated. Otherwise 503."""
-    if has_pending_migrations(session):
-        raise ApiError(503, "migrations_pending", "The database schema is out of date; run `pritchel migrate`.")
+    with context.database.begin() as session:
+        if has_pending_migrations(session):
+            raise ApiError(503, "migrations_pending", "The database schema is out of date; run `pritchel migrate`.")
     return HealthResponse()

@@ -8,7 +8,7 @@ import { getLatestOpSequence } from '@/storage/queue/read-queue';
 import { purgeExpiredTombstones } from '@/storage/replica/purge-tombstones';
 import { syncOps } from '@/storage/schema/sync';
 import type { Store } from '@/storage/store';
-import { createLiveUpdates } from './live-updates';
+import { createLiveUpdates, type Signal } from './live-updates';
 import { synchronize } from './synchronize';
 import { createTaskRunner } from './task-runner';
 
@@ -43,16 +43,17 @@ interface SyncEngineDependencies {
 export function createSyncEngine({ device, store, api, token }: SyncEngineDependencies): SyncEngine {
   const activity = createStore<SyncActivity>(() => ({ isRunning: false, outcome: null, pullProgress: 0 }));
   const runner = createTaskRunner(runSync);
-  const liveUpdates = createLiveUpdates(device.network, token, runner.schedule);
+  const liveUpdates = createLiveUpdates(device.network, token, (signal) => void handleSignal(signal));
   let unsubscribers: (() => void)[] = [];
   let latestOpSequence = 0;
+  let pulledChangeSequence: number | undefined;
   let hasPurgedTombstones = false;
 
   async function runSync(): Promise<void> {
     activity.setState({ isRunning: true });
     try {
       if (!device.connectivity.isOnline()) throw new ConnectionError('device is offline');
-      await synchronize(store, api, (pullProgress) => activity.setState({ pullProgress }));
+      pulledChangeSequence = await synchronize(store, api, (pullProgress) => activity.setState({ pullProgress }));
       if (!hasPurgedTombstones) await store.write(purgeExpiredTombstones);
       hasPurgedTombstones = true;
       activity.setState({ isRunning: false, outcome: 'succeeded' });
@@ -68,6 +69,12 @@ export function createSyncEngine({ device, store, api, token }: SyncEngineDepend
     if (opSequence <= latestOpSequence) return;
     latestOpSequence = opSequence;
     await runner.run();
+  }
+
+  /** The server also signals this device's own pushes, which the run that made them has already pulled. */
+  async function handleSignal({ changeSequence }: Signal): Promise<void> {
+    await runner.waitForRuns();
+    if (changeSequence !== pulledChangeSequence) runner.schedule();
   }
 
   function handleCommit(tableNames: ReadonlySet<string>): void {

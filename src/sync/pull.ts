@@ -35,7 +35,7 @@ export function storePage(store: Store, response: PullResponse): Promise<void> {
   return store.write((transaction) => applyPulledPage(transaction, toPulledPage(response)));
 }
 
-async function pullPages(store: Store, api: Api, onProgress: ProgressListener): Promise<void> {
+async function pullPages(store: Store, api: Api, onProgress: ProgressListener): Promise<number> {
   const { cursor } = await store.read(getPullState);
   let response = await fetchPage(store, api, cursor);
   while (response.hasMore) {
@@ -45,12 +45,16 @@ async function pullPages(store: Store, api: Api, onProgress: ProgressListener): 
   }
   await storePage(store, response);
   onProgress(response.progress);
+  return response.changeSequence;
 }
 
-/** Stores every change after the saved cursor, starting again from the first page if the cursor has expired. */
-export async function pullChanges(store: Store, api: Api, onProgress: ProgressListener): Promise<void> {
+/**
+ * Stores every change after the saved cursor, starting again from the first page if the cursor has expired.
+ * Returns the server's change sequence that the store has reached.
+ */
+export async function pullChanges(store: Store, api: Api, onProgress: ProgressListener): Promise<number> {
   try {
-    await pullPages(store, api, onProgress);
+    return await pullPages(store, api, onProgress);
   } catch (error) {
     const wasRestored = hasErrorCode(error, 'database_restored');
     if (!wasRestored && !hasErrorCode(error, 'cursor_expired')) throw error;
@@ -58,6 +62,6 @@ export async function pullChanges(store: Store, api: Api, onProgress: ProgressLi
       if (wasRestored) await resendRecentChanges(transaction);
       await beginFullResync(transaction);
     });
-    await pullPages(store, api, onProgress);
+    return pullPages(store, api, onProgress);
   }
 }

@@ -6,6 +6,8 @@ export interface TaskRunner {
   run(): Promise<void>;
   /** Like `run`, for callers that leave a failure to the retry timer. */
   schedule(): void;
+  /** Resolves once the runs requested before this call have ended, whatever their outcome. */
+  waitForRuns(): Promise<unknown>;
   /** Cancels the retry timer and prevents further runs. */
   stop(): void;
 }
@@ -48,5 +50,5 @@ export function createTaskRunner(task: () => Promise<void>): TaskRunner {
     clearTimeout(retryTimer);
   }
 
-  return { run, schedule, stop };
+  return { run, schedule, waitForRuns: () => latestRun, stop };
 }

@@ -123,6 +123,7 @@ export function createInMemorySyncServer(farrier: Settings, clock: Clock) {
     return {
       changes,
       cursor: String(cursor),
+      changeSequence: cursor,
       hasMore: cursor < lastSequence,
       progress: cursor / lastSequence,
       serverTime: getNow(),

@@ -5,6 +5,7 @@ They return detached, read-only rows. To change the account, load it with `pritc
 
 from ipaddress import IPv6Address, IPv6Network
 from typing import Annotated
+from uuid import UUID
 
 from fastapi import Depends, Request
 from fastapi.security import HTTPAuthorizationCredentials, HTTPBearer
@@ -14,6 +15,7 @@ from pritchel.auth.sessions import authenticate_token
 from pritchel.dependencies import Context, Now
 from pritchel.entitlement import is_entitled
 from pritchel.errors import ApiError, build_unauthenticated_error
+from pritchel.sync.changes import load_owner
 
 BearerCredentials = Annotated[HTTPAuthorizationCredentials | None, Depends(HTTPBearer(auto_error=False))]
 
@@ -28,8 +30,16 @@ def get_auth_session(context: Context, credentials: BearerCredentials) -> AuthSe
 CurrentAuthSession = Annotated[AuthSession, Depends(get_auth_session)]
 
 
-async def get_current_farrier(auth_session: CurrentAuthSession) -> Farrier:
-    return auth_session.farrier
+async def get_current_farrier_id(auth_session: CurrentAuthSession) -> UUID:
+    return auth_session.farrier_id
+
+
+CurrentFarrierId = Annotated[UUID, Depends(get_current_farrier_id)]
+
+
+def get_current_farrier(farrier_id: CurrentFarrierId, context: Context) -> Farrier:
+    with context.database.begin() as session:
+        return load_owner(session, farrier_id)
 
 
 CurrentFarrier = Annotated[Farrier, Depends(get_current_farrier)]

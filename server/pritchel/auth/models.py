@@ -40,8 +40,6 @@ class AuthSession(Base):
     created_at: Mapped[datetime]
     last_used_at: Mapped[datetime]
 
-    farrier: Mapped[Farrier] = relationship(lazy="joined", innerjoin=True)
-
 
 class SignInCode(Base):
     """The newest emailed code of an account."""

@@ -4,7 +4,7 @@ from fastapi import APIRouter, BackgroundTasks
 from fastapi.concurrency import run_in_threadpool
 
 from pritchel.auth import accounts, codes
-from pritchel.auth.dependencies import ClientIp, CurrentAuthSession
+from pritchel.auth.dependencies import ClientIp, CurrentAuthSession, CurrentFarrier
 from pritchel.auth.hashing import hash_password, verify_password
 from pritchel.auth.identity import confirm_identity
 from pritchel.auth.models import AuthSession
@@ -24,7 +24,7 @@ from pritchel.auth.schemas import (
 )
 from pritchel.auth.sessions import revoke_sessions
 from pritchel.context import run_in_transaction
-from pritchel.dependencies import Context, DatabaseSession
+from pritchel.dependencies import Context
 from pritchel.errors import ApiError
 
 router = APIRouter(tags=["auth"])
@@ -74,16 +74,19 @@ def verify_code(body: VerifyCodeRequest, context: Context, client_ip: ClientIp) 
 
 
 @router.post("/auth/logout", status_code=204)
-def log_out(auth_session: CurrentAuthSession, session: DatabaseSession) -> None:
-    revoke_sessions(session, auth_session.farrier_id, AuthSession.id == auth_session.id)
+def log_out(auth_session: CurrentAuthSession, context: Context) -> None:
+    with context.database.begin() as session:
+        revoke_sessions(session, auth_session.farrier_id, AuthSession.id == auth_session.id)
 
 
 @router.put("/account/password", status_code=204)
-async def change_password(body: ChangePasswordRequest, auth_session: CurrentAuthSession, context: Context) -> None:
+async def change_password(
+    body: ChangePasswordRequest, auth_session: CurrentAuthSession, farrier: CurrentFarrier, context: Context
+) -> None:
     """Set the password and revoke the other sessions.
 
     `currentPassword` may be null if the account has none, or for 15 minutes after signing in with a code.
     """
-    await confirm_identity(context, auth_session, body.current_password)
+    await confirm_identity(context, auth_session, farrier, body.current_password)
     password_hash = await hash_password(context.settings, body.new_password)
     await run_in_transaction(context, lambda session: accounts.replace_password(session, auth_session, password_hash))

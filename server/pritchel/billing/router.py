@@ -7,7 +7,7 @@ import structlog
 from fastapi import APIRouter
 from pydantic import StringConstraints
 
-from pritchel.auth.dependencies import CurrentFarrier
+from pritchel.auth.dependencies import CurrentFarrierId
 from pritchel.auth.rate_limits import RateLimit, enforce_rate_limits
 from pritchel.billing.receipts import InvalidReceiptError, Store, StoreUnavailableError
 from pritchel.billing.service import apply_app_store_notification, redeem_receipt
@@ -46,17 +46,19 @@ def _convert_store_errors() -> Iterator[None]:
 
 
 @router.post("/billing/verify")
-def verify_receipt(body: VerifyReceiptRequest, farrier: CurrentFarrier, context: Context, now: Now) -> SettingsRecord:
+def verify_receipt(
+    body: VerifyReceiptRequest, farrier_id: CurrentFarrierId, context: Context, now: Now
+) -> SettingsRecord:
     """Verify an App Store signed transaction or a Google Play purchase token, and set the entitlement."""
-    enforce_rate_limits(context, RateLimit(f"receipt:{farrier.id}", MAX_VERIFICATIONS_PER_HOUR, timedelta(hours=1)))
+    enforce_rate_limits(context, RateLimit(f"receipt:{farrier_id}", MAX_VERIFICATIONS_PER_HOUR, timedelta(hours=1)))
     with _convert_store_errors():
-        recorded = redeem_receipt(context, body.store, body.token, farrier.id)
+        recorded = redeem_receipt(context, body.store, body.token, farrier_id)
     if not recorded.is_current:
         raise ApiError(422, "receipt_expired", "The receipt's period has ended or was refunded.")
-    if recorded.owner_id != farrier.id:
+    if recorded.owner_id != farrier_id:
         raise ApiError(409, "receipt_in_use", "The subscription belongs to another account.")
     with context.database.begin() as session:
-        return build_settings_record(lock_owner(session, farrier.id), now)
+        return build_settings_record(lock_owner(session, farrier_id), now)
 
 
 @router.post("/billing/app-store/notifications")

@@ -4,8 +4,8 @@ from anyio import CapacityLimiter, to_thread
 from fastapi import APIRouter
 from fastapi.responses import StreamingResponse
 
-from pritchel.auth.dependencies import CurrentFarrier
-from pritchel.dependencies import Context, DatabaseSession
+from pritchel.auth.dependencies import CurrentFarrier, CurrentFarrierId
+from pritchel.dependencies import Context
 from pritchel.exports.archive import stream_archive, write_snapshot
 from pritchel.exports.summary import ExportSummary, summarize_export
 
@@ -18,8 +18,9 @@ _snapshot_limiter = CapacityLimiter(2)
 
 
 @router.get("/summary")
-def get_export_summary(farrier: CurrentFarrier, session: DatabaseSession, context: Context) -> ExportSummary:
-    return summarize_export(session, context.photo_store, farrier.id)
+def get_export_summary(farrier_id: CurrentFarrierId, context: Context) -> ExportSummary:
+    with context.database.begin() as session:
+        return summarize_export(session, context.photo_store, farrier_id)
 
 
 @router.get("/archive", response_class=StreamingResponse, responses={200: {"content": {"application/zip": {}}}})

@@ -3,7 +3,7 @@ from uuid import UUID
 from anyio import CapacityLimiter, to_thread
 from fastapi import APIRouter, Response, UploadFile
 
-from pritchel.auth.dependencies import CurrentFarrier
+from pritchel.auth.dependencies import CurrentFarrierId
 from pritchel.body_limit import limit_body_size
 from pritchel.context import run_in_transaction
 from pritchel.dependencies import Context
@@ -25,7 +25,7 @@ _decode_limiter = CapacityLimiter(2)
 @router.put("/{photo_id}/original")
 @limit_body_size(MAX_FILE_BYTES + MAX_MULTIPART_OVERHEAD_BYTES)
 async def upload_original(
-    photo_id: UUID, file: UploadFile, farrier: CurrentFarrier, context: Context
+    photo_id: UUID, file: UploadFile, farrier_id: CurrentFarrierId, context: Context
 ) -> UploadResponse:
     """Needs no entitlement: sync accepted the photo's record, so the work was done while entitled."""
     original = await file.read()
@@ -35,15 +35,15 @@ async def upload_original(
     remote_path = await run_in_transaction(
         context,
         lambda session: save_original(
-            session, context.photo_store, farrier.id, photo_id, original=original, thumbnail=thumbnail
+            session, context.photo_store, farrier_id, photo_id, original=original, thumbnail=thumbnail
         ),
     )
     return UploadResponse(remote_path=remote_path)
 
 
 @router.get("/{photo_id}", response_class=Response, responses={200: {"content": {"image/jpeg": {}}}})
-def get_photo(photo_id: UUID, farrier: CurrentFarrier, context: Context, size: PhotoSize = "original") -> Response:
-    content = context.photo_store.read(farrier.id, photo_id, size)
+def get_photo(photo_id: UUID, farrier_id: CurrentFarrierId, context: Context, size: PhotoSize = "original") -> Response:
+    content = context.photo_store.read(farrier_id, photo_id, size)
     if content is None:
         raise build_not_found_error(photo_id)
     return Response(content, media_type="image/jpeg", headers=CACHE_HEADERS)

@@ -3,7 +3,7 @@
 from typing import TypeVar
 from uuid import UUID
 
-from sqlalchemy import select
+from sqlalchemy import bindparam, select
 from sqlalchemy.orm import Session
 
 from pritchel.auth.models import Farrier
@@ -13,25 +13,33 @@ from pritchel.sync.models import SyncedModel
 
 ModelT = TypeVar("ModelT", bound=SyncedModel)
 
+_OWNER_QUERY = select(Farrier).where(Farrier.id == bindparam("owner_id")).execution_options(populate_existing=True)
+_OWNER_LOCK_QUERY = select(Farrier.id).where(Farrier.id == bindparam("owner_id")).with_for_update(key_share=True)
+
+
+def load_owner(session: Session, owner_id: UUID) -> Farrier:
+    """Return the owner's current row, with its settings. Raise 401 if the account was deleted."""
+    farrier = session.scalar(_OWNER_QUERY, {"owner_id": owner_id})
+    if farrier is None:
+        raise build_unauthenticated_error()
+    return farrier
+
 
 def lock_owner(session: Session, owner_id: UUID) -> Farrier:
-    """Lock the owner's row until the transaction ends, and return it. Raise 401 if the account was deleted.
+    """Lock the owner's row until the transaction ends, and return it.
 
     Every writer of an owner's records takes this lock first, so that change sequence order is commit order.
     """
     # Lock and read are separate statements: a statement that waits for the lock sees joined rows as they were before.
-    session.execute(select(Farrier.id).where(Farrier.id == owner_id).with_for_update(key_share=True))
-    farrier = session.scalar(select(Farrier).where(Farrier.id == owner_id).execution_options(populate_existing=True))
-    if farrier is None:
-        raise build_unauthenticated_error()
-    return farrier
+    session.execute(_OWNER_LOCK_QUERY, {"owner_id": owner_id})
+    return load_owner(session, owner_id)
 
 
 def allocate_change_sequences(session: Session, locked_farrier: Farrier, count: int) -> range:
     """Reserve `count` change sequence numbers, and notify the owner's devices on commit."""
     first_sequence = locked_farrier.last_change_sequence + 1
     locked_farrier.last_change_sequence += count
-    notify_records_changed(session, locked_farrier.id)
+    notify_records_changed(session, locked_farrier.id, locked_farrier.last_change_sequence)
     return range(first_sequence, first_sequence + count)
 
 

@@ -61,11 +61,11 @@ async def _send_signals_while_authenticated(websocket: WebSocket, context: AppCo
         return
 
     relay: NotificationRelay = websocket.app.state.notification_relay
-    with relay.subscribe(str(auth_session.farrier_id)) as subscription:
+    with relay.subscribe(auth_session.farrier_id) as subscription:
         subscription.notify_all_channels()
         while True:
             channels = await subscription.wait_for_channels()
             if SESSIONS_REVOKED_CHANNEL in channels and not await run_in_threadpool(authenticate_token, context, token):
                 return
             if RECORDS_CHANGED_CHANNEL in channels:
-                await websocket.send_json({"type": "pull"})
+                await websocket.send_json({"type": "pull", "changeSequence": channels[RECORDS_CHANGED_CHANNEL]})

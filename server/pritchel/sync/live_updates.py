@@ -5,13 +5,14 @@ from collections import defaultdict
 from collections.abc import AsyncIterator, Iterator
 from contextlib import asynccontextmanager, contextmanager, suppress
 from dataclasses import dataclass, field
+from uuid import UUID
 
 import psycopg
 import structlog
 from sqlalchemy import Engine
 
 from pritchel.database import CONNECTION_OPTIONS
-from pritchel.notifications import RECORDS_CHANGED_CHANNEL, SESSIONS_REVOKED_CHANNEL
+from pritchel.notifications import RECORDS_CHANGED_CHANNEL, SESSIONS_REVOKED_CHANNEL, NotificationPayload
 
 RECONNECT_DELAY_SECONDS = 0.5
 
@@ -22,28 +23,30 @@ logger = structlog.get_logger()
 class Subscription:
     """The notifications that one WebSocket has yet to handle. Repeats coalesce, so a slow device costs no memory."""
 
-    _channels: set[str] = field(default_factory=set)
+    _sequences_by_channel: dict[str, int | None] = field(default_factory=dict)
     _has_channels: asyncio.Event = field(default_factory=asyncio.Event)
 
-    def notify(self, *channels: str) -> None:
-        self._channels.update(channels)
+    def notify(self, channel: str, change_sequence: int | None = None) -> None:
+        self._sequences_by_channel[channel] = change_sequence
         self._has_channels.set()
 
     def notify_all_channels(self) -> None:
         """Use after a period in which notifications may have been missed."""
-        self.notify(RECORDS_CHANGED_CHANNEL, SESSIONS_REVOKED_CHANNEL)
+        self.notify(RECORDS_CHANGED_CHANNEL)
+        self.notify(SESSIONS_REVOKED_CHANNEL)
 
-    async def wait_for_channels(self) -> set[str]:
+    async def wait_for_channels(self) -> dict[str, int | None]:
+        """Return the channels notified since the last call, each with its latest change sequence."""
         await self._has_channels.wait()
         self._has_channels.clear()
-        channels, self._channels = self._channels, set()
-        return channels
+        sequences_by_channel, self._sequences_by_channel = self._sequences_by_channel, {}
+        return sequences_by_channel
 
 
 class NotificationRelay:
     def __init__(self, engine: Engine) -> None:
         self._connection_options = {**engine.dialect.create_connect_args(engine.url)[1], **CONNECTION_OPTIONS}
-        self._subscriptions_by_owner: dict[str, set[Subscription]] = defaultdict(set)
+        self._subscriptions_by_owner: dict[UUID, set[Subscription]] = defaultdict(set)
         self._has_attempted_connection = asyncio.Event()
         self._has_logged_outage = False
 
@@ -60,7 +63,7 @@ class NotificationRelay:
                 await task
 
     @contextmanager
-    def subscribe(self, owner_id: str) -> Iterator[Subscription]:
+    def subscribe(self, owner_id: UUID) -> Iterator[Subscription]:
         subscription = Subscription()
         subscriptions = self._subscriptions_by_owner[owner_id]
         subscriptions.add(subscription)
@@ -91,5 +94,6 @@ class NotificationRelay:
                 for subscription in subscriptions:
                     subscription.notify_all_channels()
             async for notification in connection.notifies():
-                for subscription in self._subscriptions_by_owner.get(notification.payload, ()):
-                    subscription.notify(notification.channel)
+                payload = NotificationPayload.model_validate_json(notification.payload)
+                for subscription in self._subscriptions_by_owner.get(payload.owner_id, ()):
+                    subscription.notify(notification.channel, payload.change_sequence)

@@ -12,7 +12,7 @@ from sqlalchemy import Table
 from sqlalchemy.orm import Session
 
 from pritchel.auth.models import Farrier
-from pritchel.database import upsert_rows
+from pritchel.database import disable_sorts, upsert_rows
 from pritchel.entitlement import was_entitled_offline
 from pritchel.sync.changes import lock_owner
 from pritchel.sync.conflicts import store_conflicts
@@ -32,6 +32,7 @@ SETTLED_OPS = cast(Table, SettledOp.__table__)
 def push_ops(session: Session, owner_id: UUID, ops: Sequence[PushOp | MalformedOp], now: datetime) -> list[PushResult]:
     """Apply `ops` in order and return one result for each."""
     farrier = lock_owner(session, owner_id)
+    disable_sorts(session)
     well_formed_ops = [op for op in ops if isinstance(op, PushOp)]
     cache = RecordCache(session, farrier)
     _prefetch_rows(cache, well_formed_ops)

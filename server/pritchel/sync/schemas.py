@@ -77,6 +77,7 @@ class Changes(Schema):
 
 class PullPosition(Schema):
     cursor: str
+    change_sequence: int = Field(description="A live signal with this value announces nothing after `cursor`.")
     has_more: bool
     progress: float = Field(ge=0, le=1)
     server_time: Instant

@@ -1,7 +1,9 @@
+from uuid import UUID
+
 import pytest
 from defusedxml.ElementTree import fromstring
 
-from pritchel.auth.sessions import authenticate_token
+from pritchel.auth.dependencies import get_current_farrier
 from pritchel.exports.archive import stream_archive, write_snapshot
 from tests.support.exports import download_archive, pick_values, read_table
 from tests.support.photos import build_image, upload_original
@@ -86,7 +88,7 @@ def test_the_summary_counts_a_photo_that_is_not_uploaded(farrier):
 
 def test_streaming_holds_no_database_connection(farrier, context):
     add_photo(farrier)
-    snapshot = write_snapshot(context, authenticate_token(context, farrier.token).farrier, includes_photos=True)
+    snapshot = write_snapshot(context, get_current_farrier(UUID(farrier.id), context), includes_photos=True)
     chunks = stream_archive(snapshot, context.photo_store)
     assert next(chunks).startswith(b"PK")
     assert context.engine.pool.checkedout() == 0

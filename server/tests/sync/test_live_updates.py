@@ -12,7 +12,7 @@ from pritchel.clock import SystemClock
 from tests.support.device import log_in
 from tests.support.processes import TIMEOUT_SECONDS, run_api_process
 
-PULL_SIGNAL = {"type": "pull"}
+UNCONDITIONAL_SIGNAL = {"type": "pull", "changeSequence": None}
 
 
 @pytest.fixture
@@ -30,12 +30,16 @@ def live_url(database_url):
 def open_live_socket(live_url, device):
     with connect(live_url, proxy=None) as websocket:
         websocket.send(json.dumps({"token": device.token}))
-        assert receive_message(websocket) == PULL_SIGNAL
+        assert receive_message(websocket) == UNCONDITIONAL_SIGNAL
         yield websocket
 
 
 def receive_message(websocket):
     return json.loads(websocket.recv(TIMEOUT_SECONDS))
+
+
+def build_latest_signal(device):
+    return {"type": "pull", "changeSequence": device.pull()["changeSequence"]}
 
 
 def receive_close_code(websocket):
@@ -48,7 +52,7 @@ def test_push_to_another_process_signals_a_pull(live_url, farrier):
     with open_live_socket(live_url, farrier) as websocket:
         farrier.create("client")
 
-        assert receive_message(websocket) == PULL_SIGNAL
+        assert receive_message(websocket) == build_latest_signal(farrier)
 
 
 def test_logout_closes_the_socket(live_url, farrier):
@@ -63,7 +67,7 @@ def test_logout_on_another_device_leaves_the_socket_open(live_url, api, clock, f
         log_in(api, clock, farrier.email).request("POST", "/auth/logout")
         farrier.create("client")
 
-        assert receive_message(websocket) == PULL_SIGNAL
+        assert receive_message(websocket) == build_latest_signal(farrier)
 
 
 def test_push_by_another_account_sends_no_signal(live_url, farrier, other_farrier):
@@ -95,4 +99,7 @@ def test_signals_resume_after_the_database_drops_every_connection(live_url, farr
         signal_after_reconnect = receive_message(websocket)
         farrier.create("client")
 
-        assert [signal_after_reconnect, receive_message(websocket)] == [PULL_SIGNAL, PULL_SIGNAL]
+        assert [signal_after_reconnect, receive_message(websocket)] == [
+            UNCONDITIONAL_SIGNAL,
+            build_latest_signal(farrier),
+        ]
