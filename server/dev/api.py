@@ -11,7 +11,7 @@ from dev import accounts, clock, mail, sms
 from dev.environment import load_dev_environment
 from pritchel.app import create_app
 from pritchel.logs import configure_logging
-from pritchel.server import run_server
+from pritchel.server import freeze_startup_objects, run_server
 
 LOOPBACK_ORIGIN_PATTERN = r"http://(127\.0\.0\.1|localhost|\[::1\])(:[0-9]+)?"
 
@@ -39,6 +39,7 @@ def create_dev_app() -> FastAPI:
         allow_headers=["*"],
         expose_headers=["*"],
     )
+    freeze_startup_objects()
     return app
 
 

@@ -11,6 +11,7 @@ from pritchel.logs import configure_logging
 from pritchel.mail import SmtpMailSender
 from pritchel.photos.store import check_directory_is_writable
 from pritchel.reminders.gateway import create_sms_sender
+from pritchel.server import freeze_startup_objects
 from pritchel.settings import Settings, SmtpSettings, load_settings
 
 
@@ -31,7 +32,9 @@ def create_production_context() -> AppContext:
 
 def create_production_app() -> FastAPI:
     configure_logging()
-    return create_app(_load_production_settings(), create_production_adapters())
+    app = create_app(_load_production_settings(), create_production_adapters())
+    freeze_startup_objects()
+    return app
 
 
 def _load_production_settings() -> Settings:

@@ -1,3 +1,5 @@
+import gc
+
 import uvicorn
 
 GRACEFUL_SHUTDOWN_SECONDS = 20
@@ -7,6 +9,11 @@ MAX_WEBSOCKET_MESSAGE_BYTES = 4096
 # A worker process answers no health check while it imports the application. On a busy machine that exceeds Uvicorn's
 # default of 5 seconds, after which every new process is killed and replaced.
 WORKER_HEALTH_CHECK_TIMEOUT_SECONDS = 60
+
+
+def freeze_startup_objects() -> None:
+    """Call once the app is built. Scanning its modules and schemas would stall every full collection for 100 ms."""
+    gc.freeze()
 
 
 def run_server(app_factory: str, host: str, port: int, worker_count: int) -> None:
