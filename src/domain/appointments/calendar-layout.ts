@@ -11,10 +11,13 @@ import {
 } from '@/domain/dates';
 import type { Settings } from '@/domain/records';
 import { fromWallClock, toWallClock, type WallClock } from '@/domain/time-zones';
-import { getSlotEnd, SLOT_STEP_MIN } from './appointments';
+import { getSlotEnd } from './appointments';
 import type { Stop } from './stops';
 
 export const MINUTES_PER_DAY = 1440;
+
+/** A shorter appointment is laid out at this duration, so that its block holds two lines of text. */
+export const MIN_BLOCK_DURATION_MIN = 30;
 
 /** Fills a phone's screen when the working day is short. */
 const MIN_HOUR_COUNT = 10;
@@ -56,7 +59,7 @@ function splitAtMidnight(stop: Stop, timeZone: string): Segment[] {
   const first = { stop, date: start.date, startMinute, isContinuation: false };
   // When the clocks go back, the wall-clock end can precede the start.
   if (end.date <= start.date) {
-    const visibleEndMinute = Math.max(end.date === start.date ? endMinute : 0, startMinute + SLOT_STEP_MIN);
+    const visibleEndMinute = Math.max(end.date === start.date ? endMinute : 0, startMinute + MIN_BLOCK_DURATION_MIN);
     return [{ ...first, endMinute: Math.min(visibleEndMinute, MINUTES_PER_DAY) }];
   }
   const continuation = { stop, date: end.date, startMinute: 0, endMinute, isContinuation: true };

@@ -1,5 +1,6 @@
 import Ban from 'lucide-react-native/icons/ban';
 import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import UserX from 'lucide-react-native/icons/user-x';
 import type { ReactElement } from 'react';
@@ -16,6 +17,8 @@ const STATUS_ICONS = { done: Check, cancelled: Ban, noShow: UserX };
 const MIN_WIDE_WIDTH = 100;
 /** A narrower block shows only an initial. */
 const MIN_NAME_WIDTH = 22;
+/** A narrower block marks a pending change with the clock icon alone. */
+const MIN_PENDING_LABEL_WIDTH = 240;
 const MIN_FONT_SIZE = 10;
 /** The average for Inter in a capitalised name. */
 const CHARACTER_WIDTH_EM = 0.61;
@@ -31,6 +34,7 @@ interface BlockFaceProps {
   fontScale: number;
   /** Puts the start time above the name in a narrow block, as a wide one always shows it. */
   hasStartTime?: boolean;
+  isPending?: boolean;
 }
 
 function getIcon({ appointment: { status }, horses }: Stop): Icon | null {
@@ -44,7 +48,14 @@ function fitFontSize(text: string, width: number, maxFontSize: number): number {
 }
 
 /** Draws an appointment with as much text as fits in `width` and `height`. */
-export function BlockFace({ stop, width, height, fontScale, hasStartTime }: BlockFaceProps): ReactElement {
+export function BlockFace({
+  stop,
+  width,
+  height,
+  fontScale,
+  hasStartTime,
+  isPending = false,
+}: BlockFaceProps): ReactElement {
   const formatter = useFormatter();
   const { status } = stop.appointment;
   const colours = getBlockColours(status, getClientColour(stop.client.id), useTheme().colours);
@@ -54,8 +65,11 @@ export function BlockFace({ stop, width, height, fontScale, hasStartTime }: Bloc
     LAYOUTS[isWide ? 'wide' : 'narrow'];
   const lineCount = Math.max(Math.floor((height - paddingTop - 2) / (lineHeight * fontScale)), 1);
   const BlockIcon = getIcon(stop);
-  const icon = BlockIcon && <BlockIcon size={iconSize * fontScale} color={colours.text} strokeWidth={2.5} />;
-  const hasIconLine = !!icon && !isWide && lineCount > 1;
+  const iconProps = { size: iconSize * fontScale, color: colours.text, strokeWidth: 2.5 };
+  const icon = BlockIcon && <BlockIcon {...iconProps} />;
+  const pendingIcon = isPending && <Clock {...iconProps} />;
+  const hasIconLine = (!!icon || isPending) && !isWide && lineCount > 1;
+  const inlineIconStyle = [styles.inlineIcon, { height: lineHeight * fontScale }];
   const isIconOnly = !!icon && isInitialOnly && lineCount === 1;
 
   function listLines(): BlockLines {
@@ -87,7 +101,7 @@ export function BlockFace({ stop, width, height, fontScale, hasStartTime }: Bloc
       ]}
     >
       <View style={styles.titleRow}>
-        {!hasIconLine && icon && <View style={[styles.inlineIcon, { height: lineHeight * fontScale }]}>{icon}</View>}
+        {!hasIconLine && icon && <View style={inlineIconStyle}>{icon}</View>}
         {!isIconOnly && (
           <Text
             {...textProps}
@@ -102,13 +116,28 @@ export function BlockFace({ stop, width, height, fontScale, hasStartTime }: Bloc
             {title}
           </Text>
         )}
+        {isWide && isPending && (
+          <View style={[inlineIconStyle, styles.pendingMark]}>
+            {pendingIcon}
+            {width >= MIN_PENDING_LABEL_WIDTH * fontScale && (
+              <Text {...textProps} style={[textStyle, { fontSize }]}>
+                Pending
+              </Text>
+            )}
+          </View>
+        )}
       </View>
       {details.map((detail, index) => (
         <Text {...textProps} key={index} style={[textStyle, { fontSize: getFontSize(detail, fontSize) }]}>
           {detail}
         </Text>
       ))}
-      {hasIconLine && <View style={styles.iconLine}>{icon}</View>}
+      {hasIconLine && (
+        <View style={styles.iconLine}>
+          {icon}
+          {pendingIcon}
+        </View>
+      )}
     </View>
   );
 }
@@ -120,9 +149,10 @@ const styles = StyleSheet.create({
   noShowFace: { borderStyle: 'dashed' },
   singleLine: { justifyContent: 'center' },
   titleRow: { flexDirection: 'row', alignItems: 'flex-start', gap: 3 },
-  inlineIcon: { justifyContent: 'center' },
+  inlineIcon: { flexDirection: 'row', alignItems: 'center' },
+  pendingMark: { marginLeft: 'auto', gap: 3 },
   title: { flexShrink: 1 },
   narrowText: { letterSpacing: -0.25 },
   cancelled: { textDecorationLine: 'line-through' },
-  iconLine: { marginTop: 'auto', paddingBottom: spacing.xxs },
+  iconLine: { flexDirection: 'row', flexWrap: 'wrap', gap: 1, marginTop: 'auto', paddingBottom: spacing.xxs },
 });

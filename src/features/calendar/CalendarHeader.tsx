@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     paddingLeft: sizes.screenMargin,
     paddingRight: spacing.xs,
-    paddingBottom: spacing.xs,
+    paddingBottom: spacing.sm,
   },
   views: { flex: 1, marginRight: spacing.xs },
 });

@@ -5,10 +5,11 @@ import { listDates, type CalendarDate, type DateRange, type TimeOfDay } from '@/
 import { useLocalDay } from '@/queries/account-context';
 import { calendarQueries } from '@/queries/calendar';
 import { useStoreQuery } from '@/queries/store-query';
+import { usePendingIds } from '@/queries/sync';
 import { AppointmentBlock } from './AppointmentBlock';
 import { DayColumn } from './DayColumn';
 import type { DragStore } from './drag-store';
-import type { GridMetrics } from './grid-geometry';
+import { getTouchFrame, type GridMetrics } from './grid-geometry';
 import { NowLine } from './NowLine';
 
 interface TimelinePageProps {
@@ -23,6 +24,7 @@ export function TimelinePage({ range, metrics, dragStore, isPagerMoving }: Timel
   const navigation = useNavigation();
   const { today, timeZone } = useLocalDay();
   const blocks = useStoreQuery(calendarQueries.blocks(range, timeZone)).data;
+  const pendingIds = usePendingIds('appointment');
   const dates = listDates(range);
   const isGestureActive = () => isPagerMoving() || dragStore.getState().block !== null;
 
@@ -43,6 +45,8 @@ export function TimelinePage({ range, metrics, dragStore, isPagerMoving }: Timel
         <AppointmentBlock
           key={`${block.stop.appointment.id} ${block.date}`}
           block={block}
+          touchFrame={getTouchFrame(block, blocks, metrics)}
+          isPending={pendingIds.has(block.stop.appointment.id)}
           metrics={metrics}
           dragStore={dragStore}
           onPress={() => openAppointment(block)}

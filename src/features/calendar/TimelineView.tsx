@@ -15,6 +15,7 @@ import { ErrorState, FLOATING_BUTTON_CLEARANCE } from '@/shared/ui';
 import { createDragStore, getDropStart, IDLE_DRAG_STATE } from './drag-store';
 import { DraggedBlock, DropTimeLabel } from './DraggedBlock';
 import { toGridY, type DropTarget } from './grid-geometry';
+import { GridSkeleton } from './GridSkeleton';
 import { HourLines } from './HourLines';
 import { MoveConfirmation, type MoveConfirmationHandle } from './MoveConfirmation';
 import { Pages } from './Pages';
@@ -117,6 +118,7 @@ export function TimelineView({ view, scrollResetKey, onSelectDate, ...paging }: 
                 />
                 <DraggedBlock store={dragStore} target={drag.target} firstDate={range.firstDate} metrics={metrics} />
               </Animated.ScrollView>
+              {blocksQuery.data === undefined && <GridSkeleton metrics={metrics} />}
               <DropTimeLabel store={dragStore} firstDate={range.firstDate} />
             </View>
           </GestureDetector>

@@ -1,10 +1,9 @@
 import { SLOT_STEP_MIN } from '@/domain/appointments/appointments';
 import type { Block, HourRange } from '@/domain/appointments/calendar-layout';
+import { sizes } from '@/shared/theme/tokens';
 
 // A function marked as a worklet also runs on the UI thread, so it must be declared after the worklets that it calls.
 
-/** Extends a short block's touch target above and below it. */
-export const BLOCK_HIT_SLOP = 8;
 const EDGE_ZONE_HEIGHT = 56;
 const MAX_SCROLL_POINTS_PER_MS = 0.6;
 
@@ -56,15 +55,29 @@ export function getBlockFrame(block: Block, metrics: GridMetrics): Frame {
   };
 }
 
-/** Returns the index of the frame that contains `point`, or else of one within the hit slop, or else -1. */
+/** Returns the frame of `block`, extended towards the minimum touch target without covering another of `blocks`. */
+export function getTouchFrame(block: Block, blocks: readonly Block[], metrics: GridMetrics): Frame {
+  const frame = getBlockFrame(block, metrics);
+  const missingHeight = sizes.touchTarget - frame.height;
+  if (missingHeight <= 0) return frame;
+
+  const dayBlocks = blocks.filter(({ dayIndex }) => dayIndex === block.dayIndex);
+  // A gap is split between the blocks on either side of it.
+  const getFreeHeight = (gapsMin: number[]) =>
+    (Math.min(...gapsMin.filter((gapMin) => gapMin >= 0)) / 2 / 60) * metrics.hourHeight;
+  const freeAbove = Math.min(getFreeHeight(dayBlocks.map((other) => block.startMinute - other.endMinute)), frame.top);
+  const freeBelow = getFreeHeight(dayBlocks.map((other) => other.startMinute - block.endMinute));
+  const addedAbove = Math.min(Math.max(missingHeight / 2, missingHeight - freeBelow), freeAbove);
+  const addedBelow = Math.min(missingHeight - addedAbove, freeBelow);
+  return { ...frame, top: frame.top - addedAbove, height: frame.height + addedAbove + addedBelow };
+}
+
+/** Returns the index of the frame that contains `point`, or -1. */
 export function findFrameIndex(frames: readonly Frame[], { x, y }: Point): number {
   'worklet';
-  const findWithin = (slop: number) =>
-    frames.findIndex(
-      ({ left, top, width, height }) => x >= left && x < left + width && y >= top - slop && y < top + height + slop,
-    );
-  const exactIndex = findWithin(0);
-  return exactIndex === -1 ? findWithin(BLOCK_HIT_SLOP) : exactIndex;
+  return frames.findIndex(
+    ({ left, top, width, height }) => x >= left && x < left + width && y >= top && y < top + height,
+  );
 }
 
 /** `grabbedMinute` is the time that was under the pointer when the block at `originMinute` was lifted. */

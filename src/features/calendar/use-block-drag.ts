@@ -8,9 +8,9 @@ import { openSubscribePrompt } from '@/shared/navigation/subscribe-prompt';
 import type { DragStore } from './drag-store';
 import {
   findFrameIndex,
-  getBlockFrame,
   getDropTarget,
   getEdgeScrollVelocity,
+  getTouchFrame,
   toGridMinute,
   type DropTarget,
   type GridMetrics,
@@ -60,7 +60,7 @@ export function useBlockDrag({ blocks, metrics, scroll, store, onPage, onDrop }:
   const { scrollRef, offset, maxOffset, viewportHeight } = scroll;
   const viewportWidth = metrics.gutterWidth + metrics.dayWidth * metrics.dayCount;
   const frames = blocks.map((block) => ({
-    ...getBlockFrame(block, metrics),
+    ...getTouchFrame(block, blocks, metrics),
     origin: { dayIndex: block.dayIndex, startMinute: block.startMinute },
     isMovable: block.stop.appointment.status === 'booked',
   }));

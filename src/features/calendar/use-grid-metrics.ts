@@ -9,7 +9,7 @@ import type { GridMetrics } from './grid-geometry';
 export const MAX_COLUMN_FONT_SCALE = 1.3;
 
 const VIEW_METRICS = {
-  day: { dayCount: 1, hourHeight: 80, maxFontScale: 2 },
+  day: { dayCount: 1, hourHeight: 88, maxFontScale: 2 },
   week: { dayCount: 7, hourHeight: 64, maxFontScale: MAX_COLUMN_FONT_SCALE },
 };
 const GUTTER_WIDTHS = { is24Hour: 28, is12Hour: 46 };

@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { listUnloggedHorses } from '@/domain/appointments/stop-progress';
 import type { Stop } from '@/domain/appointments/stops';
+import { usePendingIds } from '@/queries/sync';
 import { joinDetails, useFormatter } from '@/shared/format';
-import { Avatar, Button, ListRow, SectionHeader, Text } from '@/shared/ui';
+import { spacing } from '@/shared/theme';
+import { Avatar, Button, ListRow, PendingBadge, SectionHeader, Text } from '@/shared/ui';
 import type { UnloggedStops } from '@/storage/appointments/unlogged-stops';
 import { LogVisitButton } from './StopActions';
 
@@ -26,6 +29,7 @@ function UnloggedStopRow({ stop }: { stop: Stop }): ReactElement {
   const navigation = useNavigation();
   const { formatDateTime } = useFormatter();
   const { appointment, client } = stop;
+  const isPending = usePendingIds('appointment').has(appointment.id);
   const horseNames = listUnloggedHorses(stop).map(({ name }) => name);
   return (
     <ListRow
@@ -38,6 +42,9 @@ function UnloggedStopRow({ stop }: { stop: Stop }): ReactElement {
       <Text variant="secondary" tone="warning">
         {formatDateTime(appointment.start)}
       </Text>
+      {isPending && <PendingBadge style={styles.pendingBadge} />}
     </ListRow>
   );
 }
+
+const styles = StyleSheet.create({ pendingBadge: { marginTop: spacing.xs } });

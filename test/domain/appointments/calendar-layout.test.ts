@@ -35,6 +35,17 @@ describe('layOutBlocks', () => {
     ]);
   });
 
+  test('a 15-minute appointment is laid out at 30 minutes', () => {
+    expect(layOutTuesday(['09:00', 15]).map(getSpan)).toEqual([[1, 540, 570]]);
+  });
+
+  test('an appointment that starts under a lengthened block sits beside it', () => {
+    expect(layOutTuesday(['09:00', 15], ['09:15', 60]).map(getLanes)).toEqual([
+      [0, 1, 2],
+      [1, 1, 2],
+    ]);
+  });
+
   test('overlapping appointments sit side by side, and a freed lane is reused', () => {
     const blocks = layOutTuesday(['09:00', 60], ['09:30', 120], ['10:00', 60]);
     expect(blocks.map(getLanes)).toEqual([
@@ -65,7 +76,7 @@ describe('layOutBlocks', () => {
   });
 
   test('an appointment inside the repeated hour keeps a visible block', () => {
-    expect(layOutOne('2027-10-31T00:45:00.000Z', 30).map(getSpan)).toEqual([[6, 105, 120]]);
+    expect(layOutOne('2027-10-31T00:45:00.000Z', 30).map(getSpan)).toEqual([[6, 105, 135]]);
   });
 
   test('every appointment is drawn inside the hour range, and no block covers another', () => {

@@ -1,4 +1,7 @@
-import { findFrameIndex, getDropTarget, getEdgeScrollVelocity } from '@/features/calendar/grid-geometry';
+import { layOutBlocks } from '@/domain/appointments/calendar-layout';
+import { getDayRange } from '@/domain/dates';
+import { findFrameIndex, getDropTarget, getEdgeScrollVelocity, getTouchFrame } from '@/features/calendar/grid-geometry';
+import { buildStop } from '../../support/stops';
 
 /** One point is one minute. */
 const metrics = { startHour: 8, endHour: 18, gutterWidth: 28, dayWidth: 50, dayCount: 7, hourHeight: 60, fontScale: 1 };
@@ -21,11 +24,28 @@ describe('findFrameIndex', () => {
   ];
 
   test.each([
-    ['prefers the frame under the point to one within the hit slop', 17, 1],
-    ['finds a frame within the hit slop', 35, 1],
-    ['finds nothing further away', 40, -1],
+    ['finds the frame under the point', 17, 1],
+    ['finds nothing outside every frame', 35, -1],
   ])('%s', (_, y, expected) => {
     expect(findFrameIndex(frames, { x: 10, y })).toBe(expected);
+  });
+});
+
+describe('getTouchFrame of a 30-minute block', () => {
+  test.each([
+    ['extends equally above and below', '09:00', [], { top: 51, height: 48 }],
+    ['extends below at the top of the grid', '08:00', [], { top: 0, height: 48 }],
+    ['extends above when another block follows', '09:00', ['09:30'], { top: 42, height: 48 }],
+    ['takes half of a gap', '09:00', ['08:30', '09:40'], { top: 60, height: 35 }],
+  ])('%s', (_, time, otherTimes, expected) => {
+    const stops = [time, ...otherTimes].map((startTime) => buildStop(`2027-01-12T${startTime}:00.000Z`, 30));
+    const blocks = layOutBlocks(stops, getDayRange('2027-01-12'), 'Europe/London');
+    const block = blocks.find(({ stop }) => stop === stops[0]);
+
+    expect(getTouchFrame(block, blocks, metrics)).toMatchObject({
+      top: expect.closeTo(expected.top),
+      height: expect.closeTo(expected.height),
+    });
   });
 });
 

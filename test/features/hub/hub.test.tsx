@@ -99,3 +99,14 @@ test('pulling to sync with no server says that the work is safe', async () => {
 
   expect(await screen.findByText("Couldn't sync. Your work is safe on this phone.")).toBeOnTheScreen();
 });
+
+test('an unlogged stop shows "Pending" while its change is queued', async () => {
+  await renderApp({ records: buildYards(buildStop('Ada', '08T10:00')) });
+  await pressButton('Ada');
+
+  await pressButton('Cancel appointment');
+  await pressButton('Undo');
+  await pressButton('Back');
+
+  expect(await screen.findByRole('button', { name: 'Pending' })).toBeOnTheScreen();
+});
