@@ -65,7 +65,7 @@ function AppointmentPage({ stop }: { stop: AppointmentDetail }): ReactElement {
       header={<Header title="Appointment" action={{ label: 'Edit', onPress: editAppointment }} />}
       footer={isReadyToLog && <Button label="Log visit" onPress={logVisit} />}
     >
-      <Text role="heading" variant="heading">
+      <Text role="heading" variant="heading" style={styles.date}>
         {formatter.formatRelativeLongDate(date)}
       </Text>
       <View style={styles.timeLine}>
@@ -146,12 +146,14 @@ function ClientRows({ stop: { client } }: { stop: Stop }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  date: { paddingTop: spacing.sm },
   timeLine: {
     flexDirection: 'row',
     flexWrap: 'wrap',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingVertical: spacing.xs,
+    paddingTop: spacing.xs,
+    paddingBottom: spacing.md,
   },
   horses: { gap: spacing.sm, paddingBottom: spacing.lg },
 });

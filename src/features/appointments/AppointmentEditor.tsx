@@ -90,7 +90,14 @@ export function AppointmentEditor(props: AppointmentEditorProps): ReactElement {
       {isDeleted && <DeletedRecordBanner recordName="appointment" />}
       <ClientFields form={form} draft={draft} clients={clients} isNew={isNew} />
       <TimeFields form={form} appointmentId={id} clients={clients} initialDate={initialValues.date} isNew={isNew} />
-      <FormTextField control={form.control} name="notes" label="Notes" multiline maxLength={MAX_NOTES_LENGTH} />
+      <FormTextField
+        control={form.control}
+        name="notes"
+        label="Notes"
+        placeholder="What to bring, who will be there"
+        multiline
+        maxLength={MAX_NOTES_LENGTH}
+      />
       <FormSelectField control={form.control} name="status" label="Status" options={STATUS_OPTIONS} />
       <ConfirmSheet
         isOpen={overlappingStops.length > 0}

@@ -18,6 +18,8 @@ export function AppointmentHorseCard({ stop, horse }: { stop: Stop; horse: Appoi
   const navigation = useNavigation();
   const formatter = useFormatter();
   const changeAppointment = useUndoableChange(appointmentId);
+  const canLog = visitId === null && isActiveStop(stop);
+  const hasDetails = handlingWarning !== '' || !!lastNotes || canLog;
 
   function removeHorse(): void {
     changeAppointment({
@@ -28,7 +30,7 @@ export function AppointmentHorseCard({ stop, horse }: { stop: Stop; horse: Appoi
   }
 
   return (
-    <Card aria-label={name} style={styles.card}>
+    <Card aria-label={name} style={[styles.card, !hasDetails && styles.rowOnlyCard]}>
       <ListRow
         title={name}
         subtitle={shoes.length === 0 ? 'No shoes set' : summarizeShoes(shoes).map(formatHoofGroupLine).join('\n')}
@@ -48,7 +50,7 @@ export function AppointmentHorseCard({ stop, horse }: { stop: Stop; horse: Appoi
             <Text weight="semibold">{formatter.formatShortDate(lastNotes.date)}</Text> {lastNotes.notes}
           </Text>
         )}
-        {visitId === null && isActiveStop(stop) && (
+        {canLog && (
           <ButtonRow>
             {stop.horses.length > 1 && (
               <Button
@@ -75,5 +77,6 @@ export function AppointmentHorseCard({ stop, horse }: { stop: Stop; horse: Appoi
 
 const styles = StyleSheet.create({
   card: { paddingTop: 0 },
+  rowOnlyCard: { paddingBottom: 0 },
   details: { gap: spacing.sm },
 });

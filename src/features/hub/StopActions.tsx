@@ -30,23 +30,27 @@ export function NextStopActions({ stop }: { stop: Stop }): ReactElement {
   return (
     <View style={styles.actions}>
       <LogVisitButton stop={stop} style={styles.logButton} />
-      {address !== '' && (
-        <IconButton
-          label={`Directions to ${name}`}
-          icon={Navigation}
-          variant="filled"
-          style={styles.iconButton}
-          onPress={() => links.openDirections(address)}
-        />
-      )}
-      {phone !== null && (
-        <IconButton
-          label={`Call ${name}`}
-          icon={Phone}
-          variant="filled"
-          style={styles.iconButton}
-          onPress={() => links.openDialer(phone)}
-        />
+      {(address !== '' || phone !== null) && (
+        <View style={styles.contactButtons}>
+          {address !== '' && (
+            <IconButton
+              label={`Directions to ${name}`}
+              icon={Navigation}
+              variant="filled"
+              style={styles.iconButton}
+              onPress={() => links.openDirections(address)}
+            />
+          )}
+          {phone !== null && (
+            <IconButton
+              label={`Call ${name}`}
+              icon={Phone}
+              variant="filled"
+              style={styles.iconButton}
+              onPress={() => links.openDialer(phone)}
+            />
+          )}
+        </View>
       )}
     </View>
   );
@@ -56,5 +60,6 @@ const styles = StyleSheet.create({
   actions: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   // The large factor gives Log visit all the spare width, unless the icon buttons wrap to a line of their own.
   logButton: { flexGrow: 1000, paddingHorizontal: spacing.sm },
+  contactButtons: { flexGrow: 1, flexDirection: 'row', gap: spacing.sm },
   iconButton: { flexGrow: 1 },
 });

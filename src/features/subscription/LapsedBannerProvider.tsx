@@ -16,7 +16,7 @@ function LapsedBanner(): ReactElement {
     <Banner
       icon={Lock}
       isSilent
-      message={`${title}. View only.`}
+      message={`${title}. View\u00a0only.`}
       action={{ label: actionLabel, onPress: () => navigation.navigate('Subscription') }}
     />
   );

@@ -46,6 +46,7 @@ export function SegmentedControl<Value extends string | number>({
               weight={isSelected ? 'semibold' : 'medium'}
               tone={isSelected ? 'primary' : 'secondary'}
               align="center"
+              style={fitsLabels && styles.fittedLabel}
             >
               {option.label}
             </Text>
@@ -60,6 +61,7 @@ const useStyles = createThemedStyles(({ colours }) => ({
   track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radius.control },
   segment: { flexGrow: 1, flexBasis: 0, minHeight: sizes.touchTarget, justifyContent: 'center' },
   fittedSegment: { flexBasis: 'auto', paddingHorizontal: spacing.xs + FILL_INSET },
+  fittedLabel: { fontSize: 14 },
   selectedFill: {
     position: 'absolute',
     inset: FILL_INSET,

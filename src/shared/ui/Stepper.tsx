@@ -24,7 +24,7 @@ export function Stepper({
   minimum,
   maximum,
   step = 1,
-  formatValue = String,
+  formatValue,
   onChange,
 }: StepperProps): ReactElement {
   return (
@@ -38,8 +38,13 @@ export function Stepper({
           isDisabled={value <= minimum}
           onPress={() => onChange(Math.max(minimum, value - step))}
         />
-        <LiveText variant="bodyStrong" align="center" isTabular style={styles.value}>
-          {formatValue(value)}
+        <LiveText
+          variant="bodyStrong"
+          align="center"
+          isTabular
+          style={[styles.value, formatValue && styles.formattedValue]}
+        >
+          {formatValue?.(value) ?? String(value)}
         </LiveText>
         <IconButton
           label={`Increase ${label}`}
@@ -58,4 +63,6 @@ const styles = StyleSheet.create({
   label: { flexGrow: 1, flexShrink: 1 },
   controls: { flexDirection: 'row', alignItems: 'center' },
   value: { minWidth: 36, paddingHorizontal: 10 },
+  // Fits "45 min", so that the buttons stay under the finger as the text's length changes.
+  formattedValue: { minWidth: 76 },
 });

@@ -30,7 +30,7 @@ export function ClientProfile({ client, horseCount }: { client: Client; horseCou
 
 const styles = StyleSheet.create({
   profile: { flexDirection: 'row', alignItems: 'center', gap: 14, marginBottom: spacing.lg },
-  lines: { flex: 1 },
+  lines: { flex: 1, gap: spacing.xs },
   details: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: spacing.sm },
   summary: { flexShrink: 1 },
   // The badge comes and goes with each sync, so it must not change the row's height.

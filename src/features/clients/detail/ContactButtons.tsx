@@ -8,13 +8,14 @@ import { formatAddress } from '@/domain/appointments/stops';
 import type { Client } from '@/domain/records';
 import { useLinks } from '@/shared/links';
 import { useIsNarrowScreen } from '@/shared/planning';
-import { createThemedStyles, radius, sizes, spacing, useTheme } from '@/shared/theme';
+import { createThemedStyles, radius, sizes, spacing, useIsLargeText, useTheme } from '@/shared/theme';
 import { Text, Touchable } from '@/shared/ui';
 
 export function ContactButtons({ client }: { client: Client }): ReactElement {
   const styles = useStyles();
   const { colours } = useTheme();
   const isNarrow = useIsNarrowScreen();
+  const isLargeText = useIsLargeText();
   const links = useLinks();
   const buttons = [
     { label: 'Call', ButtonIcon: Phone, target: client.phone ?? '', openLink: links.openDialer },
@@ -29,7 +30,7 @@ export function ContactButtons({ client }: { client: Client }): ReactElement {
           key={label}
           isDisabled={target === ''}
           onPress={() => openLink(target)}
-          style={[styles.button, isNarrow && styles.wideButton]}
+          style={[styles.button, isNarrow && styles.fittedButton, isLargeText && styles.wideButton]}
         >
           <ButtonIcon size={sizes.icon} color={colours.accent} />
           <Text variant="captionStrong" tone="accent">
@@ -52,5 +53,6 @@ const useStyles = createThemedStyles(({ colours }) => ({
     borderRadius: radius.control,
     backgroundColor: colours.surface,
   },
+  fittedButton: { flexBasis: 'auto', minWidth: 60, paddingHorizontal: 6 },
   wideButton: { flexBasis: '40%' },
 }));
