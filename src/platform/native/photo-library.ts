@@ -1,16 +1,21 @@
-import { isValid } from 'date-fns/isValid';
-import { parseISO } from 'date-fns/parseISO';
 import { launchImageLibrary, type Asset } from 'react-native-image-picker';
-import type { Instant } from '@/domain/dates';
+import { toInstant, type Instant } from '@/domain/dates';
 import type { PhotoLibrary, PickedPhoto } from '@/platform/photo-library';
 
 const MAX_SELECTION_COUNT = 50;
+const DATE_PATTERN = /^\d{4}-\d\d-\d\d/;
+const TIMESTAMP_PATTERN = /^[\d-]{10}T\d\d:\d\d:\d\d(\.\d+)?(Z|[+-]\d\d:?\d\d)?$/;
 
 /** iOS formats `timestamp` with the user's settings. On a 12-hour clock only its date is ISO 8601, so noon is used. */
 function parseTimestamp(timestamp: string): Instant | null {
+  const date = timestamp.match(DATE_PATTERN)?.[0];
+  if (!date) return null;
   // The offset has no colon ("+0100"), which Date.parse need not accept.
-  const candidates = [parseISO(timestamp), parseISO(`${timestamp.slice(0, 10)}T12:00`)];
-  return candidates.find(isValid)?.toISOString() ?? null;
+  const isoTimestamp = TIMESTAMP_PATTERN.test(timestamp)
+    ? timestamp.replace(/([+-]\d\d)(\d\d)$/, '$1:$2')
+    : `${date}T12:00`;
+  const epochMs = Date.parse(isoTimestamp);
+  return Number.isNaN(epochMs) ? null : toInstant(epochMs);
 }
 
 function toPickedPhoto({ uri, timestamp }: Asset): PickedPhoto {

@@ -33,8 +33,11 @@ test('a picked photo has a plain path and its date taken in UTC', async () => {
 
 test.each([
   ['2026-07-01T3:30:00.000\u202fpm+0100', new Date(2026, 6, 1, 12).toISOString()],
+  ['2026-07-01T10:30:00.000Z', '2026-07-01T10:30:00.000Z'],
+  ['2026-07-01T10:30:00.000-0430', '2026-07-01T15:00:00.000Z'],
+  ['0000-00-00T00:00:00.000+0000', null],
   ['٢٠٢٦-٠٧-٠١T١٥:٣٠:٠٠.٠٠٠+0100', null],
-])('the localised timestamp %s gives %s', async (timestamp, takenAt) => {
+])('the timestamp %s gives %s', async (timestamp, takenAt) => {
   jest.mocked(launchImageLibrary).mockResolvedValue({ assets: [{ uri: 'file:///tmp/a.jpg', timestamp }] });
 
   expect(await nativePhotoLibrary.pickPhotos()).toEqual([{ path: '/tmp/a.jpg', takenAt }]);
