@@ -22,7 +22,7 @@ class PathAllocator:
     def __init__(self) -> None:
         self._use_counts: dict[str, int] = {}
 
-    def allocate(self, directory: str, name: str) -> str:
+    def allocate_path(self, directory: str, name: str) -> str:
         base_path = path = f"{directory}/{sanitize_segment(name)}"
         while path.casefold() in self._use_counts:
             self._use_counts[base_path.casefold()] += 1

@@ -16,12 +16,14 @@ PHOTO_DIRECTORY = "photos"
 def iterate_photo_paths(source: ExportSource) -> Iterator[tuple[Record, str]]:
     """Yield each photo with its path, which has no extension: photos/CLIENT/HORSE/DATE/TIME SECTION."""
     paths = PathAllocator()
-    unassigned_directory = paths.allocate(PHOTO_DIRECTORY, "Unassigned")
+    unassigned_directory = paths.allocate_path(PHOTO_DIRECTORY, "Unassigned")
     client_directories = {
-        client_id: paths.allocate(PHOTO_DIRECTORY, name) for client_id, name in source.client_names.items()
+        client_id: paths.allocate_path(PHOTO_DIRECTORY, name) for client_id, name in source.client_names.items()
     }
     horse_directories: dict[UUID, str] = {
-        horse_id: paths.allocate(client_directories.get(client_id, unassigned_directory), source.horse_names[horse_id])
+        horse_id: paths.allocate_path(
+            client_directories.get(client_id, unassigned_directory), source.horse_names[horse_id]
+        )
         for horse_id, client_id in source.horse_client_ids.items()
     }
     visit_date = select(Visit.date).where(Visit.owner_id == Photo.owner_id, Visit.id == Photo.visit_id)
@@ -31,7 +33,7 @@ def iterate_photo_paths(source: ExportSource) -> Iterator[tuple[Record, str]]:
             f"{horse_directories.get(photo.horse_id, unassigned_directory)}/{photo.visit_date or taken_at.date()}"
         )
         name = " ".join(filter(None, [f"{taken_at:%H%M%S}", photo.section, photo.hoof_view]))
-        yield photo, paths.allocate(directory, name)
+        yield photo, paths.allocate_path(directory, name)
 
 
 def iterate_photos(source: ExportSource) -> TableRows:

@@ -59,12 +59,12 @@ def merge_client(target: ClientDraft, source: ClientDraft) -> None:
     target.notes += source.notes
     target.phones += [phone for phone in source.phones if phone not in target.phones]
     if _is_conflict(target.email, source.email):
-        row.reject("conflicting_value", Cell("email", "Other email", source.email or ""), target.notes)
+        row.reject_cell("conflicting_value", Cell("email", "Other email", source.email or ""), target.notes)
     target.email = target.email or source.email
     part_pairs = list(zip(target.address, source.address, strict=True))
     if any(_is_conflict(*pair) for pair in part_pairs):
         address_text = ", ".join(filter(None, source.address))
-        row.reject("conflicting_value", Cell("address", "Other address", address_text), target.notes)
+        row.reject_cell("conflicting_value", Cell("address", "Other address", address_text), target.notes)
     else:
         target.address = Address(*(target_part or source_part for target_part, source_part in part_pairs))
     # One refusal outweighs any number of consents.

@@ -54,7 +54,7 @@ class DateParser:
         self.first_ambiguous_date: AmbiguousDate | None = None
         self._cache: dict[tuple[str, dt.date], dt.date | None] = {}
 
-    def parse(self, text: str, latest_date: dt.date) -> dt.date | None:
+    def parse_date(self, text: str, latest_date: dt.date) -> dt.date | None:
         """Return None unless `text` has a day and a month. With no year, it is the last one up to `latest_date`."""
         if (text, latest_date) not in self._cache:
             date = None

@@ -5,10 +5,10 @@ from collections import defaultdict
 
 from pritchel.imports.clients import ClientDraft, build_client, is_same_client, merge_client, read_client
 from pritchel.imports.dates import DateParser
-from pritchel.imports.files import MAX_ROW_COUNT, build_refusal, enforce_text_limit
 from pritchel.imports.horses import list_horse_names, read_horse
 from pritchel.imports.rows import Cell, Row
 from pritchel.imports.schemas import ImportedClient
+from pritchel.imports.sheets import MAX_ROW_COUNT, build_refusal, enforce_text_limit
 from pritchel.imports.values import build_match_key
 
 # Bounds the comparisons for a file in which thousands of rows share one name.
@@ -32,7 +32,7 @@ class ClientGrouper:
 
     def add_row(self, row: Row) -> None:
         if _TOTAL.fullmatch(row.summary[:100]):
-            row.report("total_row")
+            row.report_problem("total_row")
             return
         horse_names = list_horse_names(row)
         self._horse_count += len(horse_names)
@@ -43,14 +43,14 @@ class ClientGrouper:
         enforce_text_limit(self._character_count)
         client = self._previous_client = self._resolve_client(row, has_horse=bool(horse_names))
         if client is None:
-            row.report("missing_client")
+            row.report_problem("missing_client")
             return
         for name in horse_names:
             self._add_horse(client, row, name)
         if not horse_names:
             client.notes += row.list_notes("horseNotes")
             for cell in (row.list_cells("lastShodDate") + row.list_cells("intervalWeeks"))[:1]:
-                row.reject("missing_horse", cell, client.notes)
+                row.reject_cell("missing_horse", cell, client.notes)
 
     def build_clients(self) -> list[ImportedClient]:
         return [build_client(draft, self._region_code) for draft in self._clients]
@@ -71,7 +71,7 @@ class ClientGrouper:
                 merge_client(candidate, draft)
                 return candidate
         if candidates:
-            row.report("duplicate_client_name", Cell("clientName", "", draft.name))
+            row.report_problem("duplicate_client_name", Cell("clientName", "", draft.name))
         candidates.append(draft)
         self._clients.append(draft)
         return draft
@@ -81,7 +81,7 @@ class ClientGrouper:
         first_horse = client.horses.setdefault(f"{build_match_key(name)}/{row.get_text('horseReference')}", horse)
         if first_horse is horse:
             return
-        row.report("duplicate_horse", Cell("horseName", "", name))
+        row.report_problem("duplicate_horse", Cell("horseName", "", name))
         last_shod_dates = filter(None, [first_horse.last_shod_date, horse.last_shod_date])
         first_horse.last_shod_date = max(last_shod_dates, default=None)
         if horse.notes not in first_horse.notes:

@@ -92,19 +92,19 @@ def detect_fields(headers: Sequence[str]) -> list[ImportField | None]:
     headers = [header[:MAX_HEADER_LENGTH] for header in headers]
     names = [normalize_header(header) for header in headers]
 
-    def reassign(header_pattern: str, field: ImportField | None) -> None:
+    def reassign_columns(header_pattern: str, field: ImportField | None) -> None:
         for index, name in enumerate(names):
             if re.fullmatch(header_pattern, name):
                 fields[index] = field
 
     if "horseName" not in fields and any(re.fullmatch(rf"{_CLIENT}(?: name)?", name) for name in names):
-        reassign("names?", "horseName")
+        reassign_columns("names?", "horseName")
     if not {"clientName", "firstName", "lastName"} & set(fields):
-        reassign(r"(?:livery )?yard(?: name)?|barn", "clientName")
+        reassign_columns(r"(?:livery )?yard(?: name)?|barn", "clientName")
     if "lastName" in fields and "firstName" not in fields:
-        reassign("name", "firstName")
+        reassign_columns("name", "firstName")
     if fields.count("lastShodDate") > 1:
-        reassign("date", None)
+        reassign_columns("date", None)
     if "horseName" not in fields:
         return [
             "clientNotes" if is_notes_header(header) else field for header, field in zip(headers, fields, strict=True)

@@ -31,7 +31,7 @@ def read_horse(row: Row, name: str, dates: DateParser, default_interval_weeks: i
         return row.fit_line(field, row.get_text(field), notes)
 
     def read_date(field: ImportField) -> dt.date | None:
-        return row.read_value(field, lambda cell: dates.parse(cell.text, dates.today), notes)
+        return row.read_value(field, lambda cell: dates.parse_date(cell.text, dates.today), notes)
 
     interval_weeks = row.read_value("intervalWeeks", _parse_interval_cell, notes) or default_interval_weeks
     age_years = row.read_value("ageYears", lambda cell: parse_age_years(cell.text), notes)
@@ -61,16 +61,16 @@ def _read_last_shod_date(row: Row, dates: DateParser, interval_weeks: int, notes
     past_dates = []
     for cell in row.list_cells("lastShodDate") or row.list_cells("nextDueDate"):
         is_due_date = cell.field == "nextDueDate"
-        date = dates.parse(cell.text, dates.today + _DUE_DATE_LOOKAHEAD * is_due_date)
+        date = dates.parse_date(cell.text, dates.today + _DUE_DATE_LOOKAHEAD * is_due_date)
         if date is None:
-            row.reject("invalid_value", cell, notes)
+            row.reject_cell("invalid_value", cell, notes)
             continue
         last_shod_date = date - dt.timedelta(weeks=interval_weeks * is_due_date)
         if last_shod_date > dates.today:
-            row.reject("future_date", cell, notes)
+            row.reject_cell("future_date", cell, notes)
             continue
         orders = list_possible_orders(cell.text)
         if orders and dates.order not in orders:
-            row.report("opposite_date_order", cell)
+            row.report_problem("opposite_date_order", cell)
         past_dates.append(last_shod_date)
     return max(past_dates, default=None)

@@ -26,11 +26,11 @@ def read_phones(row: Row, region_code: str, notes: list[str]) -> list[Phone]:
     phones: list[Phone] = []
     for cell in row.list_cells("mobile") + row.list_cells("phone"):
         if _SCIENTIFIC_NOTATION.fullmatch(cell.text):
-            row.report("rounded_phone", cell)
+            row.report_problem("rounded_phone", cell)
             continue
         numbers = _parse_numbers(cell.text, region_code)
         if not numbers:
-            row.reject("invalid_value", cell, notes)
+            row.reject_cell("invalid_value", cell, notes)
         elif re.search(r"[^\W\d]", cell.text):
             notes.append(cell.format_note())
         is_labelled_mobile = cell.field == "mobile" or _has_mobile_label(row, cell)

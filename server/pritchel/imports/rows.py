@@ -4,9 +4,9 @@ import re
 from collections.abc import Callable, Sequence
 from typing import NamedTuple, TypeVar
 
-from pritchel.imports.files import SheetRow
 from pritchel.imports.headers import is_notes_header
 from pritchel.imports.schemas import ImportColumn, ImportField, ImportProblem, ProblemCode
+from pritchel.imports.sheets import SheetRow
 from pritchel.imports.values import collapse_whitespace
 from pritchel.schemas import MAX_NOTES_LENGTH, MAX_SHORT_TEXT_LENGTH
 
@@ -65,7 +65,7 @@ class Row:
         for cell in self.list_cells(field):
             if (value := parse(cell)) is not None:
                 return value
-            self.reject("invalid_value", cell, notes)
+            self.reject_cell("invalid_value", cell, notes)
         return None
 
     def fit_line(self, field: ImportField, text: str, notes: list[str]) -> str:
@@ -73,7 +73,7 @@ class Row:
         line = collapse_whitespace(text) if re.search(r"[\n\t\u00a0]", text) else text
         fitted_line = truncate_text(line, MAX_SHORT_TEXT_LENGTH)
         if fitted_line != line:
-            self.report("text_too_long", Cell(field, "", line))
+            self.report_problem("text_too_long", Cell(field, "", line))
             notes.append(line)
         return fitted_line
 
@@ -81,16 +81,16 @@ class Row:
         text = "\n".join(dict.fromkeys(notes))
         fitted_text = truncate_text(text, MAX_NOTES_LENGTH)
         if fitted_text != text:
-            self.report("text_too_long", Cell(field, "", text))
+            self.report_problem("text_too_long", Cell(field, "", text))
         return fitted_text
 
-    def report(self, code: ProblemCode, cell: Cell | None = None) -> None:
+    def report_problem(self, code: ProblemCode, cell: Cell | None = None) -> None:
         field, text = (cell.field, cell.text) if cell else (None, self.summary)
         self._problems.append(
             ImportProblem(row_number=self.number, code=code, field=field, value=abbreviate_text(text))
         )
 
-    def reject(self, code: ProblemCode, cell: Cell, notes: list[str]) -> None:
+    def reject_cell(self, code: ProblemCode, cell: Cell, notes: list[str]) -> None:
         """Report `cell` and keep its text in `notes`."""
-        self.report(code, cell)
+        self.report_problem(code, cell)
         notes.append(cell.format_note())

@@ -7,11 +7,12 @@ from itertools import zip_longest
 from openpyxl.utils import get_column_letter
 
 from pritchel.imports.dates import DateParser, detect_date_order
-from pritchel.imports.files import HEADER_SEARCH_ROW_COUNT, MAX_ROW_COUNT, SheetRow, build_refusal, read_sheet
+from pritchel.imports.files import read_sheet
 from pritchel.imports.grouping import ClientGrouper
 from pritchel.imports.headers import count_recognized_fields, detect_fields
 from pritchel.imports.rows import Row, abbreviate_text
 from pritchel.imports.schemas import ImportColumn, ImportField, ImportPreview, ImportRequest
+from pritchel.imports.sheets import HEADER_SEARCH_ROW_COUNT, MAX_ROW_COUNT, SheetRow, build_refusal
 
 SAMPLE_COUNT = 3
 _NAME_FIELDS = {"clientName", "firstName", "lastName", "company"}
@@ -41,7 +42,7 @@ def build_preview(
     for row, sheet_row in zip(rows, sheet_rows, strict=False):
         # In a CSV file, an unquoted delimiter moves the later cells out of their columns.
         if sheet.name is None and headers and any(sheet_row.cells[len(headers) :]):
-            row.report("extra_cells")
+            row.report_problem("extra_cells")
         grouper.add_row(row)
     clients = grouper.build_clients()
 
