@@ -47,7 +47,7 @@ export function createPreviewDevice(storage: DeviceStorage, apiUrl: string) {
     permissions: createSimulatedPermissions(storage.createStateStore('permissions', INITIAL_PERMISSION_STATE)),
     photoLibrary: createPreviewPhotoLibrary(files),
     pickers: { DatePicker, TimePicker },
-    pushGateway: createFakePushGateway(`preview-${storage.deviceName}`),
+    pushGateway: createFakePushGateway(),
     share: createPreviewShare(),
     sql: createPreviewSqlDriver(storage),
     systemAppearance: createFakeSystemAppearance(),

@@ -85,6 +85,18 @@ test('the push gateway triggers a pull when the WebSocket cannot connect', async
   expect(await device.listRows('client')).toHaveLength(1);
 });
 
+test('a device whose push registration fails still syncs', async () => {
+  const account = await createAccount(getSharedApiServer().apiUrl);
+  const device = await openSyncDevice(account);
+  device.device.pushGateway.register = () => Promise.reject(new Error('push service is unavailable'));
+  await pushRecords(account, { client: [buildClient()] });
+
+  device.start();
+
+  await waitForClient(device);
+  expect(await device.listRows('client')).toHaveLength(1);
+});
+
 test('an idle device learns that its session was revoked', async () => {
   const account = await createAccount(getSharedApiServer().apiUrl);
   const device = await openSyncDevice(account);
