@@ -62,7 +62,7 @@ export async function requestJson<Result>(
   return JSON.parse(text || 'null');
 }
 
-async function authenticate(apiUrl: string, path: string, body: { email: string; password: string }): Promise<Account> {
+async function openSession(apiUrl: string, path: string, body: { email: string; password: string }): Promise<Account> {
   const { token, farrier } = await requestJson<{ token: string; farrier: { id: string } }>(
     { apiUrl },
     'POST',
@@ -73,7 +73,7 @@ async function authenticate(apiUrl: string, path: string, body: { email: string;
 }
 
 export function logIn(apiUrl: string, email: string, password: string): Promise<Account> {
-  return authenticate(apiUrl, '/auth/login', { email, password });
+  return openSession(apiUrl, '/auth/login', { email, password });
 }
 
 /** Creates an account in London with a unique email, unless `overrides` says otherwise. */
@@ -88,7 +88,7 @@ export function createAccount(
     timeZone: 'Europe/London',
     regionCode: 'GB',
   };
-  return authenticate(apiUrl, '/auth/signup', { ...defaults, ...overrides });
+  return openSession(apiUrl, '/auth/signup', { ...defaults, ...overrides });
 }
 
 /** Upserts `recordsByEntity` as another device would. Throws unless the server applies every op. */

@@ -7,7 +7,8 @@ export function EmailsSection({ device }: SectionProps): ReactElement {
   return (
     <OutboxSection<RecordedEmail>
       title="Emails sent"
-      url={`${device.network.apiUrl}/dev/emails`}
+      apiUrl={device.network.apiUrl}
+      path="/dev/emails"
       describeMessage={(email) => ({ label: email.subject, detail: `To ${email.to}\n${email.text.trim()}` })}
     />
   );

@@ -1,5 +1,6 @@
 import { useQuery } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
+import { requestJson } from '../api-client';
 import { Row, Section } from './controls';
 
 const POLL_INTERVAL_MS = 2000;
@@ -7,8 +8,9 @@ const MAX_MESSAGE_COUNT = 4;
 
 interface OutboxSectionProps<Message> {
   title: string;
+  apiUrl: string;
   /** A development route that returns every recorded message, oldest first. */
-  url: string;
+  path: string;
   describeMessage(message: Message): { label: string; detail: string };
   /** Controls above the messages. */
   children?: ReactNode;
@@ -17,17 +19,14 @@ interface OutboxSectionProps<Message> {
 /** Lists the latest messages that one of the server's fake senders recorded. */
 export function OutboxSection<Message>({
   title,
-  url,
+  apiUrl,
+  path,
   describeMessage,
   children,
 }: OutboxSectionProps<Message>): ReactElement {
   const { data: messages = [], isError } = useQuery({
-    queryKey: [url],
-    queryFn: async (): Promise<Message[]> => {
-      const response = await fetch(url);
-      if (!response.ok) throw new Error(`GET ${url} returned status ${response.status}`);
-      return response.json();
-    },
+    queryKey: [path],
+    queryFn: () => requestJson<Message[]>({ apiUrl }, 'GET', path),
     refetchInterval: POLL_INTERVAL_MS,
     retry: false,
   });

@@ -1,8 +1,10 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
+import { requestJson } from '../api-client';
 import { Row, type SectionProps } from './controls';
 import { OutboxSection } from './OutboxSection';
 
+const MODE_PATH = '/dev/texts/mode';
 const MODE_LABELS = {
   deliver: 'Delivers',
   refuse: 'Refuses',
@@ -22,24 +24,18 @@ function describeText({ to, text, finalState }: RecordedText): { label: string; 
 }
 
 export function TextsSection({ device }: SectionProps): ReactElement {
-  const textsUrl = `${device.network.apiUrl}/dev/texts`;
-  const modeUrl = `${textsUrl}/mode`;
+  const { apiUrl } = device.network;
   const modeQuery = useQuery({
-    queryKey: [modeUrl],
-    queryFn: async (): Promise<{ mode: string }> => (await fetch(modeUrl)).json(),
+    queryKey: [MODE_PATH],
+    queryFn: () => requestJson<{ mode: string }>({ apiUrl }, 'GET', MODE_PATH),
   });
   const { mutate: setMode } = useMutation({
-    mutationFn: (mode: string) =>
-      fetch(modeUrl, {
-        method: 'PUT',
-        headers: { 'Content-Type': 'application/json' },
-        body: JSON.stringify({ mode }),
-      }),
+    mutationFn: (mode: string) => requestJson({ apiUrl }, 'PUT', MODE_PATH, { mode }),
     onSettled: () => modeQuery.refetch(),
   });
 
   return (
-    <OutboxSection title="Texts" url={textsUrl} describeMessage={describeText}>
+    <OutboxSection title="Texts" apiUrl={apiUrl} path="/dev/texts" describeMessage={describeText}>
       <Row label="Gateway">
         <select
           aria-label="Gateway"

@@ -10,7 +10,7 @@ const INSTALL_COMMAND =
   'python3 -m venv server/.venv && server/.venv/bin/pip install --retries 1 -r server/requirements.lock';
 const CHROMIUM_COMMANDS = ['chromium', 'chromium-browser', 'google-chrome'];
 
-/** Playwright and Jest print `stack`, whose frames would bury the message. */
+/** Playwright and Jest print `stack`, so it holds only the message. */
 function createPrerequisiteError(message: string): Error {
   return Object.assign(new Error(message), { stack: message });
 }

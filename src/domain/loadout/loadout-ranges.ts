@@ -7,8 +7,7 @@ import {
   type DateRange,
 } from '@/domain/dates';
 
-export const LOADOUT_RANGE_NAMES = ['tomorrow', 'restOfWeek', 'nextWeek'] as const;
-export type LoadoutRangeName = (typeof LOADOUT_RANGE_NAMES)[number];
+export type LoadoutRangeName = 'tomorrow' | 'restOfWeek' | 'nextWeek';
 
 export function getLoadoutRange(rangeName: LoadoutRangeName, today: CalendarDate): DateRange {
   switch (rangeName) {
