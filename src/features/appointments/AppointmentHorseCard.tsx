@@ -8,7 +8,7 @@ import type { Stop } from '@/domain/appointments/stops';
 import { formatHoofGroupLine, summarizeShoes } from '@/domain/horses/shoes';
 import { useFormatter } from '@/shared/format';
 import { spacing } from '@/shared/theme';
-import { Badge, Button, ButtonRow, Card, ListRow, Text } from '@/shared/ui';
+import { Badge, Button, ButtonRow, Card, ClampedText, ListRow, Text } from '@/shared/ui';
 import type { AppointmentHorse } from '@/storage/appointments/appointment-detail';
 import { useUndoableChange } from './undoable-change';
 
@@ -46,9 +46,9 @@ export function AppointmentHorseCard({ stop, horse }: { stop: Stop; horse: Appoi
       <View style={styles.details}>
         {handlingWarning !== '' && <Badge label={handlingWarning} tone="warning" icon={TriangleAlert} />}
         {lastNotes && (
-          <Text variant="secondary" numberOfLines={4}>
+          <ClampedText variant="secondary" numberOfLines={4}>
             <Text weight="semibold">{formatter.formatShortDate(lastNotes.date)}</Text> {lastNotes.notes}
-          </Text>
+          </ClampedText>
         )}
         {canLog && (
           <ButtonRow>

@@ -5,7 +5,7 @@ import { getPeriodRange } from '@/domain/appointments/calendar-periods';
 import { getWeekRange, listDates, type CalendarDate, type DateRange } from '@/domain/dates';
 import { joinDetails, useFormatter } from '@/shared/format';
 import { formatWorkload } from '@/shared/planning';
-import { createThemedStyles, sizes, spacing } from '@/shared/theme';
+import { createThemedStyles, MAX_BAR_FONT_SCALE, sizes, spacing } from '@/shared/theme';
 import { LiveText, Text, Touchable } from '@/shared/ui';
 import { DayNumber } from './DayNumber';
 import { Pages } from './Pages';
@@ -49,7 +49,14 @@ export function DayHeader({ date, blocks, ...props }: DayHeaderProps): ReactElem
   return (
     <View style={styles.header}>
       <WeekStrip {...props} range={getWeekRange(date)} selectedDate={date} />
-      <LiveText variant="caption" tone="secondary" align="center" isTabular style={styles.summary}>
+      <LiveText
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+        variant="caption"
+        tone="secondary"
+        align="center"
+        isTabular
+        style={styles.summary}
+      >
         {joinDetails([formatRelativeDate(date), stops && (formatWorkload(stops) ?? 'Tap a time to book')])}
       </LiveText>
     </View>

@@ -2,7 +2,7 @@ import CircleAlert from 'lucide-react-native/icons/circle-alert';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { formatCount } from '@/shared/format';
-import { createThemedStyles, radius, spacing } from '@/shared/theme';
+import { createThemedStyles, MAX_BAR_FONT_SCALE, radius, spacing } from '@/shared/theme';
 import { Banner, Text, useAnnouncement } from '@/shared/ui';
 import type { CaptureSession } from './use-capture-session';
 
@@ -27,7 +27,13 @@ export function CaptureNotice({ session, isForVisit }: { session: CaptureSession
       {problem && <Banner tone="danger" icon={CircleAlert} message={problem} />}
       {savedText && (
         <View style={styles.pill}>
-          <Text variant="captionStrong" tone="onMedia" align="center" isTabular>
+          <Text
+            maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
+            variant="captionStrong"
+            tone="onMedia"
+            align="center"
+            isTabular
+          >
             {savedText}
           </Text>
         </View>

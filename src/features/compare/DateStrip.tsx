@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { formatTimeApart, selectFromStrip, type DatedPhoto } from '@/domain/photos/photo-comparison';
 import { useFormatter } from '@/shared/format';
 import { PhotoThumbnail } from '@/shared/photos';
-import { createThemedStyles, radius, sizes, spacing } from '@/shared/theme';
+import { createThemedStyles, MAX_BAR_FONT_SCALE, radius, sizes, spacing } from '@/shared/theme';
 import { LiveText, Text, VirtualList } from '@/shared/ui';
 import type { PairChoiceProps } from './PairCaptions';
 
@@ -31,6 +31,7 @@ export function DateStrip({ history, pair, onChoose }: PairChoiceProps): ReactEl
           onPress={() => onChoose(selectFromStrip(history, pair, item.photo.id))}
         />
         <Text
+          maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
           aria-hidden
           variant={isSelected ? 'captionStrong' : 'caption'}
           tone={isSelected ? 'accent' : 'secondary'}

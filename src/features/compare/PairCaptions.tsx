@@ -6,8 +6,8 @@ import type { DatedPhoto, PhotoPair } from '@/domain/photos/photo-comparison';
 import { formatTagNames } from '@/domain/photos/photo-tags';
 import { describeSection } from '@/domain/photos/photos';
 import { joinDetails, useFormatter } from '@/shared/format';
-import { sizes, spacing, useTheme } from '@/shared/theme';
-import { OptionSheet, Text, Touchable } from '@/shared/ui';
+import { sizes, spacing, useIsLargeText, useTheme } from '@/shared/theme';
+import { ClampedText, OptionSheet, Text, Touchable } from '@/shared/ui';
 import { PANE_GAP } from './pair-layout';
 
 const MAX_NOTE_LINE_COUNT = 4;
@@ -31,12 +31,13 @@ function Caption({ sideName, shown, kept, history, onChoose }: CaptionProps): Re
   const navigation = useNavigation();
   const { colours } = useTheme();
   const { formatShortDateWithYear, formatLongDateWithYear, formatTime } = useFormatter();
+  const isLargeText = useIsLargeText();
   const [isSheetOpen, setSheetOpen] = useState(false);
   const dateText = formatShortDateWithYear(shown.date);
   const { visitId } = shown.photo;
   const choices = history.filter((entry) => entry !== kept).reverse();
   return (
-    <View style={styles.caption}>
+    <View style={!isLargeText && styles.halfWidth}>
       <Touchable aria-label={`${sideName}, ${dateText}`} onPress={() => setSheetOpen(true)} style={styles.date}>
         <Text variant="bodyStrong" style={styles.dateText}>
           {dateText}
@@ -49,9 +50,9 @@ function Caption({ sideName, shown, kept, history, onChoose }: CaptionProps): Re
         onPress={() => visitId && navigation.navigate('VisitDetail', { visitId })}
         style={styles.notes}
       >
-        <Text variant="secondary" tone="secondary" numberOfLines={MAX_NOTE_LINE_COUNT}>
+        <ClampedText variant="secondary" tone="secondary" numberOfLines={MAX_NOTE_LINE_COUNT}>
           {shown.notes.trim() || 'No notes'}
-        </Text>
+        </ClampedText>
       </Touchable>
       <OptionSheet
         isOpen={isSheetOpen}
@@ -71,8 +72,9 @@ function Caption({ sideName, shown, kept, history, onChoose }: CaptionProps): Re
 }
 
 export function PairCaptions({ pair: { earlier, later }, ...choiceProps }: PairChoiceProps): ReactElement {
+  const isLargeText = useIsLargeText();
   return (
-    <View style={styles.row}>
+    <View style={isLargeText ? styles.column : styles.row}>
       <Caption {...choiceProps} sideName="Earlier date" shown={earlier} kept={later} />
       <Caption {...choiceProps} sideName="Later date" shown={later} kept={earlier} />
     </View>
@@ -81,7 +83,8 @@ export function PairCaptions({ pair: { earlier, later }, ...choiceProps }: PairC
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: PANE_GAP },
-  caption: { flex: 1, paddingRight: spacing.sm },
+  column: { gap: spacing.md },
+  halfWidth: { flex: 1, paddingRight: spacing.sm },
   date: {
     minHeight: sizes.touchTarget,
     marginTop: -spacing.md,

@@ -9,16 +9,17 @@ import { useStoreQuery } from '@/queries/store-query';
 import { visitQueries } from '@/queries/visits';
 import { joinDetails, useFormatter } from '@/shared/format';
 import type { ScreenProps } from '@/shared/navigation/routes';
-import { sizes, spacing } from '@/shared/theme';
+import { MAX_BAR_FONT_SCALE, sizes, spacing } from '@/shared/theme';
 import {
   ChipGroup,
+  ClampedText,
   EmptyState,
   Header,
   ListRow,
+  MaxFontScaleContext,
   QueryView,
   Screen,
   SegmentedControl,
-  Text,
   VirtualList,
 } from '@/shared/ui';
 import type { HoofHistoryEntry } from '@/storage/photos/hoof-history';
@@ -67,17 +68,19 @@ function HoofGallery({ horse, hoof, onSelectHoof }: HoofGalleryProps): ReactElem
       isScrollable={false}
       header={<Header title={joinDetails([horse.name, hoof])} action={{ label: 'Compare', onPress: openCompare }} />}
     >
-      <View style={styles.controls}>
-        <ChipGroup
-          label="Hoof"
-          isLabelHidden
-          options={HOOF_OPTIONS}
-          columnCount={4}
-          value={hoof}
-          onSelect={onSelectHoof}
-        />
-        <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
-      </View>
+      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+        <View style={styles.controls}>
+          <ChipGroup
+            label="Hoof"
+            isLabelHidden
+            options={HOOF_OPTIONS}
+            columnCount={4}
+            value={hoof}
+            onSelect={onSelectHoof}
+          />
+          <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
+        </View>
+      </MaxFontScaleContext>
       <VirtualList
         key={hoof + view}
         data={entries}
@@ -119,9 +122,9 @@ function HoofHistoryRow({ entry: { visit, photos }, hoof, viewerPhotos }: HoofHi
         onPress={() => navigation.navigate('VisitDetail', { visitId: visit.id })}
       >
         {!!visit.notes && (
-          <Text variant="secondary" numberOfLines={2}>
+          <ClampedText variant="secondary" numberOfLines={2}>
             {visit.notes}
-          </Text>
+          </ClampedText>
         )}
       </ListRow>
       <PhotoGrid photos={photos} viewerPhotos={viewerPhotos} columnCount={photos.length > 2 ? 3 : 2} />

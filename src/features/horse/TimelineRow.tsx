@@ -5,7 +5,7 @@ import type { Hoof } from '@/domain/horses/hooves';
 import { formatVisitGap, type TimelineEntry } from '@/domain/visits/visit-timeline';
 import { useFormatter } from '@/shared/format';
 import { createThemedStyles, radius, sizes, spacing } from '@/shared/theme';
-import { Text, Touchable } from '@/shared/ui';
+import { ClampedText, Text, Touchable } from '@/shared/ui';
 import { PhotoGrid } from './PhotoGrid';
 import { describeHoofWork, describeVisitWork } from './visit-text';
 import { VisitBadges } from './VisitBadges';
@@ -43,9 +43,9 @@ export const TimelineRow = memo(function TimelineRow({ entry, hoof, isPending }:
             {(hoof && describeHoofWork(visit, hoof)) || describeVisitWork(visit)}
           </Text>
           {!!visit.notes && (
-            <Text variant="secondary" numberOfLines={4}>
+            <ClampedText variant="secondary" numberOfLines={4}>
               {visit.notes}
-            </Text>
+            </ClampedText>
           )}
           <VisitBadges entry={entry} hoof={hoof} isPending={isPending} />
         </Touchable>

@@ -8,7 +8,7 @@ import type { Shoe } from '@/domain/records';
 import { usePendingIds } from '@/queries/sync';
 import { useWriteGuard } from '@/shared/navigation/subscribe-prompt';
 import { spacing, useTheme } from '@/shared/theme';
-import { Card, Horseshoe, PendingBadge, Text } from '@/shared/ui';
+import { Card, ClampedText, Horseshoe, PendingBadge, Text } from '@/shared/ui';
 
 const EMPTY_TEXT = 'Set the usual shoes';
 
@@ -35,9 +35,9 @@ export function UsualShoesCard({ horseId, shoes }: { horseId: string; shoes: Sho
           </Text>
         ))}
         {noteLines.map((line) => (
-          <Text key={line} variant="caption" tone="secondary" numberOfLines={3}>
+          <ClampedText key={line} variant="caption" tone="secondary" numberOfLines={3}>
             {line}
-          </Text>
+          </ClampedText>
         ))}
         {shoeLines.length === 0 && (
           <Text variant="bodyStrong" tone="accent">

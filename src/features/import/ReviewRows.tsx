@@ -6,7 +6,7 @@ import type { PlannedClient, PlannedHorse } from '@/domain/imports/import-plan';
 import type { ImportColumn, ImportProblem } from '@/queries/imports';
 import { formatCount, joinDetails, useFormatter } from '@/shared/format';
 import { spacing } from '@/shared/theme';
-import { Badge, ListRow, Text } from '@/shared/ui';
+import { Badge, ClampedText, ListRow, Text } from '@/shared/ui';
 import { FIELD_NAMES } from './field-names';
 import { describeProblem } from './problem-text';
 
@@ -30,9 +30,9 @@ export function ColumnRow({ column, isDisabled, onPress }: ColumnRowProps): Reac
       isDisabled={isDisabled}
       onPress={onPress}
     >
-      <Text variant="secondary" tone="secondary" numberOfLines={1}>
+      <ClampedText variant="secondary" tone="secondary" numberOfLines={1}>
         {joinDetails(column.samples)}
-      </Text>
+      </ClampedText>
     </ListRow>
   );
 }

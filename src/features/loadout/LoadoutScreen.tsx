@@ -10,8 +10,8 @@ import { planningQueries } from '@/queries/planning';
 import { useStoreQuery } from '@/queries/store-query';
 import { useFormatter } from '@/shared/format';
 import type { TabParams } from '@/shared/navigation/routes';
-import { sizes, spacing } from '@/shared/theme';
-import { QueryView, Screen, SegmentedControl, TabHeader, toaster, type Option } from '@/shared/ui';
+import { MAX_BAR_FONT_SCALE, sizes, spacing } from '@/shared/theme';
+import { MaxFontScaleContext, QueryView, Screen, SegmentedControl, TabHeader, toaster, type Option } from '@/shared/ui';
 import { formatLoadoutText } from './loadout-text';
 import { LoadoutList } from './LoadoutList';
 
@@ -47,14 +47,16 @@ export function LoadoutScreen({ navigation, route }: BottomTabScreenProps<TabPar
   const header = (
     <>
       <TabHeader title="Loadout" action={shareAction} />
-      <View style={styles.ranges}>
-        <SegmentedControl
-          label="Range"
-          options={RANGE_OPTIONS}
-          value={rangeName}
-          onChange={(range) => navigation.setParams({ range })}
-        />
-      </View>
+      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+        <View style={styles.ranges}>
+          <SegmentedControl
+            label="Range"
+            options={RANGE_OPTIONS}
+            value={rangeName}
+            onChange={(range) => navigation.setParams({ range })}
+          />
+        </View>
+      </MaxFontScaleContext>
     </>
   );
   return (

@@ -8,8 +8,8 @@ import type { ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { PHOTO_TAG_NAMES, PHOTO_TAGS } from '@/domain/photos/photo-tags';
 import type { Stroke } from '@/domain/records';
-import { createThemedStyles, markupColours, radius, sizes, spacing } from '@/shared/theme';
-import { Chip, IconButton, Touchable, type Icon, type Option } from '@/shared/ui';
+import { createThemedStyles, markupColours, MAX_BAR_FONT_SCALE, radius, sizes, spacing } from '@/shared/theme';
+import { Chip, IconButton, MaxFontScaleContext, Touchable, type Icon, type Option } from '@/shared/ui';
 import type { MarkupDraft } from './use-markup-draft';
 
 const TOOLS: (Option<Stroke['tool']> & { icon: Icon })[] = [
@@ -37,24 +37,26 @@ export function MarkupToolbar({ draft, tool, colour, onToolChange, onColourChang
   const buttonProps = { variant: 'filled', tone: 'textPrimary', style: styles.tool } as const;
   return (
     <View style={styles.toolbar}>
-      <ScrollView
-        horizontal
-        role="group"
-        aria-label="Tags"
-        showsHorizontalScrollIndicator={false}
-        contentContainerStyle={[styles.row, styles.tags]}
-      >
-        {PHOTO_TAGS.map((tag) => (
-          <Chip
-            key={tag}
-            label={PHOTO_TAG_NAMES[tag]}
-            role="checkbox"
-            isSelected={draft.tags.includes(tag)}
-            onPress={() => draft.toggleTag(tag)}
-            style={styles.tag}
-          />
-        ))}
-      </ScrollView>
+      <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
+        <ScrollView
+          horizontal
+          role="group"
+          aria-label="Tags"
+          showsHorizontalScrollIndicator={false}
+          contentContainerStyle={[styles.row, styles.tags]}
+        >
+          {PHOTO_TAGS.map((tag) => (
+            <Chip
+              key={tag}
+              label={PHOTO_TAG_NAMES[tag]}
+              role="checkbox"
+              isSelected={draft.tags.includes(tag)}
+              onPress={() => draft.toggleTag(tag)}
+              style={styles.tag}
+            />
+          ))}
+        </ScrollView>
+      </MaxFontScaleContext>
       <View style={styles.row}>
         {TOOLS.map(({ value, label, icon }) => (
           <IconButton

@@ -11,7 +11,7 @@ import { useStoreSnapshot } from '@/queries/store-snapshot';
 import { DeletedRecordBanner, useDiscardGuard, useJoiForm } from '@/shared/forms';
 import type { ScreenProps } from '@/shared/navigation/routes';
 import { spacing } from '@/shared/theme';
-import { Button, Header, QueryView, Screen, Text, toaster } from '@/shared/ui';
+import { Button, ClampedText, Header, QueryView, Screen, Text, toaster } from '@/shared/ui';
 import { saveShoeEdit } from '@/storage/horses/shoe-configs';
 import { ShoeEditor } from './ShoeEditor';
 import { shoesSchema } from './shoes-schema';
@@ -55,10 +55,10 @@ function ShoePickerForm({ horse, shoes: storedShoes }: HorseShoes): ReactElement
       {isDeleted && <DeletedRecordBanner recordName="horse" />}
       {/* An import keeps a sheet's shoe columns in the horse's notes. */}
       {storedShoes.length === 0 && horse.notes !== '' && (
-        <Text variant="secondary" tone="secondary" numberOfLines={6} style={styles.notes}>
+        <ClampedText variant="secondary" tone="secondary" numberOfLines={6} style={styles.notes}>
           <Text weight="semibold">Your notes</Text>
           {`\n${horse.notes}`}
-        </Text>
+        </ClampedText>
       )}
       <ShoeEditor shoes={field.value} onChange={field.onChange} />
       {guard.sheet}

@@ -9,7 +9,7 @@ import { toLocalDate } from '@/domain/time-zones';
 import { usePendingIds } from '@/queries/sync';
 import { useFormatter } from '@/shared/format';
 import { spacing } from '@/shared/theme';
-import { Badge, PendingBadge, Text } from '@/shared/ui';
+import { Badge, ClampedText, PendingBadge, Text } from '@/shared/ui';
 import { HandlingWarnings } from './HandlingWarnings';
 import { useIsNarrowScreen } from './narrow-screen';
 import { StopStatusBadge } from './StopStatusBadge';
@@ -31,25 +31,25 @@ export function StopDetails({ stop, badge }: { stop: Stop; badge?: ReactNode }):
   return (
     <>
       <View style={styles.titleLine}>
-        <Text
+        <ClampedText
           variant="bodyStrong"
           tone={tone}
           numberOfLines={3}
           style={[styles.title, appointment.status === 'cancelled' && styles.cancelled]}
         >
           {client.name}
-        </Text>
+        </ClampedText>
         {isBadgeBeside && !!firstBadge && <View style={styles.badgeBeside}>{firstBadge}</View>}
       </View>
       {horses.length > 0 && (
-        <Text variant="secondary" tone={tone} numberOfLines={3}>
+        <ClampedText variant="secondary" tone={tone} numberOfLines={3}>
           {horses.map(({ name }) => name).join(', ')}
-        </Text>
+        </ClampedText>
       )}
       {address !== '' && (
-        <Text variant="secondary" tone="secondary" numberOfLines={3}>
+        <ClampedText variant="secondary" tone="secondary" numberOfLines={3}>
           {address}
-        </Text>
+        </ClampedText>
       )}
       {crossesMidnight && (
         <Text variant="secondary" tone="secondary">

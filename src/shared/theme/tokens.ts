@@ -35,5 +35,7 @@ export const typography = {
 export const MAX_FONT_SCALE = 2;
 /** For `display` and `title`, which are large at the default size. */
 export const MAX_TITLE_FONT_SCALE = 1.5;
+/** For footers and toasts, which do not scroll but hold the main action or its outcome. */
+export const MAX_FOOTER_FONT_SCALE = 1.5;
 /** For bars that do not scroll, whose height would otherwise leave no room for the content. */
 export const MAX_BAR_FONT_SCALE = 1.3;

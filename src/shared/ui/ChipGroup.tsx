@@ -6,6 +6,9 @@ import { FieldMessage } from './FieldMessage';
 import type { Option } from './option';
 import { Text } from './Text';
 
+/** Labels of up to this length, such as hoof codes, fit their columns at every text size. */
+const MAX_SHORT_LABEL_LENGTH = 3;
+
 export interface ChipGroupProps<Value> {
   label: string;
   isLabelHidden?: boolean;
@@ -33,7 +36,8 @@ export function ChipGroup<Value extends string | number>({
 }: ChipGroupProps<Value>): ReactElement {
   const isLargeText = useIsLargeText();
   const isMultiple = Array.isArray(value);
-  const cellWidth = columnCount && !isLargeText ? (`${100 / columnCount - 0.01}%` as const) : undefined;
+  const fitsColumns = !isLargeText || options.every((option) => option.label.length <= MAX_SHORT_LABEL_LENGTH);
+  const cellWidth = columnCount && fitsColumns ? (`${100 / columnCount - 0.01}%` as const) : undefined;
   return (
     <View style={styles.group}>
       {!isLabelHidden && (

@@ -3,7 +3,7 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import X from 'lucide-react-native/icons/x';
 import { useContext, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { MAX_BAR_FONT_SCALE, sizes, spacing } from '@/shared/theme';
+import { MAX_BAR_FONT_SCALE, sizes, spacing, useIsLargeText } from '@/shared/theme';
 import { HeaderAction, type HeaderActionProps } from './HeaderAction';
 import { IconButton } from './IconButton';
 import { MaxFontScaleContext, Text } from './Text';
@@ -24,7 +24,9 @@ export interface HeaderProps {
 
 export function Header({ title, leading = 'back', onLeave, action, trailing }: HeaderProps): ReactElement {
   const navigation = useContext(NavigationContext);
-  const sideWidth = SIDE_WIDTHS[trailing || (action && !action.icon) ? 'text' : 'icon'];
+  const hasTrailingText = !!trailing || (!!action && !action.icon);
+  // At large text sizes the title needs the width more than it needs centring.
+  const sideWidth = SIDE_WIDTHS[useIsLargeText() || !hasTrailingText ? 'icon' : 'text'];
   // Both sides grow from sideWidth, which centres the title unless the trailing content is wider than that.
   return (
     <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>

@@ -2,8 +2,8 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { createThemedStyles, sizes, spacing, useIsLargeText, useTheme } from '@/shared/theme';
+import { ClampedText } from './ClampedText';
 import type { Icon } from './icon';
-import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
 
 export interface ListRowProps extends Pick<TouchableProps, 'role' | 'aria-label' | 'aria-checked' | 'isDisabled'> {
@@ -55,20 +55,20 @@ export function ListRow({
       {leading}
       <View style={isLargeText ? styles.stackedBody : styles.body}>
         <View style={isLargeText ? styles.stackedLines : styles.lines}>
-          <Text variant="bodyStrong" tone={tone} numberOfLines={3}>
+          <ClampedText variant="bodyStrong" tone={tone} numberOfLines={3}>
             {title}
-          </Text>
+          </ClampedText>
           {!!subtitle && (
-            <Text variant="secondary" tone="secondary" numberOfLines={4}>
+            <ClampedText variant="secondary" tone="secondary" numberOfLines={4}>
               {subtitle}
-            </Text>
+            </ClampedText>
           )}
           {children}
         </View>
         {!!value && (
-          <Text tone="secondary" numberOfLines={2} style={!isLargeText && styles.value}>
+          <ClampedText tone="secondary" numberOfLines={2} style={!isLargeText && styles.value}>
             {value}
-          </Text>
+          </ClampedText>
         )}
         {trailing && <View>{trailing}</View>}
       </View>
@@ -76,14 +76,16 @@ export function ListRow({
       {hasChevron && <ChevronRight size={20} color={colours.textSecondary} />}
     </>
   );
+  const canActionWrap = isLargeText && !!action;
+  const contentStyle = [styles.content, canActionWrap && styles.wideContent];
   return (
-    <View style={[styles.row, hasDivider && styles.divider]}>
+    <View style={[styles.row, canActionWrap && styles.wrappingRow, hasDivider && styles.divider]}>
       {onPress ? (
-        <Touchable {...touchableProps} onPress={onPress} style={styles.content}>
+        <Touchable {...touchableProps} onPress={onPress} style={contentStyle}>
           {content}
         </Touchable>
       ) : (
-        <View style={styles.content}>{content}</View>
+        <View style={contentStyle}>{content}</View>
       )}
       {action}
     </View>
@@ -92,8 +94,11 @@ export function ListRow({
 
 const useStyles = createThemedStyles(({ colours }) => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  wrappingRow: { flexWrap: 'wrap', rowGap: 0, paddingBottom: spacing.md },
   divider: { borderBottomWidth: 1, borderBottomColor: colours.divider },
   content: { flex: 1, minHeight: 52, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: 11 },
+  // Leaves room for an icon button only, so that a button with a label wraps below the text.
+  wideContent: { minWidth: '78%' },
   body: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   stackedBody: { flex: 1, alignItems: 'flex-start', gap: spacing.xs },
   lines: { flex: 1 },

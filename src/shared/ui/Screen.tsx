@@ -3,9 +3,17 @@ import { createContext, useContext, useEffect, useState, type ReactElement, type
 import { StatusBar, View, type StyleProp, type ViewStyle } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, sizes, spacing, useTheme } from '@/shared/theme';
+import {
+  createThemedStyles,
+  MAX_BAR_FONT_SCALE,
+  MAX_FOOTER_FONT_SCALE,
+  sizes,
+  spacing,
+  useTheme,
+} from '@/shared/theme';
 import { FLOATING_BUTTON_CLEARANCE } from './FloatingButton';
 import { useIsScreenFocused } from './screen-focus';
+import { MaxFontScaleContext } from './Text';
 import { setToastClearance } from './toast-store';
 
 /** Holds the banner that every Screen shows under its header, or null for none. */
@@ -63,7 +71,11 @@ export function Screen({
     <View style={[styles.screen, isImmersive && styles.immersive, safeArea]}>
       {isFocused && <StatusBar barStyle={isDark ? 'light-content' : 'dark-content'} />}
       {header}
-      {banner && !isBannerHidden && <View style={styles.banner}>{banner}</View>}
+      {banner && !isBannerHidden && (
+        <View style={styles.banner}>
+          <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>{banner}</MaxFontScaleContext>
+        </View>
+      )}
       {isScrollable ? (
         <KeyboardAwareScrollView
           enabled={isFocused}
@@ -83,7 +95,7 @@ export function Screen({
           onLayout={(event) => setMeasuredFooterHeight(event.nativeEvent.layout.height)}
           style={[styles.footer, isImmersive && styles.immersive]}
         >
-          {footer}
+          <MaxFontScaleContext value={MAX_FOOTER_FONT_SCALE}>{footer}</MaxFontScaleContext>
         </KeyboardStickyView>
       )}
     </View>

@@ -2,7 +2,7 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { createThemedStyles, radius, spacing, useTheme } from '@/shared/theme';
+import { createThemedStyles, MAX_BAR_FONT_SCALE, radius, spacing, useTheme } from '@/shared/theme';
 import { BareInput } from './BareInput';
 import { IconButton } from './IconButton';
 
@@ -24,6 +24,7 @@ export function SearchField({ label, ...inputProps }: SearchFieldProps): ReactEl
       <Search size={20} color={isFocused ? colours.accent : colours.textSecondary} />
       <BareInput
         {...inputProps}
+        maxFontSizeMultiplier={MAX_BAR_FONT_SCALE}
         role="searchbox"
         aria-label={label}
         autoCapitalize="none"

@@ -5,9 +5,17 @@ import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
-import { createThemedStyles, durationsMs, radius, sizes, spacing } from '@/shared/theme';
+import {
+  createThemedStyles,
+  durationsMs,
+  MAX_FOOTER_FONT_SCALE,
+  MAX_TITLE_FONT_SCALE,
+  radius,
+  sizes,
+  spacing,
+} from '@/shared/theme';
 import { SheetScrollView } from './SheetScrollView';
-import { Text } from './Text';
+import { MaxFontScaleContext, Text } from './Text';
 
 const SHEET_MARGIN = 20;
 const DISMISS_DISTANCE = 80;
@@ -77,7 +85,7 @@ export function SheetPanel({
         <GestureDetector gesture={dragGesture}>
           <View collapsable={false} style={styles.header}>
             <View style={styles.handle} />
-            <Text role="heading" variant="heading" numberOfLines={3}>
+            <Text role="heading" variant="heading" numberOfLines={3} maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}>
               {title}
             </Text>
           </View>
@@ -87,7 +95,11 @@ export function SheetPanel({
         ) : (
           <View style={[styles.fill, styles.content]}>{children}</View>
         )}
-        {footer && <View style={styles.footer}>{footer}</View>}
+        {footer && (
+          <View style={styles.footer}>
+            <MaxFontScaleContext value={MAX_FOOTER_FONT_SCALE}>{footer}</MaxFontScaleContext>
+          </View>
+        )}
       </Animated.View>
     </View>
   );

@@ -3,10 +3,20 @@ import { View } from 'react-native';
 import { useReanimatedKeyboardAnimation } from 'react-native-keyboard-controller';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { createThemedStyles, durationsMs, radius, sizes, spacing, ThemeProvider, useTheme } from '@/shared/theme';
+import {
+  createThemedStyles,
+  durationsMs,
+  MAX_FOOTER_FONT_SCALE,
+  radius,
+  sizes,
+  spacing,
+  ThemeProvider,
+  useTheme,
+} from '@/shared/theme';
 import { announce } from './announcements';
 import { Button } from './Button';
-import { Text } from './Text';
+import { ClampedText } from './ClampedText';
+import { MaxFontScaleContext } from './Text';
 import { registerToastHost, toaster, useToastStore, type Toast } from './toast-store';
 
 const TIMEOUT_MS = 4000;
@@ -41,7 +51,9 @@ export function ToastHost({ placement = 'bottom' }: ToastHostProps): ReactElemen
   if (!toast) return null;
   return (
     <ThemeProvider appearance={isDark ? 'light' : 'dark'}>
-      <ToastBar key={toast.message} toast={toast} placement={placement} />
+      <MaxFontScaleContext value={MAX_FOOTER_FONT_SCALE}>
+        <ToastBar key={toast.message} toast={toast} placement={placement} />
+      </MaxFontScaleContext>
     </ThemeProvider>
   );
 }
@@ -69,9 +81,9 @@ function ToastBar({
   return (
     <Animated.View pointerEvents="box-none" style={[styles.bar, position, animatedStyle]}>
       <View role="status" style={styles.message}>
-        <Text variant="secondary" weight="medium" numberOfLines={4}>
+        <ClampedText variant="secondary" weight="medium" numberOfLines={4}>
           {message}
-        </Text>
+        </ClampedText>
       </View>
       {action && (
         <Button

@@ -8,6 +8,7 @@ export * from './Checkbox';
 export * from './CheckMark';
 export * from './Chip';
 export * from './ChipGroup';
+export * from './ClampedText';
 export * from './ConfirmSheet';
 export * from './DateField';
 export * from './Divider';
