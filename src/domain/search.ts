@@ -36,6 +36,6 @@ export function createSearchMatcher(query: string): (normalizedText: string) => 
 export function sortByName<Item extends { name: string }>(items: readonly Item[]): Item[] {
   return items
     .map((item) => ({ item, sortKey: normalizeForSearch(item.name) }))
-    .sort((first, second) => Number(first.sortKey > second.sortKey) - Number(first.sortKey < second.sortKey))
+    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : Number(first.sortKey > second.sortKey)))
     .map(({ item }) => item);
 }

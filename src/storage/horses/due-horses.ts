@@ -38,10 +38,14 @@ export type DueHorseFilter = { clientId: string } | { horseIds: readonly string[
 const lastVisitDate = selectNewestVisitDate(movesDueDate);
 
 /**
- * The SQL form of `getNextDueDate`, null for an archived horse. It only narrows the rows that a list reads, which saves
- * decoding every horse; each date and status comes from `getDueState`. A property test holds the two together.
+ * The SQL form of `getNextDueDate`, as a Julian day, and null for an archived horse. It only narrows the rows that a
+ * list decodes; each date and status comes from `getDueState`. Property tests check that the two agree.
  */
-const nextDueDate = sql`iif(${horses.archived}, null, date(${lastVisitDate}, (${horses.intervalWeeks} * 7) || ' days'))`;
+const dueDay = sql`iif(${horses.archived}, null, julianday(${lastVisitDate}) + ${horses.intervalWeeks} * 7)`;
+
+function bindJulianDay(placeholderName: string): SQL {
+  return sql`julianday(${sql.placeholder(placeholderName)})`;
+}
 
 const fromOpenBookings = sql`
   from ${unloggedHorses} cross join ${appointments} on ${appointments.id} = ${unloggedHorses.appointmentId}
@@ -117,7 +121,7 @@ export function listDueHorses(db: Database, day: LocalDay, filter?: DueHorseFilt
 
 // No visit is dated after today, so a later booking always counts. This only narrows the rows that are read.
 const mayFallDueUnbooked = and(
-  between(nextDueDate, sql.placeholder('firstDate'), sql.placeholder('lastDate')),
+  between(dueDay, bindJulianDay('firstDate'), bindJulianDay('lastDate')),
   sql`not exists (select 1 ${fromOpenBookings} and ${appointments.start} >= ${sql.placeholder('tomorrowStart')})`,
 );
 
@@ -152,7 +156,7 @@ export async function countHorsesFallingDue(
   return counts;
 }
 
-const isDueByLastDate = lte(nextDueDate, sql.placeholder('lastDate'));
+const isDueByLastDate = lte(dueDay, bindJulianDay('lastDate'));
 
 const selectDueOrNeverVisited = prepareDueHorsesQuery(
   and(eq(horses.archived, false), sql`coalesce(${isDueByLastDate}, true)`),
@@ -165,7 +169,7 @@ export async function getDueLists(db: Database, day: LocalDay): Promise<DueLists
 
 const selectClientIdsPastDue = prepareDueQuery(
   buildJsonObject({ clientId: horses.clientId }),
-  lt(nextDueDate, sql.placeholder('today')),
+  lt(dueDay, bindJulianDay('today')),
 );
 
 /** Returns the client's id for each overdue horse. */
