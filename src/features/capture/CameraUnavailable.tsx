@@ -1,13 +1,14 @@
 import Camera from 'lucide-react-native/icons/camera';
 import CameraOff from 'lucide-react-native/icons/camera-off';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useDevice } from '@/queries/device-context';
-import { Button, EmptyState, type Action, type EmptyStateProps } from '@/shared/ui';
+import { Button, EmptyState, Header, Screen, type Action, type EmptyStateProps } from '@/shared/ui';
 
 export type UnavailableReason = 'notAsked' | 'denied' | 'blocked' | 'missing' | 'failed';
 
 interface CameraUnavailableProps {
+  title: string;
   reason: UnavailableReason;
   onRequestAccess(): void;
   onRestart(): void;
@@ -15,6 +16,7 @@ interface CameraUnavailableProps {
 }
 
 export function CameraUnavailable({
+  title,
   reason,
   onRequestAccess,
   onRestart,
@@ -22,7 +24,6 @@ export function CameraUnavailable({
 }: CameraUnavailableProps): ReactElement {
   const { links } = useDevice();
   const settingsAction: Action = { label: 'Open settings', onPress: () => void links.openSystemSettings() };
-  const libraryAction: Action = { label: 'Add from library', onPress: onAddFromLibrary };
 
   const states: Record<UnavailableReason, EmptyStateProps> = {
     notAsked: {
@@ -53,12 +54,21 @@ export function CameraUnavailable({
       action: { label: 'Try again', onPress: onRestart },
     },
   };
+  const isOnlyAction = reason === 'missing';
   return (
-    <>
+    <Screen
+      header={<Header title={title} leading="close" />}
+      footer={
+        <Button
+          label="Add from library"
+          icon={ImagePlus}
+          variant={isOnlyAction ? 'primary' : 'secondary'}
+          onPress={onAddFromLibrary}
+        />
+      }
+      isBannerHidden
+    >
       <EmptyState icon={CameraOff} tone="warning" {...states[reason]} />
-      <Button {...libraryAction} variant={reason === 'missing' ? 'primary' : 'neutral'} style={styles.libraryButton} />
-    </>
+    </Screen>
   );
 }
-
-const styles = StyleSheet.create({ libraryButton: { marginHorizontal: 20 } });

@@ -1,13 +1,14 @@
 import { useIsFocused } from '@react-navigation/native';
 import Flashlight from 'lucide-react-native/icons/flashlight';
 import { useRef, useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import { toHoofAndView, toPhotoSection } from '@/domain/photos/photos';
 import type { CameraStatus, ViewfinderHandle } from '@/platform/camera';
 import { useDevice } from '@/queries/device-context';
 import { recordQueries } from '@/queries/records';
 import { useStoreQuery } from '@/queries/store-query';
 import type { ScreenProps } from '@/shared/navigation/routes';
-import { ThemeProvider } from '@/shared/theme';
+import { spacing, ThemeProvider } from '@/shared/theme';
 import { Header, IconButton, Screen } from '@/shared/ui';
 import { CameraUnavailable, type UnavailableReason } from './CameraUnavailable';
 import { CaptureControls } from './CaptureControls';
@@ -56,14 +57,13 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
 
   if (unavailableReason) {
     return (
-      <Screen header={<Header title={title} leading="close" />} isBannerHidden>
-        <CameraUnavailable
-          reason={unavailableReason}
-          onRequestAccess={() => void requestAccess()}
-          onRestart={() => setStatus(STARTING)}
-          onAddFromLibrary={() => session.addFromLibrary(target)}
-        />
-      </Screen>
+      <CameraUnavailable
+        title={title}
+        reason={unavailableReason}
+        onRequestAccess={() => void requestAccess()}
+        onRestart={() => setStatus(STARTING)}
+        onAddFromLibrary={() => session.addFromLibrary(target)}
+      />
     );
   }
 
@@ -74,6 +74,7 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
       tone="textPrimary"
       isSelected={isTorchOn}
       onPress={() => setTorchOn(!isTorchOn)}
+      style={styles.torch}
     />
   );
   return (
@@ -118,3 +119,5 @@ export function CaptureScreen({ navigation, route }: ScreenProps<'Capture'>): Re
     </ThemeProvider>
   );
 }
+
+const styles = StyleSheet.create({ torch: { marginRight: -spacing.sm } });

@@ -5,7 +5,7 @@ import type { ImageSize } from '@/domain/photos/photos';
 import type { Photo } from '@/domain/records';
 import { PhotoImage, useDisplaySource } from '@/shared/photos';
 import { spacing } from '@/shared/theme';
-import { Chip } from '@/shared/ui';
+import { OverlayButton } from '@/shared/zoom';
 
 /** Lays an earlier photo faintly over the viewfinder, so that the new one can match its angle. */
 export function GuideOverlay({ photo, frame }: { photo: Photo; frame: ImageSize }): ReactElement | null {
@@ -19,10 +19,9 @@ export function GuideOverlay({ photo, frame }: { photo: Photo; frame: ImageSize 
           <PhotoImage photo={photo} uri={source.uri} frame={frame} hasMarkup={false} />
         </View>
       )}
-      <Chip
+      <OverlayButton
         label="Last photo"
         icon={Layers2}
-        role="checkbox"
         isSelected={isShown}
         onPress={() => setShown(!isShown)}
         style={styles.toggle}
@@ -33,5 +32,5 @@ export function GuideOverlay({ photo, frame }: { photo: Photo; frame: ImageSize 
 
 const styles = StyleSheet.create({
   guide: { opacity: 0.35, pointerEvents: 'none' },
-  toggle: { position: 'absolute', top: spacing.md, left: spacing.md },
+  toggle: { top: spacing.sm, left: spacing.sm },
 });

@@ -10,8 +10,8 @@ import Animated, {
 } from 'react-native-reanimated';
 import type { ImageSize } from '@/domain/photos/photos';
 import type { Photo } from '@/domain/records';
-import { createThemedStyles, durationsMs, radius, sizes, spacing } from '@/shared/theme';
-import { Text, Touchable } from '@/shared/ui';
+import { createThemedStyles, durationsMs, radius, spacing } from '@/shared/theme';
+import { OverlayButton } from '@/shared/zoom';
 import { GuideOverlay } from './GuideOverlay';
 
 const FOCUS_RING_SIZE = 72;
@@ -78,15 +78,12 @@ export function ViewfinderFrame({
       {guidePhoto && <GuideOverlay photo={guidePhoto} frame={frame} />}
       <Animated.View style={[styles.focusRing, { left: focusPoint.x, top: focusPoint.y }, ringStyle]} />
       {maxZoom > 1 && (
-        <Touchable
+        <OverlayButton
+          label={`${zoom}×`}
           aria-label={`Zoom, ${zoom}×`}
           onPress={() => changeZoom(zoom === 1 ? BUTTON_ZOOM : 1)}
           style={styles.zoomButton}
-        >
-          <Text variant="captionStrong" tone="onMedia" isTabular allowFontScaling={false}>
-            {zoom}×
-          </Text>
-        </Touchable>
+        />
       )}
       <View style={styles.notice}>{notice}</View>
     </View>
@@ -106,17 +103,7 @@ const useStyles = createThemedStyles(({ colours }) => ({
     borderColor: colours.onMedia,
     pointerEvents: 'none',
   },
-  zoomButton: {
-    position: 'absolute',
-    top: spacing.md,
-    right: spacing.md,
-    width: sizes.touchTarget,
-    height: sizes.touchTarget,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-    backgroundColor: colours.mediaScrim,
-  },
+  zoomButton: { top: spacing.sm, right: spacing.sm },
   notice: {
     position: 'absolute',
     left: spacing.md,

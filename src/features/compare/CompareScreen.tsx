@@ -4,6 +4,7 @@ import { useStoreQuery } from '@/queries/store-query';
 import type { ScreenProps } from '@/shared/navigation/routes';
 import { Header, QueryView, Screen } from '@/shared/ui';
 import { Comparison } from './Comparison';
+import { ComparisonSkeleton } from './ComparisonSkeleton';
 
 export function CompareScreen({ route }: ScreenProps<'Compare'>): ReactElement {
   const { horseId, section } = route.params;
@@ -11,6 +12,7 @@ export function CompareScreen({ route }: ScreenProps<'Compare'>): ReactElement {
     <QueryView
       query={useStoreQuery(comparisonQueries.horse(horseId))}
       recordName="horse"
+      skeleton={<ComparisonSkeleton hasChooser />}
       renderFallback={(state) => <Screen header={<Header title="Compare" />}>{state}</Screen>}
     >
       {(horse) => <Comparison horse={horse} requestedSection={section} />}

@@ -12,6 +12,7 @@ import { joinDetails, useFormatter } from '@/shared/format';
 import { useSharePhotos } from '@/shared/photo-drawing';
 import { spacing } from '@/shared/theme';
 import { Header, QueryView, Screen, SegmentedControl, SwitchRow } from '@/shared/ui';
+import { ComparisonSkeleton } from './ComparisonSkeleton';
 import { DateStrip } from './DateStrip';
 import { MissingPair } from './MissingPair';
 import { PairCaptions } from './PairCaptions';
@@ -67,7 +68,7 @@ export function Comparison({ horse, requestedSection }: ComparisonProps): ReactE
   return (
     <Screen header={<Header title="Compare" action={shareAction ?? undefined} />} contentStyle={styles.content}>
       <SectionChooser summaries={horse.summaries} value={section} onChange={setSection} />
-      <QueryView query={historyQuery}>
+      <QueryView query={historyQuery} skeleton={<ComparisonSkeleton />}>
         {(history) =>
           pair ? (
             <>

@@ -9,6 +9,8 @@ import { Chip, OptionSheet } from '@/shared/ui';
 
 /** At the default text size. Without a flex basis, Yoga would give this row of growing chips the whole line. */
 const MIN_HOOF_ROW_WIDTH = 180;
+/** Fits the longest view name, so that the hoof chips keep their positions when the view changes. */
+const VIEW_CHIP_WIDTH = 96;
 
 function getSectionKey({ section, hoofView }: PhotoSection): string {
   return `${section} ${hoofView}`;
@@ -23,10 +25,11 @@ function listViewChoices(summaries: readonly SectionSummary[], value: PhotoSecti
   ];
 }
 
-function countPhotos(summaries: readonly SectionSummary[], { section, hoofView }: PhotoSection): number {
-  return summaries
+function describePhotoCount(summaries: readonly SectionSummary[], { section, hoofView }: PhotoSection): string {
+  const totalCount = summaries
     .filter((summary) => summary.section === section && (hoofView === null || summary.hoofView === hoofView))
     .reduce((total, { photoCount }) => total + photoCount, 0);
+  return totalCount > 0 ? formatCount(totalCount, 'photo') : 'No photos';
 }
 
 function getViewName(section: PhotoSection): string {
@@ -54,16 +57,16 @@ export function SectionChooser({ summaries, value, onChange }: SectionChooserPro
             role="radio"
             isSelected={hoof === value.section}
             onPress={() => onChange(changeSection(summaries, value, hoof))}
-            style={styles.chip}
+            style={[styles.chip, styles.hoofChip]}
           />
         ))}
       </View>
       <Chip
-        label={getViewName(value)}
+        label={toHoofAndView(value).view ? getViewName(value) : 'View'}
         aria-label={`View, ${getViewName(value)}`}
         hasChevron
         onPress={() => setSheetOpen(true)}
-        style={styles.chip}
+        style={[styles.chip, { minWidth: VIEW_CHIP_WIDTH * fontScale }]}
       />
       <OptionSheet
         isOpen={isSheetOpen}
@@ -71,7 +74,7 @@ export function SectionChooser({ summaries, value, onChange }: SectionChooserPro
         options={choices.map((choice) => ({
           value: getSectionKey(choice),
           label: isHoof(choice.section) ? getViewName(choice) : `${getViewName(choice)}, hoof not given`,
-          description: formatCount(countPhotos(summaries, choice), 'photo'),
+          description: describePhotoCount(summaries, choice),
         }))}
         value={getSectionKey(value)}
         onSelect={(key) => onChange(choices.find((choice) => getSectionKey(choice) === key) ?? value)}
@@ -84,5 +87,6 @@ export function SectionChooser({ summaries, value, onChange }: SectionChooserPro
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   hooves: { flexGrow: 1, flexShrink: 1, flexDirection: 'row', gap: 6 },
-  chip: { flexGrow: 1, minWidth: 40, paddingHorizontal: spacing.sm, gap: spacing.xxs },
+  chip: { paddingHorizontal: spacing.sm, gap: spacing.xxs },
+  hoofChip: { flex: 1, minWidth: 40, paddingHorizontal: 0 },
 });

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
-import { createThemedStyles, radius, spacing } from '@/shared/theme';
+import { createThemedStyles, radius } from '@/shared/theme';
 import { useZoom, ZoomButton, ZoomedPhoto, type Zoom } from '@/shared/zoom';
 import { PANE_GAP, useHasVisiblePhoto, usePaneBounds, usePaneGesture, type PairViewProps } from './pair-layout';
 
@@ -39,5 +39,5 @@ export function SideBySideView({ pair, hasMarkup }: PairViewProps): ReactElement
 const useStyles = createThemedStyles(({ colours }) => ({
   row: { flexDirection: 'row', gap: PANE_GAP },
   pane: { overflow: 'hidden', borderRadius: radius.photo, backgroundColor: colours.surface },
-  zoom: { top: spacing.xs, right: spacing.xs },
+  zoom: { top: 0, right: 0 },
 }));

@@ -113,7 +113,7 @@ const useStyles = createThemedStyles(({ colours }) => ({
   dragTarget: { width: sizes.touchTarget, alignItems: 'center' },
   line: { flex: 1, width: 2, backgroundColor: colours.onMedia },
   knob: { padding: 9, borderRadius: radius.round, backgroundColor: colours.onMedia },
-  earlierDate: { top: spacing.sm, left: spacing.sm },
-  laterDate: { top: spacing.sm, right: spacing.sm },
-  zoom: { bottom: spacing.sm, right: spacing.sm },
+  earlierDate: { top: spacing.xxs, left: spacing.xxs },
+  laterDate: { top: spacing.xxs, right: spacing.xxs },
+  zoom: { bottom: spacing.xxs, right: spacing.xxs },
 }));

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import Clock from 'lucide-react-native/icons/clock';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ConnectionError } from '@/api/errors';
@@ -41,7 +41,7 @@ export function ExportScreen(): ReactElement {
       <Screen header={header}>
         {error instanceof ConnectionError ? (
           <EmptyState
-            icon={WifiOff}
+            icon={CloudOff}
             tone="warning"
             title="Needs connection"
             message="An export syncs first, so that it has your latest work. Try again when you have signal."

@@ -30,20 +30,22 @@ export function HorseSummary({ profile: { horse, due, shoes } }: { profile: Hors
             {horse.name}
           </Text>
           <Touchable
-            aria-label={joinDetails([`Owner, ${due.clientName}`, details])}
+            aria-label={`Owner, ${due.clientName}`}
             onPress={() => navigation.navigate('ClientDetail', { clientId: horse.clientId }, { pop: true })}
             style={styles.owner}
           >
-            <Text variant="secondary" tone="secondary">
-              <Text weight="medium" tone="accent">
-                {due.clientName}
-              </Text>
-              {!!details && ` · ${joinCountsToNouns(details)}`}
+            <Text variant="secondary" weight="medium" tone="accent">
+              {due.clientName}
             </Text>
           </Touchable>
         </View>
         {isPending && <PendingBadge style={styles.pending} />}
       </View>
+      {!!details && (
+        <Text variant="secondary" tone="secondary" style={styles.details}>
+          {joinCountsToNouns(details)}
+        </Text>
+      )}
       {!!horse.handlingWarning && <Banner icon={TriangleAlert} message={horse.handlingWarning} />}
       {horse.archived && (
         <Banner
@@ -63,6 +65,7 @@ const styles = StyleSheet.create({
   summary: { gap: spacing.sm },
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingBottom: spacing.xs },
   names: { flex: 1 },
+  details: { marginTop: -spacing.xs, marginBottom: spacing.xs },
   // The target extends over the name, so one line of text is enough to fill it.
   owner: { minHeight: sizes.touchTarget, marginTop: -OWNER_TARGET_OVERLAP, paddingTop: OWNER_TARGET_OVERLAP },
   pending: { alignSelf: 'center' },

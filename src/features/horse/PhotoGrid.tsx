@@ -2,13 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import type { Photo } from '@/domain/records';
-import { PhotoThumbnail } from '@/shared/photos';
+import { PhotoThumbnail, type PhotoThumbnailProps } from '@/shared/photos';
 import { createThemedStyles, radius, sizes } from '@/shared/theme';
 import { Text, Touchable } from '@/shared/ui';
 
 const GAP = 6;
 
-interface PhotoGridProps {
+interface PhotoGridProps extends Pick<PhotoThumbnailProps, 'isHoofKnown'> {
   photos: readonly Photo[];
   /** The photos that the viewer swipes through. Defaults to `photos`. */
   viewerPhotos?: readonly Photo[];
@@ -25,6 +25,7 @@ export function PhotoGrid({
   columnCount,
   indent = 0,
   isSingleRow = false,
+  isHoofKnown,
 }: PhotoGridProps): ReactElement | null {
   const styles = useStyles();
   const navigation = useNavigation();
@@ -42,7 +43,13 @@ export function PhotoGrid({
     <View style={styles.grid}>
       {shownPhotos.map((photo, index) => (
         // Index keys let a recycled list row reuse its thumbnails.
-        <PhotoThumbnail key={index} photo={photo} size={size} onPress={() => openViewer(photo)} />
+        <PhotoThumbnail
+          key={index}
+          photo={photo}
+          size={size}
+          isHoofKnown={isHoofKnown}
+          onPress={() => openViewer(photo)}
+        />
       ))}
       {firstHiddenPhoto && (
         <Touchable

@@ -5,13 +5,12 @@ import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { HOOVES } from '@/domain/horses/hooves';
-import { PHOTO_TAG_NAMES, PHOTO_TAGS } from '@/domain/photos/photo-tags';
 import type { TimelineFilter } from '@/domain/visits/visit-timeline';
+import { PhotoTagChips } from '@/shared/photos';
 import { sizes, spacing } from '@/shared/theme';
 import { Button, ChipGroup, IconButton, SearchField, Text } from '@/shared/ui';
 
 const HOOF_OPTIONS = HOOVES.map((hoof) => ({ value: hoof, label: hoof }));
-const TAG_OPTIONS = PHOTO_TAGS.map((tag) => ({ value: tag, label: PHOTO_TAG_NAMES[tag] }));
 
 interface TimelineHeaderProps {
   horseId: string;
@@ -77,13 +76,10 @@ export function TimelineHeader({
             value={filter.hoof}
             onSelect={(hoof) => onChangeFilter({ ...filter, hoof: hoof === filter.hoof ? null : hoof })}
           />
-          <ChipGroup
-            label="Tag"
-            isLabelHidden
-            options={TAG_OPTIONS}
-            columnCount={3}
-            value={filter.tag}
-            onSelect={(tag) => onChangeFilter({ ...filter, tag: tag === filter.tag ? null : tag })}
+          <PhotoTagChips
+            role="radio"
+            selectedTags={filter.tag ? [filter.tag] : []}
+            onPress={(tag) => onChangeFilter({ ...filter, tag: tag === filter.tag ? null : tag })}
           />
         </View>
       )}
@@ -99,7 +95,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     alignItems: 'center',
     marginTop: spacing.xs,
-    marginBottom: 6,
+    marginBottom: spacing.sm,
   },
   title: { flexGrow: 1 },
   actions: { flexDirection: 'row', alignItems: 'center' },

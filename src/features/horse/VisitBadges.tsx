@@ -3,8 +3,9 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Hoof } from '@/domain/horses/hooves';
 import { describeShoeChanges } from '@/domain/horses/shoe-changes';
-import { PHOTO_TAG_NAMES } from '@/domain/photos/photo-tags';
 import { listPhotoTags, type TimelineEntry } from '@/domain/visits/visit-timeline';
+import { joinCountsToNouns } from '@/shared/format';
+import { PhotoTagBadge } from '@/shared/photos';
 import { Badge, PendingBadge } from '@/shared/ui';
 
 interface VisitBadgesProps {
@@ -24,10 +25,10 @@ export function VisitBadges({ entry, hoof = null, isPending }: VisitBadgesProps)
   return (
     <View style={styles.badges}>
       {changes.map((change) => (
-        <Badge key={change} label={change} tone="accent" icon={ArrowLeftRight} />
+        <Badge key={change} label={joinCountsToNouns(change)} tone="accent" icon={ArrowLeftRight} />
       ))}
       {tags.map((tag) => (
-        <Badge key={tag} label={PHOTO_TAG_NAMES[tag]} tone={tag === 'watch' ? 'warning' : 'danger'} />
+        <PhotoTagBadge key={tag} tag={tag} />
       ))}
       {visit.keepsDueDate && <Badge label="Due date kept" />}
       {isPending && <PendingBadge />}

@@ -13,7 +13,7 @@ import { joinDetails, useFormatter } from '@/shared/format';
 import type { ScreenProps } from '@/shared/navigation/routes';
 import { useWriteGuard } from '@/shared/navigation/subscribe-prompt';
 import { spacing } from '@/shared/theme';
-import { Banner, Card, Header, ListRow, QueryView, Screen, SectionHeader, Text } from '@/shared/ui';
+import { Banner, Card, GridSkeleton, Header, ListRow, QueryView, Screen, SectionHeader, Text } from '@/shared/ui';
 import type { VisitDetails } from '@/storage/visits/visit-details';
 import { DeleteVisitRow } from './DeleteVisitRow';
 import { PhotoGrid } from './PhotoGrid';
@@ -22,12 +22,23 @@ import { VisitBadges } from './VisitBadges';
 import { VisitHoofSection } from './VisitHoofSection';
 import { VisitLinks } from './VisitLinks';
 
+const SKELETON_ROWS = [
+  { height: 30, width: 230 },
+  { height: 14, width: 160 },
+  { height: 84 },
+  { height: 18, width: 100 },
+  { height: 108, columnCount: 3 },
+  { height: 18, width: 100 },
+  { height: 108, columnCount: 3 },
+];
+
 export function VisitDetailScreen({ route, navigation }: ScreenProps<'VisitDetail'>): ReactElement {
   const query = useStoreQuery(visitQueries.details(route.params.visitId), { keepsPreviousValue: true });
   return (
     <QueryView
       query={query}
       recordName="visit"
+      skeleton={<GridSkeleton rows={SKELETON_ROWS} />}
       renderFallback={(state) => <Screen header={<Header />}>{state}</Screen>}
     >
       {(details) => (

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { HOOF_NAMES, type Hoof } from '@/domain/horses/hooves';
-import { findShoe } from '@/domain/horses/shoes';
+import { findShoe, isShod } from '@/domain/horses/shoes';
 import type { Photo, Visit } from '@/domain/records';
 import { createThemedStyles, spacing } from '@/shared/theme';
-import { Button, Text } from '@/shared/ui';
+import { Button, Horseshoe, Text } from '@/shared/ui';
 import { PhotoGrid } from './PhotoGrid';
 import { describeHoofWork } from './visit-text';
 
@@ -22,11 +22,12 @@ export function VisitHoofSection({ visit, hoof, photos }: VisitHoofSectionProps)
   const navigation = useNavigation();
   const hoofPhotos = photos.filter(({ section }) => section === hoof);
   const workText = describeHoofWork(visit, hoof);
-  const shoeNotes = findShoe(visit.shoesUsed, hoof)?.notes;
+  const shoe = findShoe(visit.shoesUsed, hoof);
   if (!workText && hoofPhotos.length === 0) return null;
   return (
     <View role="group" aria-label={HOOF_NAMES[hoof]} style={styles.section}>
       <View style={styles.titleRow}>
+        <Horseshoe variant={shoe && isShod(shoe.type) ? 'solid' : 'dotted'} />
         <View style={styles.lines}>
           <Text role="heading" variant="bodyStrong">
             {HOOF_NAMES[hoof]}
@@ -36,6 +37,7 @@ export function VisitHoofSection({ visit, hoof, photos }: VisitHoofSectionProps)
               {workText}
             </Text>
           )}
+          {!!shoe?.notes && <Text variant="secondary">{shoe.notes}</Text>}
         </View>
         {hoofPhotos.length > 0 && (
           <Button
@@ -47,8 +49,7 @@ export function VisitHoofSection({ visit, hoof, photos }: VisitHoofSectionProps)
           />
         )}
       </View>
-      {!!shoeNotes && <Text variant="secondary">{shoeNotes}</Text>}
-      <PhotoGrid photos={hoofPhotos} viewerPhotos={photos} columnCount={3} />
+      <PhotoGrid photos={hoofPhotos} viewerPhotos={photos} columnCount={3} isHoofKnown />
     </View>
   );
 }

@@ -2,7 +2,7 @@ import BookUser from 'lucide-react-native/icons/book-user';
 import Eye from 'lucide-react-native/icons/eye';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
 import FolderOpen from 'lucide-react-native/icons/folder-open';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 import { useIsOnline } from '@/queries/device-context';
@@ -29,7 +29,7 @@ export function ImportIntroduction({ header, onChooseFile }: ImportIntroductionP
       header={header}
       footer={
         <>
-          {!isOnline && <Banner icon={WifiOff} message="Needs connection to read a file." />}
+          {!isOnline && <Banner icon={CloudOff} message="Needs connection to read a file." />}
           <Button label="Choose a file" icon={FolderOpen} onPress={onChooseFile} />
         </>
       }

@@ -1,12 +1,10 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import FileX from 'lucide-react-native/icons/file-x';
-import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { ConnectionError } from '@/api/errors';
 import { importQueries } from '@/queries/imports';
 import { useStoreQuery } from '@/queries/store-query';
-import { radius, spacing } from '@/shared/theme';
-import { EmptyState, Header, QueryView, Screen, Skeleton, SkeletonBlock } from '@/shared/ui';
+import { EmptyState, GridSkeleton, Header, QueryView, Screen } from '@/shared/ui';
 import type { ImportReceipt } from '@/storage/imports';
 import { describeFailure } from './failure-text';
 import { FileRow } from './FileRow';
@@ -53,13 +51,9 @@ function ReadingFile({ name }: { name: string }): ReactElement {
   return (
     <Screen header={header}>
       <FileRow name={name} detail="Reading…" />
-      <Skeleton>
-        <View style={styles.skeleton}>
-          {[96, 48, 56, 56, 56].map((height, index) => (
-            <SkeletonBlock key={index} height={height} borderRadius={radius.card} />
-          ))}
-        </View>
-      </Skeleton>
+      <GridSkeleton
+        rows={[{ height: 96, columnCount: 2 }, { height: 48 }, { height: 56 }, { height: 56 }, { height: 56 }]}
+      />
     </Screen>
   );
 }
@@ -70,7 +64,7 @@ function ImportFailure({ file, error }: { file: ImportFile; error: Error }): Rea
   return (
     <Screen header={header}>
       <EmptyState
-        icon={error instanceof ConnectionError ? WifiOff : FileX}
+        icon={error instanceof ConnectionError ? CloudOff : FileX}
         tone="warning"
         title={title}
         message={message}
@@ -80,5 +74,3 @@ function ImportFailure({ file, error }: { file: ImportFile; error: Error }): Rea
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ skeleton: { gap: spacing.md } });

@@ -33,7 +33,7 @@ export function ReviewSummary({ file, preview, counts }: ReviewSummaryProps): Re
           label="Sheet"
           options={sheetNames.map((name) => ({ value: name, label: name }))}
           value={preview.sheetName}
-          detail={`one of ${sheetNames.length}`}
+          detail={formatCount(sheetNames.length, 'sheet')}
           isDisabled={file.isLoading}
           onChange={(sheetName) => file.change({ sheetName, fields: null, dateOrder: null })}
         />

@@ -6,9 +6,9 @@ import type { Photo } from '@/domain/records';
 import { photoQueries } from '@/queries/photos';
 import { useStoreQuery, useStoreWrite } from '@/queries/store-query';
 import { formatCount } from '@/shared/format';
-import { PhotoThumbnail, useLibraryImport } from '@/shared/photos';
+import { PhotoSelectionMark, PhotoThumbnail, useLibraryImport } from '@/shared/photos';
 import { spacing } from '@/shared/theme';
-import { Button, CheckMark, ChipGroup, EmptyState, QueryView, Sheet, Text, VirtualList } from '@/shared/ui';
+import { Button, ChipGroup, EmptyState, QueryView, Sheet, Text, VirtualList } from '@/shared/ui';
 import { attachTrayPhotos } from '@/storage/visits/visit-drafts';
 
 const COLUMN_COUNT = 3;
@@ -81,11 +81,7 @@ export function AttachPhotosSheet({ isOpen, draftKey, draftPhotos, onClose }: At
               size={size}
               role="checkbox"
               aria-checked={selectedIds.includes(photo.id)}
-              overlay={
-                <View style={styles.checkMark}>
-                  <CheckMark isChecked={selectedIds.includes(photo.id)} />
-                </View>
-              }
+              overlay={<PhotoSelectionMark isSelected={selectedIds.includes(photo.id)} />}
               onPress={() => togglePhoto(photo.id)}
             />
           </View>
@@ -124,5 +120,4 @@ export function AttachPhotosSheet({ isOpen, draftKey, draftPhotos, onClose }: At
 const styles = StyleSheet.create({
   header: { gap: spacing.md, paddingBottom: spacing.sm },
   cell: { alignItems: 'center', paddingBottom: spacing.xs },
-  checkMark: { position: 'absolute', top: 6, right: 6 },
 });

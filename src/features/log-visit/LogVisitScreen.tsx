@@ -4,9 +4,21 @@ import { useLocalDay } from '@/queries/account-context';
 import { useStoreSnapshot } from '@/queries/store-snapshot';
 import { visitQueries } from '@/queries/visits';
 import type { ScreenProps } from '@/shared/navigation/routes';
-import { Header, QueryView, Screen } from '@/shared/ui';
+import { GridSkeleton, Header, QueryView, Screen } from '@/shared/ui';
 import type { SavedVisit } from '@/storage/visits/visit-log';
 import { VisitForm, type VisitFormProps } from './VisitForm';
+
+const skeleton = (
+  <GridSkeleton
+    rows={[
+      { height: 48 },
+      { height: 20, width: 110 },
+      { height: 132, columnCount: 2 },
+      { height: 132, columnCount: 2 },
+      { height: 48 },
+    ]}
+  />
+);
 
 function renderFallback(state: ReactNode): ReactElement {
   return <Screen header={<Header leading="close" title="Log visit" />}>{state}</Screen>;
@@ -25,7 +37,7 @@ export function LogVisitScreen({ route, navigation }: ScreenProps<'LogVisit'>): 
   }
 
   return (
-    <QueryView query={initialTargetQuery} recordName={recordName} renderFallback={renderFallback}>
+    <QueryView query={initialTargetQuery} recordName={recordName} skeleton={skeleton} renderFallback={renderFallback}>
       {(initialTarget) => {
         const target = selectedTarget ?? initialTarget;
         return (
@@ -44,7 +56,7 @@ export function LogVisitScreen({ route, navigation }: ScreenProps<'LogVisit'>): 
 function VisitFormLoader(props: Omit<VisitFormProps, 'context'>): ReactElement {
   const query = useStoreSnapshot(visitQueries.formContext(props.target, useLocalDay()));
   return (
-    <QueryView query={query} recordName="horse" renderFallback={renderFallback}>
+    <QueryView query={query} recordName="horse" skeleton={skeleton} renderFallback={renderFallback}>
       {(context) => <VisitForm {...props} context={context} />}
     </QueryView>
   );

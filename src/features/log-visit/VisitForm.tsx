@@ -89,7 +89,9 @@ export function VisitForm({ target, context, onSelectTarget, onFinish }: VisitFo
         <>
           <Header
             leading="close"
-            title={`${target.editedVisitId ? 'Edit visit' : 'Log visit'}: ${horse.name}`}
+            title={
+              isNarrow ? `${horse.name}'s visit` : `${target.editedVisitId ? 'Edit visit' : 'Log visit'}: ${horse.name}`
+            }
             onLeave={close}
             trailing={
               <DiscardDraftAction
@@ -150,11 +152,19 @@ export function VisitForm({ target, context, onSelectTarget, onFinish }: VisitFo
           onChange={(isUpdated) => form.setValue('updatesUsualShoes', isUpdated)}
         />
       )}
-      <FormTextField control={form.control} name="notes" label="Notes" multiline maxLength={MAX_NOTES_LENGTH} />
+      <FormTextField
+        control={form.control}
+        name="notes"
+        label="Notes"
+        placeholder="What you saw, and what to watch next time"
+        multiline
+        maxLength={MAX_NOTES_LENGTH}
+      />
       <FormTextField
         control={form.control}
         name="chargeNote"
         label="Charge note"
+        placeholder="The amount, and whether it is paid"
         maxLength={MAX_SHORT_TEXT_LENGTH}
         enterKeyHint="done"
       />

@@ -83,4 +83,4 @@ export function MarkupCanvas({ photo, uri, frame, strokes, tool, colour, onDraw 
   );
 }
 
-const styles = StyleSheet.create({ zoom: { top: spacing.md, right: spacing.md } });
+const styles = StyleSheet.create({ zoom: { top: spacing.lg, right: spacing.sm } });

@@ -15,4 +15,4 @@ export function OriginalToggle({ hasMarkup, onChange }: OriginalToggleProps): Re
   return <OverlayButton label={label} icon={icon} onPress={() => onChange(!hasMarkup)} style={styles.toggle} />;
 }
 
-const styles = StyleSheet.create({ toggle: { top: spacing.md, left: spacing.md } });
+const styles = StyleSheet.create({ toggle: { top: spacing.lg, left: spacing.sm } });

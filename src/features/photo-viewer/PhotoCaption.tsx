@@ -2,11 +2,11 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { PHOTO_TAG_NAMES } from '@/domain/photos/photo-tags';
 import { describeSection } from '@/domain/photos/photos';
 import { useFormatter } from '@/shared/format';
+import { PhotoTagBadge } from '@/shared/photos';
 import { MAX_BAR_FONT_SCALE, spacing } from '@/shared/theme';
-import { Badge, IconButton, LiveText, Text } from '@/shared/ui';
+import { IconButton, LiveText, Text } from '@/shared/ui';
 import type { PhotoDetails } from '@/storage/photos/photo-viewer';
 
 interface PageButtonsProps {
@@ -67,7 +67,7 @@ export function PhotoCaption({ details, ...pageProps }: PageButtonsProps & { det
           {describeSection(photo) ?? 'No hoof section'}
         </Text>
         {photo.tags.map((tag) => (
-          <Badge key={tag} label={PHOTO_TAG_NAMES[tag]} tone="warning" style={styles.tag} />
+          <PhotoTagBadge key={tag} tag={tag} style={styles.tag} />
         ))}
       </ScrollView>
     </View>
@@ -75,7 +75,7 @@ export function PhotoCaption({ details, ...pageProps }: PageButtonsProps & { det
 }
 
 const styles = StyleSheet.create({
-  caption: { marginTop: -spacing.md },
+  caption: { marginTop: -spacing.sm, marginBottom: spacing.xs },
   dateRow: { minHeight: 48, flexDirection: 'row', alignItems: 'center' },
   date: { flex: 1 },
   pageButtons: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },

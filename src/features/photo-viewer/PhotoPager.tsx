@@ -76,5 +76,5 @@ export function PhotoPager({ photoIds, index, photo, frame, hasMarkup, onIndexCh
 }
 
 const styles = StyleSheet.create({
-  zoom: { top: spacing.md, right: spacing.md },
+  zoom: { top: spacing.lg, right: spacing.sm },
 });

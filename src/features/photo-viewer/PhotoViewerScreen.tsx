@@ -4,6 +4,7 @@ import { photoViewerQueries } from '@/queries/photo-viewer';
 import { useStoreQuery } from '@/queries/store-query';
 import { useRetainedQuery } from '@/shared/forms';
 import type { ScreenProps } from '@/shared/navigation/routes';
+import { PhotoPlaceholder } from '@/shared/photos';
 import { ThemeProvider } from '@/shared/theme';
 import { Header, QueryView, Screen } from '@/shared/ui';
 import { MeasuredFrame } from '@/shared/zoom';
@@ -47,7 +48,7 @@ export function PhotoViewerScreen({ navigation, route }: ScreenProps<'PhotoViewe
       <QueryView
         query={liveIds.length > 0 ? retainedQuery : detailsQuery}
         recordName="photo"
-        skeleton={null}
+        skeleton={<PhotoPlaceholder status="loading" />}
         renderFallback={renderFallback}
       >
         {(details) => (

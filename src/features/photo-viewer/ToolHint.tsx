@@ -25,7 +25,7 @@ export function ToolHint({ tool }: { tool: Stroke['tool'] }): ReactElement {
 const useStyles = createThemedStyles(({ colours }) => ({
   hint: {
     position: 'absolute',
-    bottom: spacing.sm,
+    bottom: spacing.lg,
     alignSelf: 'center',
     paddingHorizontal: spacing.md,
     paddingVertical: 6,

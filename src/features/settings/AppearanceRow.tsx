@@ -1,14 +1,16 @@
+import Moon from 'lucide-react-native/icons/moon';
+import Sun from 'lucide-react-native/icons/sun';
 import SunMoon from 'lucide-react-native/icons/sun-moon';
 import { useState, type ReactElement } from 'react';
 import { appearanceQuery, saveAppearance } from '@/queries/appearance';
 import { useStoreQuery, useStoreWrite } from '@/queries/store-query';
 import type { Appearance } from '@/shared/theme';
-import { ListRow, OptionSheet, type Option } from '@/shared/ui';
+import { ListRow, OptionSheet, type SheetOption } from '@/shared/ui';
 
-const APPEARANCE_OPTIONS: Option<Appearance>[] = [
-  { value: 'system', label: 'Same as phone' },
-  { value: 'light', label: 'Light' },
-  { value: 'dark', label: 'Dark' },
+const APPEARANCE_OPTIONS: SheetOption<Appearance>[] = [
+  { value: 'system', label: 'Automatic', description: 'Same as your phone', icon: SunMoon },
+  { value: 'light', label: 'Light', icon: Sun },
+  { value: 'dark', label: 'Dark', icon: Moon },
 ];
 
 /** The choice stays on this device, so a lapsed farrier can change it too. */

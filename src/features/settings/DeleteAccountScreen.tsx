@@ -50,6 +50,7 @@ function DeletionSheet({ isOpen, onClose }: { isOpen: boolean; onClose(): void }
   const deleteAccount = useDeleteAccount(() => toaster.show({ message: 'Your account has been deleted' }));
   const errorMessage = deleteAccount.error ? describeAccountError(deleteAccount.error) : undefined;
   const isPasswordError = hasErrorCode(deleteAccount.error, 'wrong_password');
+  const passwordError = deleteAccount.variables === null ? 'Enter your password.' : errorMessage;
   return (
     <ConfirmSheet
       isOpen={isOpen}
@@ -68,7 +69,7 @@ function DeletionSheet({ isOpen, onClose }: { isOpen: boolean; onClose(): void }
           label="Password"
           value={password}
           onChangeText={setPassword}
-          error={isPasswordError ? errorMessage : undefined}
+          error={isPasswordError ? passwordError : undefined}
           isPassword
           autoComplete="current-password"
         />

@@ -48,12 +48,13 @@ export function EquipmentScreen(): ReactElement {
         />
       ) : (
         <Text tone="secondary" style={styles.introduction}>
-          These are on every loadout, to tick off.
+          Every loadout lists these to tick off.
         </Text>
       )}
       {equipment.map((name) => (
         <ListRow
           key={name}
+          icon={Hammer}
           title={name}
           action={
             <IconButton

@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useSettings } from '@/queries/account-context';
 import { createRequiredTextSchema, FormTextField, useJoiForm } from '@/shared/forms';
 import { useTheme } from '@/shared/theme';
-import { Avatar, Button, ListRow, Sheet } from '@/shared/ui';
+import { Avatar, Button, ListRow, Sheet, Text } from '@/shared/ui';
 import { useSettingSheet } from './setting-sheet';
 
 const nameSchema = Joi.object<{ displayName: string }>({ displayName: createRequiredTextSchema('Enter your name.') });
@@ -27,11 +27,14 @@ export function NameRow(): ReactElement {
         aria-label={`Edit your name, ${displayName}, ${email}`}
         leading={<Avatar name={displayName || email} clientId={id} />}
         title={displayName || 'Add your name'}
-        subtitle={email}
         indicator={<Pencil size={20} color={colours.textSecondary} />}
         hasDivider={false}
         onPress={editName}
-      />
+      >
+        <Text variant="secondary" tone="secondary" numberOfLines={1} ellipsizeMode="middle">
+          {email}
+        </Text>
+      </ListRow>
       <Sheet {...sheetProps} title="Your name" footer={<Button label="Save" onPress={submitForm} />}>
         <FormTextField
           control={control}

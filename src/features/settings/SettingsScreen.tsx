@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Cloud from 'lucide-react-native/icons/cloud';
-import FileInput from 'lucide-react-native/icons/file-input';
+import FileDown from 'lucide-react-native/icons/file-down';
 import Hammer from 'lucide-react-native/icons/hammer';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
@@ -14,7 +14,7 @@ import { PlanCard } from '@/features/subscription';
 import { useSettings } from '@/queries/account-context';
 import { formatCount, useFormatter } from '@/shared/format';
 import { spacing } from '@/shared/theme';
-import { ListRow, Screen, SectionHeader, TabHeader, type ListRowProps } from '@/shared/ui';
+import { ListRow, Screen, TabHeader, Text, type ListRowProps } from '@/shared/ui';
 import { AppearanceRow } from './AppearanceRow';
 import { IntervalRow } from './IntervalRow';
 import { NameRow } from './NameRow';
@@ -41,7 +41,9 @@ function LinkRow({ route, ...rowProps }: ListRowProps & { route: LinkedRoute }):
 function Section({ title, children }: { title: string; children: ReactNode }): ReactElement {
   return (
     <View style={styles.section}>
-      <SectionHeader title={title} />
+      <Text role="heading" variant="captionStrong" tone="secondary">
+        {title}
+      </Text>
       {children}
     </View>
   );
@@ -81,7 +83,7 @@ export function SettingsScreen(): ReactElement {
       <Section title="Your records">
         <LinkRow route="Sync" icon={Cloud} title="Sync" />
         <LinkRow route="RecentlyDeleted" icon={ArchiveRestore} title="Recently deleted" />
-        <LinkRow route="Import" icon={FileInput} title="Import clients" />
+        <LinkRow route="Import" icon={FileDown} title="Import clients" />
         <LinkRow route="Export" icon={Share} title="Export everything" hasDivider={false} />
       </Section>
       <Section title="Account">
@@ -94,4 +96,4 @@ export function SettingsScreen(): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ content: { paddingBottom: spacing.xl }, section: { marginTop: spacing.xs } });
+const styles = StyleSheet.create({ content: { paddingBottom: spacing.xl }, section: { marginTop: spacing.xl } });

@@ -52,7 +52,7 @@ export function ShoeCard({ shoe, recentSizes, onChange, onCopy }: ShoeCardProps)
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.sizes}
         >
-          <Text aria-hidden variant="caption" tone="secondary" style={styles.sizesLabel}>
+          <Text aria-hidden style={styles.sizesLabel}>
             Recent sizes
           </Text>
           {recentSizes.map((size) => (
@@ -88,6 +88,7 @@ export function ShoeCard({ shoe, recentSizes, onChange, onCopy }: ShoeCardProps)
       )}
       <TextField
         label="Notes"
+        placeholder={hasShoe ? 'Rolled toe, heart bar, wedge' : 'Anything to remember about this hoof'}
         value={shoe.notes}
         multiline
         maxLength={MAX_NOTES_LENGTH}
@@ -108,9 +109,9 @@ export function ShoeCard({ shoe, recentSizes, onChange, onCopy }: ShoeCardProps)
 
 const styles = StyleSheet.create({
   card: { marginVertical: spacing.xs, paddingBottom: spacing.xs },
-  title: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  title: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, marginBottom: spacing.xs },
   name: { flex: 1 },
-  sizes: { alignItems: 'center', gap: 6, paddingVertical: spacing.xs },
-  sizesLabel: { marginRight: spacing.xs },
+  sizes: { flexGrow: 1, alignItems: 'center', gap: 6, paddingVertical: spacing.xs },
+  sizesLabel: { flexGrow: 1, marginRight: spacing.xs },
   copyActions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: spacing.lg },
 });

@@ -3,6 +3,7 @@ import Camera from 'lucide-react-native/icons/camera';
 import MessageSquareText from 'lucide-react-native/icons/message-square-text';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { createThemedStyles, radius, sizes, useTheme } from '@/shared/theme';
 import { Horseshoe, ListRow, SectionHeader } from '@/shared/ui';
 
 const BENEFITS = [
@@ -13,12 +14,27 @@ const BENEFITS = [
 ];
 
 export function Benefits(): ReactElement {
+  const styles = useStyles();
+  const { colours } = useTheme();
   return (
     <View>
       <SectionHeader title="What a subscription gives you" />
-      {BENEFITS.map((benefit) => (
-        <ListRow key={benefit.title} {...benefit} hasDivider={false} />
+      {BENEFITS.map(({ icon: BenefitIcon, ...text }) => (
+        <ListRow
+          key={text.title}
+          {...text}
+          leading={
+            <View style={styles.tile}>
+              <BenefitIcon size={sizes.icon} color={colours.accent} />
+            </View>
+          }
+          hasDivider={false}
+        />
       ))}
     </View>
   );
 }
+
+const useStyles = createThemedStyles(({ colours }) => ({
+  tile: { padding: 9, borderRadius: radius.control, backgroundColor: colours.accentSurface },
+}));

@@ -48,7 +48,7 @@ export function StoreActions({ billing }: { billing: Billing }): ReactElement {
         {isSubscribed ? (
           <Button
             label="Manage subscription"
-            variant="secondary"
+            variant="neutral"
             onPress={() => void links.openUrl(billing.managementUrl)}
           />
         ) : (

@@ -1,14 +1,23 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { Photo } from '@/domain/records';
 import { previewNextDueDate } from '@/domain/visits/visit-form';
 import { useStoreWrite } from '@/queries/store-query';
 import { formatCount, useFormatter } from '@/shared/format';
-import { Button, Sheet, Skeleton, SwitchRow, Text, toaster } from '@/shared/ui';
+import { Button, EmptyState, GridSkeleton, QueryView, Sheet, SwitchRow, toaster } from '@/shared/ui';
 import { assignPhotos, undoAssignment } from '@/storage/photos/photo-assignment';
 import { HorseField } from './HorseField';
 import { SectionField } from './SectionField';
 import { useAssignmentForm } from './use-assignment-form';
 import { VisitField } from './VisitField';
+
+const SKELETON_ROWS = [
+  { height: 14, width: 140 },
+  { height: 48, columnCount: 3 },
+  { height: 14, width: 90 },
+  { height: 48, columnCount: 4 },
+  { height: 48, columnCount: 4 },
+];
 
 interface AssignSheetProps {
   /** Oldest first. Photos that are already assigned start on their own horse, visit and section. */
@@ -20,9 +29,10 @@ interface AssignSheetProps {
 
 /** Keep it mounted and toggle `isOpen`. Wrap the handler that opens it in `useWriteGuard`. */
 export function AssignSheet({ photos, isOpen, onClose, onAssigned }: AssignSheetProps): ReactElement {
+  const navigation = useNavigation();
   const { formatLongDate } = useFormatter();
   const form = useAssignmentForm(photos, isOpen);
-  const { suggestions, horse, visit, keepsDueDate, section, edit } = form;
+  const { suggestionsQuery, horse, visit, keepsDueDate, section, edit } = form;
   const assign = useStoreWrite(assignPhotos);
   const undo = useStoreWrite(undoAssignment);
 
@@ -50,6 +60,11 @@ export function AssignSheet({ photos, isOpen, onClose, onAssigned }: AssignSheet
     );
   }
 
+  function addClient(): void {
+    onClose();
+    navigation.navigate('ClientForm');
+  }
+
   const footer = (
     <Button
       label={horse ? `Assign to ${horse.name}` : 'Choose a horse'}
@@ -58,42 +73,48 @@ export function AssignSheet({ photos, isOpen, onClose, onAssigned }: AssignSheet
       onPress={submitAssignment}
     />
   );
-  const hasNoHorses = suggestions?.suggestedHorses.length === 0 && !horse;
+  const hasNoHorses = suggestionsQuery.data?.suggestedHorses.length === 0 && !horse;
   return (
     <Sheet
       isOpen={isOpen && photos.length > 0}
       title={`Assign ${photoCountText}`}
       onClose={onClose}
-      footer={hasNoHorses ? <Button label="Close" variant="neutral" onPress={onClose} /> : footer}
+      footer={hasNoHorses ? <Button label="Add a client" onPress={addClient} /> : footer}
     >
-      {!suggestions && <Skeleton rowCount={4} />}
-      {hasNoHorses && (
-        <Text tone="secondary">Add a client and their horse first. Your photos will wait here until you have.</Text>
-      )}
-      {suggestions && !hasNoHorses && (
-        <>
-          <HorseField
-            suggestions={suggestions}
-            horse={horse}
-            onSelect={(horseId) => edit({ horseId, visit: undefined })}
-          />
-          <VisitField
-            visits={form.visits}
-            takenDate={form.takenDate}
-            value={visit}
-            onSelect={(choice) => edit({ visit: choice })}
-          />
-          {newDueText && (
-            <SwitchRow
-              label="Photos only: keep the due date"
-              hint={keepsDueDate ? keptDueText : newDueText}
-              value={keepsDueDate}
-              onChange={(value) => edit({ keepsDueDate: value })}
+      <QueryView query={suggestionsQuery} skeleton={<GridSkeleton rows={SKELETON_ROWS} />}>
+        {(suggestions) =>
+          hasNoHorses ? (
+            <EmptyState
+              isCompact
+              title="No horses yet"
+              message="Add a client and their horse first. Your photos stay in Unassigned."
             />
-          )}
-          <SectionField photos={photos} value={section} onChange={(choice) => edit({ section: choice })} />
-        </>
-      )}
+          ) : (
+            <>
+              <HorseField
+                suggestions={suggestions}
+                horse={horse}
+                onSelect={(horseId) => edit({ horseId, visit: undefined })}
+              />
+              <VisitField
+                visits={form.visits}
+                takenDate={form.takenDate}
+                value={visit}
+                onSelect={(choice) => edit({ visit: choice })}
+              />
+              {newDueText && (
+                <SwitchRow
+                  label="Photos only: keep the due date"
+                  hint={keepsDueDate ? keptDueText : newDueText}
+                  value={keepsDueDate}
+                  onChange={(value) => edit({ keepsDueDate: value })}
+                />
+              )}
+              <SectionField photos={photos} value={section} onChange={(choice) => edit({ section: choice })} />
+            </>
+          )
+        }
+      </QueryView>
     </Sheet>
   );
 }

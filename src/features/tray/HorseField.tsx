@@ -4,7 +4,7 @@ import { useLocalDay } from '@/queries/account-context';
 import { assignmentQueries } from '@/queries/photo-assignment';
 import { useStoreQuery } from '@/queries/store-query';
 import { joinDetails } from '@/shared/format';
-import { ChipGroup, OptionSheet, type SheetOption } from '@/shared/ui';
+import { Avatar, ChipGroup, OptionSheet, type SheetOption } from '@/shared/ui';
 import type { DueHorse } from '@/storage/horses/due-horses';
 import type { HorseSuggestions } from '@/storage/photos/photo-assignment';
 import { IconChip } from './IconChip';
@@ -15,8 +15,13 @@ interface HorseFieldProps {
   onSelect(horseId: string): void;
 }
 
-function toSearchOption({ id, name, clientName, town, archived }: DueHorse): SheetOption<string> {
-  return { value: id, label: name, description: joinDetails([clientName, town, archived && 'Archived']) };
+function toSearchOption({ id, name, clientId, clientName, town, archived }: DueHorse): SheetOption<string> {
+  return {
+    value: id,
+    label: name,
+    description: joinDetails([clientName, town, archived && 'Archived']),
+    leading: <Avatar name={name} clientId={clientId} kind="horse" />,
+  };
 }
 
 export function HorseField({ suggestions, horse, onSelect }: HorseFieldProps): ReactElement {

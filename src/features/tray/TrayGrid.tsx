@@ -43,7 +43,7 @@ export function TrayGrid({ photos, selectedIds, onSelect, onAssign, onPreview }:
     const selectLabel = isAllSelected ? 'Deselect all' : 'Select all';
     return (
       <View style={styles.header}>
-        <Text role="heading" variant="section" isTabular style={styles.title}>
+        <Text role="heading" variant={columnCount > 2 ? 'section' : 'secondaryStrong'} isTabular style={styles.title}>
           {title}
         </Text>
         <View style={styles.actions}>

@@ -11,26 +11,17 @@ import { formatCount } from '@/shared/format';
 import type { ScreenProps } from '@/shared/navigation/routes';
 import { useWriteGuard } from '@/shared/navigation/subscribe-prompt';
 import { useDeletePhotos, useLibraryImport } from '@/shared/photos';
-import { radius, sizes, spacing } from '@/shared/theme';
-import { Button, EmptyState, Header, IconButton, QueryView, Screen, Skeleton, SkeletonBlock } from '@/shared/ui';
+import { spacing } from '@/shared/theme';
+import { Button, EmptyState, GridSkeleton, Header, IconButton, QueryView, Screen } from '@/shared/ui';
 import { AssignSheet } from './AssignSheet';
 import { TrayGrid } from './TrayGrid';
-import { TILE_GAP, useGridLayout } from './use-grid-layout';
+import { useGridLayout } from './use-grid-layout';
 
 function TraySkeleton(): ReactElement {
   const { columnCount, tileSize } = useGridLayout();
-  return (
-    <Skeleton>
-      <View style={styles.skeleton}>
-        <SkeletonBlock width={120} height={20} />
-        <View style={styles.skeletonRow}>
-          {Array.from({ length: columnCount }, (_, columnIndex) => (
-            <SkeletonBlock key={columnIndex} width={tileSize} height={tileSize} borderRadius={radius.photo} />
-          ))}
-        </View>
-      </View>
-    </Skeleton>
-  );
+  const titleRow = { height: 20, width: 120 };
+  const tileRow = { height: tileSize, columnCount };
+  return <GridSkeleton rows={[titleRow, tileRow, titleRow, tileRow]} />;
 }
 
 export function TrayScreen({ navigation }: ScreenProps<'Tray'>): ReactElement {
@@ -90,7 +81,7 @@ export function TrayScreen({ navigation }: ScreenProps<'Tray'>): ReactElement {
         />
       }
       footer={footer}
-      isScrollable={trayQuery.data?.length === 0}
+      isScrollable={!trayQuery.data?.length}
     >
       <QueryView query={trayQuery} skeleton={<TraySkeleton />}>
         {(photos) =>
@@ -127,6 +118,4 @@ const styles = StyleSheet.create({
   footer: { flexDirection: 'row', gap: spacing.sm },
   deleteButton: { width: 52, height: 'auto' },
   assignButton: { flex: 1 },
-  skeleton: { gap: spacing.md, padding: sizes.screenMargin },
-  skeletonRow: { flexDirection: 'row', gap: TILE_GAP },
 });

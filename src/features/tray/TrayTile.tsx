@@ -1,11 +1,10 @@
-import Check from 'lucide-react-native/icons/check';
 import Maximize2 from 'lucide-react-native/icons/maximize-2';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Photo } from '@/domain/records';
 import { useFormatter } from '@/shared/format';
-import { PhotoBadge, PhotoThumbnail } from '@/shared/photos';
-import { createThemedStyles, radius, sizes, spacing, useTheme } from '@/shared/theme';
+import { PhotoBadge, PhotoSelectionMark, PhotoThumbnail } from '@/shared/photos';
+import { sizes, spacing } from '@/shared/theme';
 import { Touchable } from '@/shared/ui';
 
 interface TrayTileProps {
@@ -17,8 +16,6 @@ interface TrayTileProps {
 }
 
 export function TrayTile({ photo, size, isSelected, onToggle, onPreview }: TrayTileProps): ReactElement {
-  const styles = useStyles();
-  const { colours } = useTheme();
   const takenText = `taken ${useFormatter().formatDateTime(photo.takenAt)}`;
   return (
     <View>
@@ -30,11 +27,7 @@ export function TrayTile({ photo, size, isSelected, onToggle, onPreview }: TrayT
         aria-checked={isSelected}
         onPress={onToggle}
         onLongPress={onPreview}
-        overlay={
-          <View style={[styles.mark, isSelected && styles.selectedMark]}>
-            {isSelected && <Check size={16} color={colours.onAccent} />}
-          </View>
-        }
+        overlay={<PhotoSelectionMark isSelected={isSelected} />}
       />
       <Touchable aria-label={`Preview photo ${takenText}`} onPress={onPreview} style={styles.preview}>
         <PhotoBadge icon={Maximize2} />
@@ -43,21 +36,7 @@ export function TrayTile({ photo, size, isSelected, onToggle, onPreview }: TrayT
   );
 }
 
-const useStyles = createThemedStyles(({ colours }) => ({
-  mark: {
-    position: 'absolute',
-    top: spacing.xs + 1,
-    right: spacing.xs + 1,
-    width: 26,
-    height: 26,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radius.round,
-    borderWidth: 2,
-    borderColor: colours.onMedia,
-    backgroundColor: colours.scrim,
-  },
-  selectedMark: { backgroundColor: colours.accent },
+const styles = StyleSheet.create({
   preview: {
     position: 'absolute',
     right: 0,
@@ -68,4 +47,4 @@ const useStyles = createThemedStyles(({ colours }) => ({
     justifyContent: 'flex-end',
     padding: spacing.xs,
   },
-}));
+});

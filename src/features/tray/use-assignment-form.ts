@@ -1,3 +1,4 @@
+import type { UseQueryResult } from '@tanstack/react-query';
 import { useState } from 'react';
 import type { CalendarDate } from '@/domain/dates';
 import {
@@ -24,8 +25,7 @@ interface AssignmentEdits {
 }
 
 export interface AssignmentForm {
-  /** Undefined while it loads. */
-  suggestions: HorseSuggestions | undefined;
+  suggestionsQuery: UseQueryResult<HorseSuggestions>;
   takenDate: CalendarDate;
   horse: DueHorse | null;
   visits: VisitSummary[];
@@ -45,11 +45,12 @@ export function useAssignmentForm(photos: readonly Photo[], isOpen: boolean): As
   if (!isOpen && Object.keys(edits).length > 0) setEdits({});
 
   const [firstPhoto] = photos;
-  const { data: suggestions } = useStoreQuery(assignmentQueries.horseSuggestions(day, firstPhoto?.takenAt ?? ''), {
+  const suggestionsQuery = useStoreQuery(assignmentQueries.horseSuggestions(day, firstPhoto?.takenAt ?? ''), {
     enabled: isOpen && firstPhoto !== undefined,
   });
+  const stopHorses = suggestionsQuery.data?.stop?.horses ?? [];
   // With several horses at the appointment, a guess would move the wrong horse's due date.
-  const onlyStopHorse = suggestions?.stop?.horses.length === 1 ? suggestions.stop.horses[0] : undefined;
+  const onlyStopHorse = stopHorses.length === 1 ? stopHorses[0] : undefined;
   const horseId = edits.horseId ?? firstPhoto?.horseId ?? onlyStopHorse?.id;
   const { data: chosen, isPlaceholderData } = useStoreQuery(assignmentQueries.horseWithVisits(day, horseId ?? ''), {
     enabled: isOpen && horseId !== undefined,
@@ -59,7 +60,7 @@ export function useAssignmentForm(photos: readonly Photo[], isOpen: boolean): As
   const localDate = firstPhoto ? toLocalDate(firstPhoto.takenAt, day.timeZone) : day.today;
   const takenDate = localDate < day.today ? localDate : day.today;
   return {
-    suggestions,
+    suggestionsQuery,
     takenDate,
     horse: chosen?.horse ?? null,
     visits: chosen?.visits ?? [],

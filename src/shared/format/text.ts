@@ -17,7 +17,7 @@ export function getInitials(name: string, maximumCount: 1 | 2 = 2): string {
   return (maximumCount === 2 ? first + (rest.at(-1) ?? '') : first).toUpperCase();
 }
 
-/** Joins each number to the word after it with a no-break space, so that "2 clips" wraps as one word. */
+/** Joins each number to the word or fraction after it with a no-break space, so "2 clips" and "5 1/4" stay whole. */
 export function joinCountsToNouns(text: string): string {
-  return text.replace(/(\d) (?=[a-z])/g, '$1\u00a0');
+  return text.replace(/(\d) (?=[a-z]|\d\/)/g, '$1\u00a0');
 }

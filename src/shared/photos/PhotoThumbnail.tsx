@@ -15,7 +15,7 @@ import { PhotoImage } from './PhotoImage';
 import { getPlaceholderMessage, PhotoPlaceholder } from './PhotoPlaceholder';
 
 /** A smaller thumbnail shows icons in place of their text. */
-const MIN_SIZE_FOR_TEXT = 88;
+const MIN_SIZE_FOR_TEXT = 104;
 
 const UPLOAD_BADGES: Record<UploadState, { icon: Icon; label: string } | null> = {
   local: { icon: Clock, label: 'Pending' },
@@ -33,6 +33,8 @@ export interface PhotoThumbnailProps extends Pick<TouchableProps, 'role' | 'aria
   /** Starts the accessible name, which goes on to give the section and the upload state. Defaults to "Photo". */
   label?: string;
   hasBadges?: boolean;
+  /** Makes the section badge name the view, for a thumbnail under a heading that names the hoof. */
+  isHoofKnown?: boolean;
   /** Drawn over the whole square. */
   overlay?: ReactNode;
 }
@@ -43,13 +45,14 @@ export function PhotoThumbnail({
   onPress,
   label = 'Photo',
   hasBadges = true,
+  isHoofKnown = false,
   overlay,
   ...touchableProps
 }: PhotoThumbnailProps): ReactElement {
   const source = usePhotoSource(photo, 'thumbnail');
   const uploadBadge = UPLOAD_BADGES[useUploadState(photo.id)];
   const { hoof, view } = toHoofAndView(photo);
-  const sectionLabel = hoof ?? (view && HOOF_VIEW_NAMES[view]);
+  const sectionLabel = (!isHoofKnown && hoof) || (view && HOOF_VIEW_NAMES[view]);
   const hasText = size >= MIN_SIZE_FOR_TEXT;
   const details = [label, describeSection(photo), uploadBadge?.label, getPlaceholderMessage(source.status)];
 
@@ -63,7 +66,7 @@ export function PhotoThumbnail({
       {source.status === 'ready' ? (
         <PhotoImage photo={photo} uri={source.uri} frame={{ width: size, height: size }} />
       ) : (
-        <PhotoPlaceholder status={source.status} layout={hasText ? 'compact' : 'icon'} />
+        <PhotoPlaceholder status={source.status} layout={hasText ? 'cell' : 'icon'} />
       )}
       {hasBadges && sectionLabel && <PhotoBadge label={sectionLabel} style={styles.sectionBadge} />}
       {hasBadges && uploadBadge && (

@@ -34,6 +34,30 @@ export function SkeletonBlock({ width, height, borderRadius = radius.control }: 
   return <View style={{ width, height, borderRadius, backgroundColor: useTheme().colours.divider }} />;
 }
 
+interface GridSkeletonProps {
+  /** A row is `columnCount` equal blocks, which fill `width` or else the parent. */
+  rows: readonly { height: number; width?: number; columnCount?: number }[];
+}
+
+export function GridSkeleton({ rows }: GridSkeletonProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Skeleton>
+      <View style={styles.grid}>
+        {rows.map(({ height, width, columnCount = 1 }, rowIndex) => (
+          <View key={rowIndex} style={[styles.gridRow, { width }]}>
+            {Array.from({ length: columnCount }, (_, columnIndex) => (
+              <View key={columnIndex} style={styles.lines}>
+                <SkeletonBlock height={height} />
+              </View>
+            ))}
+          </View>
+        ))}
+      </View>
+    </Skeleton>
+  );
+}
+
 /** The shape of a client's or a horse's screen: an avatar and a name above cards. */
 export function ProfileSkeleton(): ReactElement {
   const styles = useStyles();
@@ -78,6 +102,8 @@ const useStyles = createThemedStyles(({ colours }) => ({
     borderBottomWidth: 1,
     borderBottomColor: colours.divider,
   },
+  grid: { gap: spacing.md, paddingTop: spacing.sm },
+  gridRow: { flexDirection: 'row', gap: spacing.sm },
   profile: { gap: spacing.lg },
   identity: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   lines: { flex: 1, gap: spacing.sm },

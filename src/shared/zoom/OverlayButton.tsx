@@ -1,14 +1,20 @@
 import ZoomIn from 'lucide-react-native/icons/zoom-in';
 import ZoomOut from 'lucide-react-native/icons/zoom-out';
 import type { ReactElement } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { radius, sizes, spacing, useTheme } from '@/shared/theme';
 import { Text, Touchable, type Action, type Icon } from '@/shared/ui';
 import type { Zoom } from './use-zoom';
 
+/** The pill is smaller than its touch target, so that it covers less of the photo. */
+const PILL_SIZE = 36;
+
 interface OverlayButtonProps extends Action {
   icon?: Icon;
   isLabelHidden?: boolean;
+  /** Makes the button a toggle, filled with the accent while true. */
+  isSelected?: boolean;
+  'aria-label'?: string;
   /** Positions the button, which is absolute. */
   style: StyleProp<ViewStyle>;
 }
@@ -18,22 +24,29 @@ export function OverlayButton({
   label,
   icon: ButtonIcon,
   isLabelHidden,
+  isSelected,
   style,
-  onPress,
+  ...touchableProps
 }: OverlayButtonProps): ReactElement {
   const { colours } = useTheme();
+  const tone = isSelected ? 'onAccent' : 'onMedia';
+  const backgroundColor = isSelected ? colours.accent : colours.mediaScrim;
   return (
     <Touchable
       aria-label={label}
-      onPress={onPress}
-      style={[styles.button, !isLabelHidden && styles.labelled, { backgroundColor: colours.mediaScrim }, style]}
+      {...touchableProps}
+      role={isSelected === undefined ? 'button' : 'checkbox'}
+      aria-checked={isSelected}
+      style={[styles.target, style]}
     >
-      {ButtonIcon && <ButtonIcon size={isLabelHidden ? 22 : 18} color={colours.onMedia} />}
-      {!isLabelHidden && (
-        <Text variant="captionStrong" tone="onMedia" maxFontSizeMultiplier={1.4}>
-          {label}
-        </Text>
-      )}
+      <View style={[styles.pill, !isLabelHidden && styles.labelled, { backgroundColor }]}>
+        {ButtonIcon && <ButtonIcon size={18} color={colours[tone]} />}
+        {!isLabelHidden && (
+          <Text variant="captionStrong" tone={tone} maxFontSizeMultiplier={1.4}>
+            {label}
+          </Text>
+        )}
+      </View>
     </Touchable>
   );
 }
@@ -44,10 +57,10 @@ export function ZoomButton({ zoom, style }: { zoom: Zoom } & Pick<OverlayButtonP
 }
 
 const styles = StyleSheet.create({
-  button: {
-    position: 'absolute',
-    minWidth: sizes.touchTarget,
-    minHeight: sizes.touchTarget,
+  target: { position: 'absolute', padding: (sizes.touchTarget - PILL_SIZE) / 2 },
+  pill: {
+    minWidth: PILL_SIZE,
+    minHeight: PILL_SIZE,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -57,5 +70,5 @@ const styles = StyleSheet.create({
     borderWidth: 1,
     borderColor: 'rgba(255, 255, 255, 0.24)',
   },
-  labelled: { paddingHorizontal: spacing.lg },
+  labelled: { paddingHorizontal: spacing.md },
 });

@@ -48,7 +48,7 @@ export function ZoomedPhoto({ photo, label, frame, zoom, hasMarkup, isActive = t
       ) : (
         <PhotoPlaceholder
           status={source.status}
-          layout={frame.width < MIN_WIDTH_FOR_FULL_PLACEHOLDER ? 'compact' : 'full'}
+          layout={frame.width < MIN_WIDTH_FOR_FULL_PLACEHOLDER ? 'pane' : 'full'}
         />
       )}
       {isPreviewOnly && <PhotoBadge label="Preview only" style={styles.previewBadge} />}

@@ -97,13 +97,13 @@ test('a password change that cannot reach the server keeps what was typed', asyn
 describe('deleting the account', () => {
   const farrier = buildFarrier();
 
-  async function deleteAccount(response: Response) {
+  async function deleteAccount(response: Response, password = 'anvil-and-rasp') {
     const device = createDeviceWithServer(farrier, { '/account/delete': () => response });
     const photoPath = `${getPhotoDirectory(device.files, farrier.id)}/note.txt`;
     await device.files.writeText(photoPath, 'content');
     await openSetting('Delete account', { farrier, device });
     await pressLastButton('Delete account');
-    await fillField('Password', 'anvil-and-rasp');
+    await fillField('Password', password);
     await fillField('Type DELETE to confirm', 'DELETE');
     await pressLastButton('Delete everything');
     return { device, photoPath };
@@ -124,6 +124,12 @@ describe('deleting the account', () => {
 
     expect(await screen.findByText("That password isn't right.")).toBeOnTheScreen();
     expect(await device.files.exists(photoPath)).toBe(true);
+  });
+
+  test('asks for the password when it was left empty', async () => {
+    await deleteAccount(buildErrorResponse(403, 'wrong_password'), '');
+
+    expect(await screen.findByText('Enter your password.')).toBeOnTheScreen();
   });
 
   test('returns to Sign-in and erases nothing when the session had already ended', async () => {

@@ -93,3 +93,13 @@ test('a lapsed farrier sees the photos and gets the subscribe prompt in place of
   expect(await screen.findByRole('button', { name: 'Not now' })).toBeOnTheScreen();
   expect(screen.queryByText('Assign 2 photos')).toBeNull();
 });
+
+test('with no horses, the assignment sheet leads to the client form', async () => {
+  await renderApp({ records: { client: [client], photo: burst } });
+  await pressEnabled('button', 'Unassigned: 2');
+  await pressEnabled('button', 'Assign all from Today, 08:10');
+
+  await pressEnabled('button', 'Add a client');
+
+  expect(await screen.findByLabelText('Name')).toBeOnTheScreen();
+});

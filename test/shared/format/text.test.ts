@@ -1,4 +1,4 @@
-import { formatCount, formatDuration, getInitials, joinDetails } from '@/shared/format';
+import { formatCount, formatDuration, getInitials, joinCountsToNouns, joinDetails } from '@/shared/format';
 
 test.each([
   [0, '0 horses'],
@@ -28,4 +28,8 @@ test.each([
 
 test('joinDetails omits empty parts', () => {
   expect(joinDetails(['Malvern', '', null, false, '3 horses'])).toBe('Malvern · 3 horses');
+});
+
+test('joins a number to the noun or fraction after it', () => {
+  expect(joinCountsToNouns('Steel 5 1/4", 2 clips')).toBe('Steel 5\u00a01/4", 2\u00a0clips');
 });
