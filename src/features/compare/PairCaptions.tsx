@@ -6,6 +6,7 @@ import type { DatedPhoto, PhotoPair } from '@/domain/photos/photo-comparison';
 import { formatTagNames } from '@/domain/photos/photo-tags';
 import { describeSection } from '@/domain/photos/photos';
 import { joinDetails, useFormatter } from '@/shared/format';
+import { PhotoThumbnail } from '@/shared/photos';
 import { sizes, spacing, useIsLargeText, useTheme } from '@/shared/theme';
 import { ClampedText, OptionSheet, Text, Touchable } from '@/shared/ui';
 import { PANE_GAP } from './pair-layout';
@@ -62,6 +63,11 @@ function Caption({ sideName, shown, kept, history, onChoose }: CaptionProps): Re
           value: photo.id,
           label: formatLongDateWithYear(date),
           description: joinDetails([describeSection(photo), formatTime(photo.takenAt), formatTagNames(photo.tags)]),
+          leading: (
+            <View aria-hidden>
+              <PhotoThumbnail photo={photo} size={sizes.touchTarget} hasBadges={false} />
+            </View>
+          ),
         }))}
         value={shown.photo.id}
         onSelect={(photoId) => onChoose([photoId, kept.photo.id])}

@@ -14,6 +14,7 @@ import {
   ChipGroup,
   ClampedText,
   EmptyState,
+  GridSkeleton,
   Header,
   ListRow,
   MaxFontScaleContext,
@@ -32,12 +33,20 @@ const VIEW_OPTIONS: { value: HoofView | 'all'; label: string }[] = [
   ...HOOF_VIEWS.map((view) => ({ value: view, label: HOOF_VIEW_NAMES[view] })),
 ];
 
+const SKELETON_ROWS = [
+  { height: 18, width: 170 },
+  { height: 108, columnCount: 3 },
+  { height: 18, width: 170 },
+  { height: 108, columnCount: 3 },
+];
+
 export function HoofGalleryScreen({ route, navigation }: ScreenProps<'HoofGallery'>): ReactElement {
   const query = useStoreQuery(recordQueries.byId('horse', route.params.horseId));
   return (
     <QueryView
       query={query}
       recordName="horse"
+      skeleton={<GridSkeleton rows={[{ height: 48, columnCount: 4 }, { height: 48 }, ...SKELETON_ROWS]} />}
       renderFallback={(state) => <Screen header={<Header />}>{state}</Screen>}
     >
       {(horse) => (
@@ -87,13 +96,16 @@ function HoofGallery({ horse, hoof, onSelectHoof }: HoofGalleryProps): ReactElem
         keyExtractor={({ visit }) => visit.id}
         renderItem={({ item }) => <HoofHistoryRow entry={item} hoof={hoof} viewerPhotos={allPhotos} />}
         ListEmptyComponent={
-          <QueryView query={query}>
+          <QueryView query={query} skeleton={<GridSkeleton rows={SKELETON_ROWS} />}>
             {() => (
-              <EmptyState
-                icon={Camera}
-                title={view === 'all' ? `No photos of the ${hoofName}` : 'No photos from this angle'}
-                message="Take one when you log a visit, and you can watch this hoof change over time."
-              />
+              <View style={styles.empty}>
+                <EmptyState
+                  icon={Camera}
+                  title={view === 'all' ? `No photos of the ${hoofName}` : 'No photos from this angle'}
+                  message="Take one when you log a visit, and you can watch this hoof change over time."
+                  action={view === 'all' ? undefined : { label: 'Show all views', onPress: () => setView('all') }}
+                />
+              </View>
             )}
           </QueryView>
         }
@@ -127,7 +139,7 @@ function HoofHistoryRow({ entry: { visit, photos }, hoof, viewerPhotos }: HoofHi
           </ClampedText>
         )}
       </ListRow>
-      <PhotoGrid photos={photos} viewerPhotos={viewerPhotos} columnCount={photos.length > 2 ? 3 : 2} />
+      <PhotoGrid photos={photos} viewerPhotos={viewerPhotos} columnCount={photos.length > 2 ? 3 : 2} isHoofKnown />
     </View>
   );
 }
@@ -135,5 +147,6 @@ function HoofHistoryRow({ entry: { visit, photos }, hoof, viewerPhotos }: HoofHi
 const styles = StyleSheet.create({
   controls: { gap: spacing.sm, paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.sm },
   list: { paddingHorizontal: sizes.screenMargin, paddingBottom: spacing.xl },
+  empty: { paddingTop: spacing.xxl },
   row: { paddingBottom: spacing.sm },
 });

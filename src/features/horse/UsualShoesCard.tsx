@@ -6,6 +6,7 @@ import { findShoe, formatHoofGroupLine, groupHoofLines, isShod, summarizeShoes }
 import { getShoeConfigId } from '@/domain/ids';
 import type { Shoe } from '@/domain/records';
 import { usePendingIds } from '@/queries/sync';
+import { joinCountsToNouns } from '@/shared/format';
 import { useWriteGuard } from '@/shared/navigation/subscribe-prompt';
 import { spacing, useTheme } from '@/shared/theme';
 import { Card, ClampedText, Horseshoe, PendingBadge, Text } from '@/shared/ui';
@@ -31,7 +32,7 @@ export function UsualShoesCard({ horseId, shoes }: { horseId: string; shoes: Sho
       <View style={styles.lines}>
         {shoeLines.map(({ label, text }) => (
           <Text key={label}>
-            <Text weight="semibold">{label}</Text> {text}
+            <Text weight="semibold">{label}</Text> {joinCountsToNouns(text)}
           </Text>
         ))}
         {noteLines.map((line) => (

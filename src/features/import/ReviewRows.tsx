@@ -5,8 +5,8 @@ import { getNextDueDate } from '@/domain/horses/due-dates';
 import type { PlannedClient, PlannedHorse } from '@/domain/imports/import-plan';
 import type { ImportColumn, ImportProblem } from '@/queries/imports';
 import { formatCount, joinDetails, useFormatter } from '@/shared/format';
-import { spacing } from '@/shared/theme';
-import { Badge, ClampedText, ListRow, Text } from '@/shared/ui';
+import { sizes, spacing } from '@/shared/theme';
+import { Badge, ClampedText, Divider, Horseshoe, ListRow, Text } from '@/shared/ui';
 import { FIELD_NAMES } from './field-names';
 import { describeProblem } from './problem-text';
 
@@ -57,22 +57,18 @@ export function ClientRow({ planned }: { planned: PlannedClient }): ReactElement
   const phone = client.phone && formatPhone(client.phone, regionCode);
   const status = addedDetails ? 'Adds details' : 'Already here';
   return (
-    <ListRow
-      title={
-        <>
-          {client.name}
-          <Text variant="secondary" tone={existing ? 'secondary' : 'accent'} weight="medium">
-            {`  ${existing ? status : 'New'}`}
-          </Text>
-        </>
-      }
-      subtitle={joinDetails([
-        existing && existing.name !== client.name && `Saved as ${existing.name}`,
-        phone ?? 'No phone',
-        client.town || client.addressLine1,
-        client.postcode,
-      ])}
-    >
+    <View>
+      <ListRow
+        title={client.name}
+        subtitle={joinDetails([
+          existing && existing.name !== client.name && `Saved as ${existing.name}`,
+          phone ?? 'No phone',
+          client.town || client.addressLine1,
+          client.postcode,
+        ])}
+        trailing={existing ? <Badge label={status} /> : <Badge label="New" tone="accent" />}
+        hasDivider={false}
+      />
       {horses.length > 0 && (
         <View style={styles.horses}>
           {horses.slice(0, MAX_LISTED_HORSE_COUNT).map((horse, index) => (
@@ -85,7 +81,8 @@ export function ClientRow({ planned }: { planned: PlannedClient }): ReactElement
           )}
         </View>
       )}
-    </ListRow>
+      <Divider />
+    </View>
   );
 }
 
@@ -97,14 +94,28 @@ function HorseLine({ planned: { horse, existing, addsVisit } }: { planned: Plann
     ? `due ${formatShortDate(getNextDueDate(lastShodDate, intervalWeeks))}`
     : 'no due date yet';
   return (
-    <Text variant="secondary" tone="secondary">
-      <Text tone="primary" weight="medium">
-        {horse.name}
-      </Text>
-      {'  '}
-      {joinDetails(existing ? ['already here', shodText] : [shodText, horse.archived ? 'archived' : dueText])}
-    </Text>
+    <View style={styles.horse}>
+      <Horseshoe size={sizes.smallIcon} />
+      <View style={styles.horseText}>
+        <Text variant="secondary" weight="medium">
+          {horse.name}
+        </Text>
+        <Text variant="secondary" tone="secondary">
+          {joinDetails(existing ? ['already here', shodText] : [shodText, horse.archived ? 'archived' : dueText])}
+        </Text>
+      </View>
+    </View>
   );
 }
 
-const styles = StyleSheet.create({ horses: { gap: spacing.xxs, paddingTop: spacing.xs } });
+const styles = StyleSheet.create({
+  horses: { gap: 6, paddingBottom: spacing.md },
+  horse: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  horseText: {
+    flex: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'space-between',
+    columnGap: spacing.sm,
+  },
+});

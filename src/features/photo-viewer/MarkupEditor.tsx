@@ -95,7 +95,14 @@ export function MarkupEditor({ details, isDeleted }: { details: PhotoDetails; is
           <PhotoPlaceholder status={source.status} />
         )}
       </View>
-      <MarkupToolbar draft={draft} tool={tool} colour={colour} onToolChange={selectTool} onColourChange={setColour} />
+      <MarkupToolbar
+        draft={draft}
+        canDraw={source.status === 'ready'}
+        tool={tool}
+        colour={colour}
+        onToolChange={selectTool}
+        onColourChange={setColour}
+      />
       <LabelSheet
         isOpen={labelPoint !== null}
         onSubmit={(text) => labelPoint && addStroke([labelPoint], text)}

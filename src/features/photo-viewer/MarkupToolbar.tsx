@@ -5,11 +5,11 @@ import PenLine from 'lucide-react-native/icons/pen-line';
 import Type from 'lucide-react-native/icons/type';
 import Undo2 from 'lucide-react-native/icons/undo-2';
 import type { ReactElement } from 'react';
-import { ScrollView, View } from 'react-native';
-import { PHOTO_TAG_NAMES, PHOTO_TAGS } from '@/domain/photos/photo-tags';
+import { View } from 'react-native';
 import type { Stroke } from '@/domain/records';
+import { PhotoTagChips } from '@/shared/photos';
 import { createThemedStyles, markupColours, MAX_BAR_FONT_SCALE, radius, sizes, spacing } from '@/shared/theme';
-import { Chip, IconButton, MaxFontScaleContext, Touchable, type Icon, type Option } from '@/shared/ui';
+import { IconButton, MaxFontScaleContext, Touchable, type Icon, type Option } from '@/shared/ui';
 import type { MarkupDraft } from './use-markup-draft';
 
 const TOOLS: (Option<Stroke['tool']> & { icon: Icon })[] = [
@@ -26,36 +26,28 @@ const COLOURS: Option<Stroke['colour']>[] = [
 
 interface MarkupToolbarProps {
   draft: MarkupDraft;
+  /** False while the photo is not shown, which disables the tools and colours. */
+  canDraw: boolean;
   tool: Stroke['tool'];
   colour: Stroke['colour'];
   onToolChange(tool: Stroke['tool']): void;
   onColourChange(colour: Stroke['colour']): void;
 }
 
-export function MarkupToolbar({ draft, tool, colour, onToolChange, onColourChange }: MarkupToolbarProps): ReactElement {
+export function MarkupToolbar({
+  draft,
+  canDraw,
+  tool,
+  colour,
+  onToolChange,
+  onColourChange,
+}: MarkupToolbarProps): ReactElement {
   const styles = useStyles();
   const buttonProps = { variant: 'filled', tone: 'textPrimary', style: styles.tool } as const;
   return (
     <View style={styles.toolbar}>
       <MaxFontScaleContext value={MAX_BAR_FONT_SCALE}>
-        <ScrollView
-          horizontal
-          role="group"
-          aria-label="Tags"
-          showsHorizontalScrollIndicator={false}
-          contentContainerStyle={[styles.row, styles.tags]}
-        >
-          {PHOTO_TAGS.map((tag) => (
-            <Chip
-              key={tag}
-              label={PHOTO_TAG_NAMES[tag]}
-              role="checkbox"
-              isSelected={draft.tags.includes(tag)}
-              onPress={() => draft.toggleTag(tag)}
-              style={styles.tag}
-            />
-          ))}
-        </ScrollView>
+        <PhotoTagChips role="checkbox" selectedTags={draft.tags} onPress={draft.toggleTag} />
       </MaxFontScaleContext>
       <View style={styles.row}>
         {TOOLS.map(({ value, label, icon }) => (
@@ -65,6 +57,7 @@ export function MarkupToolbar({ draft, tool, colour, onToolChange, onColourChang
             label={label}
             icon={icon}
             isSelected={value === tool}
+            isDisabled={!canDraw}
             onPress={() => onToolChange(value)}
           />
         ))}
@@ -84,6 +77,7 @@ export function MarkupToolbar({ draft, tool, colour, onToolChange, onColourChang
             role="radio"
             aria-label={label}
             aria-checked={value === colour}
+            isDisabled={!canDraw}
             onPress={() => onColourChange(value)}
             style={[styles.swatchRing, value === colour && styles.selectedRing]}
           >
@@ -96,10 +90,13 @@ export function MarkupToolbar({ draft, tool, colour, onToolChange, onColourChang
 }
 
 const useStyles = createThemedStyles(({ colours }) => ({
-  toolbar: { gap: spacing.sm, paddingTop: spacing.md, paddingBottom: spacing.xs },
-  row: { flexDirection: 'row', gap: 6, paddingHorizontal: sizes.screenMargin },
-  tags: { flexGrow: 1 },
-  tag: { flexGrow: 1, paddingHorizontal: spacing.sm },
+  toolbar: {
+    gap: spacing.sm,
+    paddingHorizontal: sizes.screenMargin,
+    paddingTop: spacing.md,
+    paddingBottom: spacing.sm,
+  },
+  row: { flexDirection: 'row', gap: 6 },
   tool: { flex: 1, width: 'auto' },
   colours: { justifyContent: 'center', gap: spacing.md },
   swatchRing: {

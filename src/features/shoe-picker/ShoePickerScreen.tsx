@@ -11,7 +11,7 @@ import { useStoreSnapshot } from '@/queries/store-snapshot';
 import { DeletedRecordBanner, useDiscardGuard, useJoiForm } from '@/shared/forms';
 import type { ScreenProps } from '@/shared/navigation/routes';
 import { spacing } from '@/shared/theme';
-import { Button, ClampedText, Header, QueryView, Screen, Text, toaster } from '@/shared/ui';
+import { Button, ClampedText, GridSkeleton, Header, QueryView, Screen, Text, toaster } from '@/shared/ui';
 import { saveShoeEdit } from '@/storage/horses/shoe-configs';
 import { ShoeEditor } from './ShoeEditor';
 import { shoesSchema } from './shoes-schema';
@@ -24,6 +24,7 @@ export function ShoePickerScreen({ route }: ScreenProps<'ShoePicker'>): ReactEle
     <QueryView
       query={query}
       recordName="horse"
+      skeleton={<GridSkeleton rows={[{ height: 280 }, { height: 52 }, { height: 52 }, { height: 52 }]} />}
       renderFallback={(state) => <Screen header={<Header leading="close" />}>{state}</Screen>}
     >
       {(horseShoes) => <ShoePickerForm {...horseShoes} />}

@@ -64,6 +64,14 @@ test('Undo reverses Clear, so a saved tag leaves the marks in place', async () =
   expect(await screen.findByText('Flare')).toBeOnTheScreen();
 });
 
+test('the drawing tools are disabled for a photo whose file is missing', async () => {
+  await openLatestPhoto();
+
+  await pressEnabled('button', 'Mark up');
+
+  expect(await screen.findByRole('checkbox', { name: 'Pen' })).toBeDisabled();
+});
+
 test('sharing a photo whose file is missing says why', async () => {
   const { share } = await openLatestPhoto();
 
