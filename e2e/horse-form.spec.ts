@@ -2,7 +2,8 @@ import type { Page } from '@playwright/test';
 import type { Account } from '../dev/api-client';
 import { buildClient, buildHorse, buildVisit } from '../test/support/factories';
 import { expect, pullRecords, pushRecords, test } from './support';
-import { fillField, openClient, pressButton } from './support/client-steps';
+import { fillField, pressButton } from './support/client-steps';
+import { openHorse } from './support/visit-steps';
 
 async function openHorseForm(account: Account, openDevice: () => Promise<Page>) {
   const [hannah, jo] = [buildClient(), buildClient({ name: 'Jo Shaw' })];
@@ -13,8 +14,7 @@ async function openHorseForm(account: Account, openDevice: () => Promise<Page>) 
     visit: [buildVisit(horse.id, { date: '2025-03-01' })],
   });
   const page = await openDevice();
-  await openClient(page, 'Hannah Price');
-  await page.getByRole('button', { name: 'Bramble' }).click();
+  await openHorse(page, 'Hannah Price', 'Bramble');
   await page.getByRole('heading', { name: 'Bramble' }).waitFor();
   await pressButton(page, 'Edit');
   return { page, jo };

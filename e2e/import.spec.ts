@@ -2,7 +2,6 @@ import { buildClient, buildHorse } from '../test/support/factories';
 import { expect, pullRecords, pushRecords, test, waitUntilSynced } from './support';
 import { buildFile, chooseFile, getSamplePath, openImport } from './support/imports';
 
-// The sample's last-shod dates are fixed, and Captain's is the earliest.
 const OWN_SHEET = getSamplePath('own-sheet.xlsx');
 const SAVE_LABEL = 'Import 4 clients and 7 horses';
 

@@ -1,8 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { addDays } from '@/domain/dates';
-import { createId } from '@/domain/ids';
 import type { Account } from '../dev/api-client';
-import { getDevTime } from '../dev/clock';
 import {
   buildAppointment,
   buildClient,
@@ -11,8 +9,9 @@ import {
   buildShoeConfig,
   buildVisit,
 } from '../test/support/factories';
-import { expect, expireEntitlement, pullRecords, pushRecords, requestJson, test } from './support';
+import { expect, expireEntitlement, pullRecords, pushRecords, test } from './support';
 import { createCrawler } from './support/crawler';
+import { pushDeleteOp } from './support/deletions';
 import { getDateFromToday } from './support/visit-steps';
 
 const PROMPT_TITLE = 'Subscribe to make changes';
@@ -50,15 +49,7 @@ function buildPractice() {
 async function pushDeletedClient(account: Account) {
   const client = buildClient({ name: 'Tom Aldous' });
   await pushRecords(account, { client: [client] });
-  const op = {
-    id: createId(),
-    entity: 'client',
-    entityId: client.id,
-    op: 'delete',
-    payload: null,
-    baseVersionId: null,
-  };
-  await requestJson(account, 'POST', '/sync/push', { ops: [{ ...op, createdAt: getDevTime() }] });
+  await pushDeleteOp(account, 'client', client.id, null);
 }
 
 test.use({ reducedMotion: 'reduce' });

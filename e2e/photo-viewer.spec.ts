@@ -9,6 +9,7 @@ import {
   pinchOpen,
   readSharedImage,
   seedCrackHistory,
+  zoomIn,
 } from './support/markup';
 import { expectImageLoaded } from './support/photos';
 
@@ -46,9 +47,7 @@ test('an arrow drawn on a rotated, zoomed photo is stored in unrotated coordinat
   await pressButton(page, 'Mark up');
   await page.getByRole('checkbox', { name: 'Arrow' }).click();
 
-  await pressButton(page, 'Zoom in');
-  // The zoom is drawn on a canvas, so no element shows when its animation has ended.
-  await page.waitForTimeout(500);
+  await zoomIn(page);
   await dragThrough(getDrawingArea(page), [0.25, 0.5], [0.75, 0.5]);
   await pressButton(page, 'Save');
 

@@ -10,7 +10,7 @@ import {
 } from './support';
 import { openSubscription, signIn, signOut } from './support/settings';
 
-async function subscribe(page: Page) {
+async function buySubscription(page: Page) {
   await page.getByRole('button', { name: 'Subscribe', exact: true }).click();
   await expect(page.getByText("You're subscribed. Thank you.")).toBeVisible();
 }
@@ -27,7 +27,7 @@ test('work that the server refused stays queued, and uploads after subscribing',
   await page.getByRole('button', { name: 'Subscribe', exact: true }).click();
   expect((await pullRecords(account)).clients).toEqual([]);
 
-  await subscribe(page);
+  await buySubscription(page);
 
   await waitUntilSynced(page);
   expect((await pullRecords(account)).clients).toMatchObject([{ name: 'Hannah Price' }]);
@@ -43,7 +43,7 @@ test('a subscription unlocks a device that cannot buy', async ({ account, openDe
   const page = await openDevice();
   await openSubscription(page);
 
-  await subscribe(page);
+  await buySubscription(page);
 
   await expect(androidPage.getByText(/^Active until/).filter({ visible: true })).toBeVisible();
 });
@@ -51,7 +51,7 @@ test('a subscription unlocks a device that cannot buy', async ({ account, openDe
 test('one purchase serves one account', async ({ account, openDevice }) => {
   const page = await openDevice();
   await openSubscription(page);
-  await subscribe(page);
+  await buySubscription(page);
   await page.getByRole('button', { name: 'Back' }).click();
   await signOut(page);
   const otherAccount = await createAccount(account.apiUrl);

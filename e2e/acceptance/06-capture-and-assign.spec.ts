@@ -2,11 +2,10 @@ import type { Page } from '@playwright/test';
 import { buildClient, buildHorse } from '../../test/support/factories';
 import { expect, pushRecords, test, waitUntilSynced } from '../support';
 import { expectImageLoaded, getTrayPhotos, openTray, takeQuickPhotos } from '../support/photos';
+import { openHorse } from '../support/visit-steps';
 
 async function expectThreePhotosOnTimeline(page: Page): Promise<void> {
-  await page.getByRole('tab', { name: 'Clients' }).click();
-  await page.getByRole('button', { name: /Hannah Price/ }).click();
-  await page.getByRole('button', { name: /^Bramble/ }).click();
+  await openHorse(page, 'Hannah Price', 'Bramble');
   const thumbnails = page.getByRole('button', { name: /^Photo.*Left fore/ });
   await expect(thumbnails).toHaveCount(3);
   for (const thumbnail of await thumbnails.all()) await expectImageLoaded(thumbnail);

@@ -1,8 +1,10 @@
 import { expect, type Locator, type Page } from '@playwright/test';
+import { durationsMs } from '@/shared/theme/tokens';
 import { pushRecords, uploadPhoto, type Account } from '../../dev/api-client';
 import { readSamplePhoto } from '../../dev/seed/seed-practice';
 import { buildClient, buildHorse, buildPhoto, buildVisit } from '../../test/support/factories';
-import { openClient } from './client-steps';
+import { pressButton } from './client-steps';
+import { openHorse } from './visit-steps';
 
 type Fraction = [x: number, y: number];
 
@@ -27,9 +29,8 @@ export async function seedCrackHistory(account: Account, { hasFiles = true } = {
   return photos;
 }
 
-export async function openBramble(page: Page): Promise<void> {
-  await openClient(page, 'Hannah Price');
-  await page.getByRole('button', { name: /^Bramble/ }).click();
+export function openBramble(page: Page): Promise<void> {
+  return openHorse(page, 'Hannah Price', 'Bramble');
 }
 
 export function getTimelinePhotos(page: Page): Locator {
@@ -54,6 +55,17 @@ export async function dragThrough(target: Locator, ...fractions: Fraction[]): Pr
   await mouse.down();
   for (const { x, y } of points) await mouse.move(x, y, { steps: 6 });
   await mouse.up();
+}
+
+/** The editor draws on a canvas, so no element shows the zoom. Its animation ends in the first frame past its duration. */
+export async function zoomIn(page: Page): Promise<void> {
+  await pressButton(page, 'Zoom in');
+  await expect(page.getByRole('button', { name: 'Zoom out' })).toBeVisible();
+  await page.evaluate(async (durationMs) => {
+    const endTimeMs = performance.now() + durationMs;
+    let frameTimeMs = 0;
+    while (frameTimeMs <= endTimeMs) frameTimeMs = await new Promise(requestAnimationFrame);
+  }, durationsMs.medium);
 }
 
 /** Puts two fingers on the target's centre and spreads them apart. */

@@ -11,15 +11,15 @@ export function useNow(): Instant {
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout>;
     function scheduleRefresh(): void {
-      timer = setTimeout(refresh, MINUTE_MS - (clock.now() % MINUTE_MS));
+      timer = setTimeout(refreshNow, MINUTE_MS - (clock.now() % MINUTE_MS));
     }
-    function refresh(): void {
+    function refreshNow(): void {
       clearTimeout(timer);
       setNow(toInstant(clock.now()));
       scheduleRefresh();
     }
     scheduleRefresh();
-    const subscription = AppState.addEventListener('change', refresh);
+    const subscription = AppState.addEventListener('change', refreshNow);
     return () => {
       clearTimeout(timer);
       subscription.remove();

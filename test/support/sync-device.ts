@@ -57,11 +57,11 @@ export async function openSyncDevice(
   const device = createFakeDevice({ network, clock });
   let account: Account;
 
-  async function launch() {
+  async function launchApp() {
     account = await openAccount(device, serverAccount, () => undefined);
   }
 
-  await launch();
+  await launchApp();
   cleanups.push(() => account.close().then(() => eraseAccountFiles(device, account.farrierId)));
   await account.sync.syncNow();
 
@@ -75,7 +75,7 @@ export async function openSyncDevice(
     /** Reopens the database without closing it first, as after the app was killed. */
     restart() {
       account.sync.stop();
-      return launch();
+      return launchApp();
     },
     /** Dates the next edits `hourCount` hours back, until a sync corrects the clock. */
     backdateEdits: (hourCount: number) =>

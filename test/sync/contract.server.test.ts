@@ -45,39 +45,41 @@ describe.each(Object.entries(SERVERS))('%s', (_, connect) => {
   const [clientCreation, horseCreation] = creations;
   let api;
 
-  const push = async (...ops) => (await api.request((http) => http.POST('/sync/push', { body: { ops } }))).results;
-  const pull = (since?: string) => api.request((http) => http.GET('/sync/pull', { params: { query: { since } } }));
+  const pushOps = async (...ops) => (await api.request((http) => http.POST('/sync/push', { body: { ops } }))).results;
+  const pullPage = (since?: string) => api.request((http) => http.GET('/sync/pull', { params: { query: { since } } }));
   const editHorse = (notes, hour) => buildUpsert('horse', { ...horse, notes }, { hour, base: horseCreation });
 
   beforeEach(async () => {
     api = await connect();
-    await push(...creations);
+    await pushOps(...creations);
   });
 
   test('returns a pushed record with its metadata', async () => {
     const metadata = { versionId: clientCreation.id, deleted: false, deletionId: null, deletedAt: null };
 
-    expect((await pull()).changes.clients).toEqual([{ ...client, ...metadata, updatedAt: '2026-01-05T08:00:00.000Z' }]);
+    expect((await pullPage()).changes.clients).toEqual([
+      { ...client, ...metadata, updatedAt: '2026-01-05T08:00:00.000Z' },
+    ]);
   });
 
   test('returns only the changes after the cursor', async () => {
-    const { cursor } = await pull();
-    await push(editHorse('Thin soles', 9));
+    const { cursor } = await pullPage();
+    await pushOps(editHorse('Thin soles', 9));
 
-    expect(await pull(cursor)).toMatchObject({
+    expect(await pullPage(cursor)).toMatchObject({
       hasMore: false,
       changes: { clients: [], horses: [{ notes: 'Thin soles' }] },
     });
   });
 
   test('changes nothing when an op is replayed', async () => {
-    await push(editHorse('Thin soles', 9));
+    await pushOps(editHorse('Thin soles', 9));
 
-    expect(await push(horseCreation)).toMatchObject([{ status: 'applied', record: { notes: 'Thin soles' } }]);
+    expect(await pushOps(horseCreation)).toMatchObject([{ status: 'applied', record: { notes: 'Thin soles' } }]);
   });
 
   test('keeps the stored value of a field that the payload omits', async () => {
-    const results = await push(
+    const results = await pushOps(
       buildUpsert('horse', { id: horse.id, notes: 'Thin soles' }, { hour: 9, base: horseCreation }),
     );
 
@@ -88,28 +90,28 @@ describe.each(Object.entries(SERVERS))('%s', (_, connect) => {
     ['first', [editHorse('Earlier', 9), editHorse('Later', 10)]],
     ['last', [editHorse('Later', 10), editHorse('Earlier', 9)]],
   ])('keeps the earlier of two concurrent edits as a conflict when it arrives %s', async (_, edits) => {
-    for (const edit of edits) await push(edit);
+    for (const edit of edits) await pushOps(edit);
 
-    expect((await pull()).changes).toMatchObject({
+    expect((await pullPage()).changes).toMatchObject({
       horses: [{ notes: 'Later' }],
       syncConflicts: [{ entity: 'horse', entityId: horse.id, replacedPayload: { notes: 'Earlier' } }],
     });
   });
 
   test('makes no conflict of two equal concurrent edits', async () => {
-    await push(editHorse('Same', 9), editHorse('Same', 10));
+    await pushOps(editHorse('Same', 9), editHorse('Same', 10));
 
-    expect((await pull()).changes.syncConflicts).toEqual([]);
+    expect((await pullPage()).changes.syncConflicts).toEqual([]);
   });
 
   test("clamps a future updatedAt to the server's time", async () => {
-    const [{ record }] = await push(editHorse('From the future', 100_000));
+    const [{ record }] = await pushOps(editHorse('From the future', 100_000));
 
     expect(Date.parse(record.updatedAt)).toBeLessThanOrEqual(devClock.now());
   });
 
   test('rejects an invalid op alone', async () => {
-    const results = await push(buildUpsert('client', { id: createId() }), editHorse('Thin soles', 9));
+    const results = await pushOps(buildUpsert('client', { id: createId() }), editHorse('Thin soles', 9));
 
     expect(results).toMatchObject([
       { status: 'rejected', code: 'invalid_payload', record: null },
@@ -118,41 +120,41 @@ describe.each(Object.entries(SERVERS))('%s', (_, connect) => {
   });
 
   test('rejects an edit of a record that it does not have', async () => {
-    const results = await push(buildUpsert('client', buildClient(), { base: clientCreation }));
+    const results = await pushOps(buildUpsert('client', buildClient(), { base: clientCreation }));
 
     expect(results).toMatchObject([{ status: 'rejected', code: 'record_purged' }]);
   });
 
   test('rejects a visit whose horse it does not have', async () => {
-    expect(await push(buildUpsert('visit', buildVisit(createId())))).toMatchObject([
+    expect(await pushOps(buildUpsert('visit', buildVisit(createId())))).toMatchObject([
       { status: 'rejected', code: 'parent_missing' },
     ]);
   });
 
   test('unassigns a photo whose horse it does not have', async () => {
-    const results = await push(buildUpsert('photo', buildPhoto({ horseId: createId() })));
+    const results = await pushOps(buildUpsert('photo', buildPhoto({ horseId: createId() })));
 
     expect(results).toMatchObject([{ status: 'applied', code: 'parent_missing', record: { horseId: null } }]);
   });
 
   test("cascades a delete under the op's id", async () => {
     const deletion = buildDelete(clientCreation);
-    await push(deletion);
+    await pushOps(deletion);
 
-    expect((await pull()).changes.visits).toMatchObject([{ deleted: true, deletionId: deletion.id }]);
+    expect((await pullPage()).changes.visits).toMatchObject([{ deleted: true, deletionId: deletion.id }]);
   });
 
   test("puts a record that arrives under a deleted parent in the parent's set", async () => {
     const deletion = buildDelete(horseCreation);
 
-    const [, result] = await push(deletion, buildUpsert('visit', buildVisit(horse.id)));
+    const [, result] = await pushOps(deletion, buildUpsert('visit', buildVisit(horse.id)));
 
     expect(result).toMatchObject({ status: 'applied', code: 'parent_deleted', record: { deletionId: deletion.id } });
   });
 
   test('revives the deletion set when an upsert wins over its root', async () => {
-    await push(buildDelete(horseCreation, 9), editHorse('Thin soles', 10));
+    await pushOps(buildDelete(horseCreation, 9), editHorse('Thin soles', 10));
 
-    expect((await pull()).changes.visits).toMatchObject([{ deleted: false, deletionId: null }]);
+    expect((await pullPage()).changes.visits).toMatchObject([{ deleted: false, deletionId: null }]);
   });
 });

@@ -3,7 +3,7 @@ import { areShoesEqual, formatHoofGroupLine, formatShoe, normalizeShoe, summariz
 import { buildShoe } from '../../support/factories';
 import { buildShoeSet } from '../../support/shoe-factories';
 
-const summarize = (shoes) => summarizeShoes(shoes).map(formatHoofGroupLine);
+const listSummaryLines = (shoes) => summarizeShoes(shoes).map(formatHoofGroupLine);
 
 describe('formatShoe', () => {
   test('lists the type, size and fittings', () => {
@@ -21,11 +21,11 @@ describe('formatShoe', () => {
 
 describe('summarizeShoes', () => {
   test('uses one line for four equal shoes', () => {
-    expect(summarize(buildShoeSet())).toEqual(['All four: Steel 2']);
+    expect(listSummaryLines(buildShoeSet())).toEqual(['All four: Steel 2']);
   });
 
   test('groups fronts and hinds', () => {
-    expect(summarize(buildShoeSet({ pads: true }, { size: '1', clips: 2 }))).toEqual([
+    expect(listSummaryLines(buildShoeSet({ pads: true }, { size: '1', clips: 2 }))).toEqual([
       'Fronts: Steel 2, pads',
       'Hinds: Steel 1, 2 clips',
     ]);
@@ -33,11 +33,11 @@ describe('summarizeShoes', () => {
 
   test('lists the hooves of an unequal pair', () => {
     const shoes = buildShoeSet().map((shoe) => (shoe.hoof === 'RF' ? { ...shoe, pads: true } : shoe));
-    expect(summarize(shoes)).toEqual(['LF: Steel 2', 'RF: Steel 2, pad', 'Hinds: Steel 2']);
+    expect(listSummaryLines(shoes)).toEqual(['LF: Steel 2', 'RF: Steel 2, pad', 'Hinds: Steel 2']);
   });
 
   test('has no line without a configuration', () => {
-    expect(summarize([])).toEqual([]);
+    expect(listSummaryLines([])).toEqual([]);
   });
 });
 

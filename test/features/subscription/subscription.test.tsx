@@ -24,7 +24,7 @@ async function openSubscriptionScreen(verifyReceipt = acceptReceipt) {
   return { device, routes };
 }
 
-async function reconnect({ connectivity }) {
+async function reconnectDevice({ connectivity }) {
   await act(async () => connectivity.setOnline(false));
   await act(async () => connectivity.setOnline(true));
 }
@@ -99,7 +99,7 @@ test('a purchase that the server missed is reported again on reconnecting', asyn
   await screen.findByText(/couldn't confirm it yet/);
   routes['/billing/verify'] = acceptReceipt;
 
-  await reconnect(device);
+  await reconnectDevice(device);
 
   expect(await screen.findByText("You're subscribed. Thank you.")).toBeOnTheScreen();
 });
@@ -109,7 +109,7 @@ test('a subscription that was bought for another account is not claimed in the b
   const { device } = await openSubscriptionScreen(verifyReceipt);
   await device.billing.purchase('another-farrier');
 
-  await reconnect(device);
+  await reconnectDevice(device);
   await screen.findByLabelText('Sync: Synced', { includeHiddenElements: true });
 
   expect(verifyReceipt).not.toHaveBeenCalled();

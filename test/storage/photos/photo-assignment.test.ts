@@ -29,7 +29,7 @@ function buildAssignment(overrides: Partial<Assignment> = {}): Assignment {
   };
 }
 
-const assign = (store: Store, overrides?: Partial<Assignment>) =>
+const writeAssignment = (store: Store, overrides?: Partial<Assignment>) =>
   store.write((transaction) => assignPhotos(transaction, buildAssignment(overrides)));
 const findPhoto = (store: Store) => store.read((db) => findRecord(db, 'photo', photo.id));
 const listVisits = (store: Store, horseId: string) => store.read((db) => listVisitSummaries(db, horseId));
@@ -48,7 +48,7 @@ describe('assignPhotos', () => {
   test('moves the photo out of the tray onto a new visit, which sets the due date', async () => {
     const store = await openPractice();
 
-    const { createdVisitId } = await assign(store);
+    const { createdVisitId } = await writeAssignment(store);
 
     expect(await findPhoto(store)).toMatchObject({
       horseId: bramble.id,
@@ -63,7 +63,7 @@ describe('assignPhotos', () => {
   test('keeps the due date for a photos-only visit', async () => {
     const store = await openPractice({ visit: [buildVisit(bramble.id, { date: '2026-12-01' })] });
 
-    await assign(store, { keepsDueDate: true });
+    await writeAssignment(store, { keepsDueDate: true });
 
     expect(await getDueDate(store, bramble.id)).toBe('2027-01-12');
   });
@@ -85,7 +85,7 @@ describe('assignPhotos', () => {
     const store = await openPractice();
     await store.write((transaction) => deleteRecords(transaction, 'photo', [photo.id]));
 
-    await assign(store);
+    await writeAssignment(store);
 
     expect(await findPhoto(store)).toBeNull();
     expect(await listVisits(store, bramble.id)).toEqual([]);
@@ -93,9 +93,9 @@ describe('assignPhotos', () => {
 
   test("moving a visit's last photo to another horse removes the visit that was made for it", async () => {
     const store = await openPractice();
-    await assign(store);
+    await writeAssignment(store);
 
-    await assign(store, { horseId: otto.id });
+    await writeAssignment(store, { horseId: otto.id });
 
     expect(await getDueDate(store, bramble.id)).toBeNull();
   });
@@ -104,10 +104,10 @@ describe('assignPhotos', () => {
     'an emptied visit with %j is kept',
     async (change) => {
       const store = await openPractice();
-      const { createdVisitId } = await assign(store);
+      const { createdVisitId } = await writeAssignment(store);
       await store.write((transaction) => updateRecords(transaction, 'visit', [{ id: createdVisitId!, ...change }]));
 
-      await assign(store, { horseId: otto.id });
+      await writeAssignment(store, { horseId: otto.id });
 
       expect(await listVisits(store, bramble.id)).toHaveLength(1);
     },
@@ -117,7 +117,7 @@ describe('assignPhotos', () => {
 describe('undoAssignment', () => {
   test('returns the photo to the tray with its own hoof and removes the new visit', async () => {
     const store = await openPractice();
-    const result = await assign(store);
+    const result = await writeAssignment(store);
 
     await store.write((transaction) => undoAssignment(transaction, result));
 
@@ -127,8 +127,8 @@ describe('undoAssignment', () => {
 
   test('restores the visit that a reassignment emptied', async () => {
     const store = await openPractice();
-    await assign(store);
-    const result = await assign(store, { horseId: otto.id });
+    await writeAssignment(store);
+    const result = await writeAssignment(store, { horseId: otto.id });
 
     await store.write((transaction) => undoAssignment(transaction, result));
 
@@ -166,7 +166,7 @@ describe('getHorseSuggestions', () => {
 
   test('the horse that was last given photos leads the recent horses', async () => {
     const store = await openPractice({ visit });
-    await assign(store, { horseId: tilly.id, keepsDueDate: true });
+    await writeAssignment(store, { horseId: tilly.id, keepsDueDate: true });
 
     expect(await listSuggestedNames(store, '15:00')).toEqual(['Tilly', 'Otto', 'Bramble']);
   });

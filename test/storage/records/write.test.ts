@@ -14,9 +14,9 @@ let store;
 
 const listOps = () => store.read((db) => listNextBatch(db, 0));
 const isLive = async (entity, { id }) => (await store.read((db) => findRecord(db, entity, id))) !== null;
-const update = (entity, change) => store.write((transaction) => updateRecords(transaction, entity, [change]));
-const remove = (entity, { id }) => store.write((transaction) => deleteRecords(transaction, entity, [id]));
-const restore = (entity, { id }) => store.write((transaction) => restoreRecords(transaction, entity, [id]));
+const updateRecord = (entity, change) => store.write((transaction) => updateRecords(transaction, entity, [change]));
+const deleteRecord = (entity, { id }) => store.write((transaction) => deleteRecords(transaction, entity, [id]));
+const restoreRecord = (entity, { id }) => store.write((transaction) => restoreRecords(transaction, entity, [id]));
 
 beforeEach(async () => {
   store = await openTestStore({
@@ -31,7 +31,7 @@ beforeEach(async () => {
 test('an edit queues the whole record, based on the version that it replaces', async () => {
   const [creation] = await listOps();
 
-  await update('client', { id: client.id, town: 'Upton' });
+  await updateRecord('client', { id: client.id, town: 'Upton' });
 
   expect((await listOps()).at(-1)).toMatchObject({
     baseVersionId: creation.id,
@@ -40,7 +40,7 @@ test('an edit queues the whole record, based on the version that it replaces', a
 });
 
 test('an edit in the same millisecond is still later than the version that it replaces', async () => {
-  await update('client', { id: client.id, town: 'Upton' });
+  await updateRecord('client', { id: client.id, town: 'Upton' });
 
   expect((await listOps()).at(-1).payload.updatedAt).toBe('2027-01-11T09:00:00.001Z');
 });
@@ -52,42 +52,42 @@ test('a payload has no server fields', async () => {
 });
 
 test('an edit that changes nothing queues no op', async () => {
-  await update('client', { id: client.id, town: 'Malvern' });
+  await updateRecord('client', { id: client.id, town: 'Malvern' });
 
   expect(await listOps()).toHaveLength(5);
 });
 
 test('updating a record that is not stored fails', async () => {
-  await expect(update('client', { id: 'unknown', town: 'Upton' })).rejects.toThrow('has no value for field name');
+  await expect(updateRecord('client', { id: 'unknown', town: 'Upton' })).rejects.toThrow('has no value for field name');
 });
 
 test('deleting a client takes its appointments, horses, visits and photos with one op', async () => {
-  await remove('client', client);
+  await deleteRecord('client', client);
 
   expect([await isLive('appointment', appointment), await isLive('photo', photo)]).toEqual([false, false]);
   expect((await listOps()).slice(5)).toMatchObject([{ entity: 'client', op: 'delete' }]);
 });
 
 test('restoring a client leaves out a visit that was deleted separately', async () => {
-  await remove('visit', visit);
-  await remove('client', client);
+  await deleteRecord('visit', visit);
+  await deleteRecord('client', client);
 
-  await restore('client', client);
+  await restoreRecord('client', client);
 
   expect([await isLive('horse', horse), await isLive('visit', visit)]).toEqual([true, false]);
 });
 
 test('restoring a visit restores its deleted ancestors first', async () => {
-  await remove('visit', visit);
-  await remove('client', client);
+  await deleteRecord('visit', visit);
+  await deleteRecord('client', client);
 
-  await restore('visit', visit);
+  await restoreRecord('visit', visit);
 
   expect((await listOps()).slice(7).map((op) => op.entity)).toEqual(['client', 'horse', 'visit']);
 });
 
 test('saving a visit for a horse that was deleted meanwhile restores the horse', async () => {
-  await remove('horse', horse);
+  await deleteRecord('horse', horse);
 
   await saveAllRecords(store, { visit: [buildVisit(horse.id)] });
 

@@ -87,7 +87,7 @@ test('case 12: a kill in the middle of a pull resumes from the last stored page'
 
 test('case 13: ops queued when a session ends upload for the same farrier, and not for another', async () => {
   const { apiUrl } = getSharedApiServer();
-  const [owner, stranger] = [await createAccount(apiUrl), await createAccount(apiUrl)];
+  const [owner, otherAccount] = [await createAccount(apiUrl), await createAccount(apiUrl)];
   const device = createFakeDevice({ network: createServerNetwork(apiUrl) });
   const session = createSession(device);
   async function signIn({ email, password }) {
@@ -103,12 +103,12 @@ test('case 13: ops queued when a session ends upload for the same farrier, and n
   device.connectivity.setOnline(true);
   await waitUntil(() => session.state.getState().status === 'signedOut');
 
-  await signIn(stranger);
+  await signIn(otherAccount);
   await session.signOut();
   await signIn(owner);
   await session.close();
 
-  expect((await pullRecords(stranger)).clients).toEqual([]);
+  expect((await pullRecords(otherAccount)).clients).toEqual([]);
   expect((await pullRecords(owner)).clients).toMatchObject([{ name: 'Hannah Price' }]);
 });
 

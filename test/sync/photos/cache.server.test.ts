@@ -57,9 +57,11 @@ test("a captive portal's page is not cached as the photo", async () => {
 
 test("another account's photo id cannot be loaded", async () => {
   const id = await createUploadedPhoto();
-  const stranger = await openPhotoDevice(await createAccount(account.apiUrl));
+  const otherAccountDevice = await openPhotoDevice(await createAccount(account.apiUrl));
 
-  const source = await stranger.getAccount().photos.getSource({ id, remotePath: `/photos/${id}` }, 'original');
+  const source = await otherAccountDevice
+    .getAccount()
+    .photos.getSource({ id, remotePath: `/photos/${id}` }, 'original');
 
   expect(source).toEqual({ status: 'failed' });
 });
