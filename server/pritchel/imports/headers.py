@@ -38,7 +38,7 @@ _PATTERNS: dict[ImportField, str] = {
     "remindersOptIn": r"(?:(?:send|text|sms|wants) )?reminders?(?: opt in)?|opt(?:ed)? in",
     "horseName": rf"{_HORSE}(?: s)?(?: names?)?|name of {_HORSE}|stable name",
     "intervalWeeks": rf"(?:(?:shoeing|trim|visit) )?(?:interval|cycle|frequency|freq|every|how often|schedule)"
-    rf"(?: in| x)?(?: {_WEEKS}| days)?|{_WEEKS}(?: between(?: visits)?)?",
+    rf"(?: in| x)?(?: {_WEEKS}| days| months)?|{_WEEKS}(?: between(?: visits)?)?",
     "lastShodDate": rf"(?:date )?(?:of )?(?:last|previous) ?{_DONE}(?: (?:or )?{_DONE})?(?: date| on)?"
     r"|(?:date )?(?:shod|trimmed)(?: on| date)|date (?:shod|trimmed|done)|last(?: date)?|date",
     "nextDueDate": rf"(?:date )?(?:next )?due(?: date| on| next)?|next(?: {_DONE})?(?: due)?(?: date)?",

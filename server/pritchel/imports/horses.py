@@ -7,10 +7,11 @@ from pritchel.imports.dates import DateParser, list_possible_orders
 from pritchel.imports.headers import normalize_header
 from pritchel.imports.rows import Cell, Row
 from pritchel.imports.schemas import ImportedHorse, ImportField
-from pritchel.imports.values import parse_age_years, parse_boolean, parse_interval_weeks
+from pritchel.imports.values import convert_to_interval_weeks, parse_age_years, parse_boolean, parse_interval_weeks
 
 _PLURAL_HEADERS = {"horses", "horse s", "horse names", "horses names", "horse name s"}
 _NAME_SEPARATOR = re.compile(r"[,;/&+\n]|\band\b")
+_UNITS_BY_HEADER_WORD = {"day": "d", "days": "d", "month": "m", "months": "m"}
 # A due date with no year may be up to half a year ahead.
 _DUE_DATE_LOOKAHEAD = dt.timedelta(weeks=26)
 
@@ -33,7 +34,11 @@ def read_horse(row: Row, name: str, dates: DateParser, default_interval_weeks: i
     def read_date(field: ImportField) -> dt.date | None:
         return row.read_value(field, lambda cell: dates.parse_date(cell.text, dates.today), notes)
 
-    interval_weeks = row.read_value("intervalWeeks", _parse_interval_cell, notes) or default_interval_weeks
+    interval_weeks = (
+        row.read_value("intervalWeeks", _parse_interval_cell, notes)
+        or _derive_interval_weeks(row, dates)
+        or default_interval_weeks
+    )
     age_years = row.read_value("ageYears", lambda cell: parse_age_years(cell.text), notes)
     return ImportedHorse(
         name=row.fit_line("horseName", name, notes),
@@ -53,7 +58,24 @@ def read_horse(row: Row, name: str, dates: DateParser, default_interval_weeks: i
 
 
 def _parse_interval_cell(cell: Cell) -> int | None:
-    return parse_interval_weeks(cell.text, default_unit="d" if "day" in cell.header.lower() else "w")
+    header_words = normalize_header(cell.header).split()
+    default_unit = next((_UNITS_BY_HEADER_WORD[word] for word in header_words if word in _UNITS_BY_HEADER_WORD), "w")
+    return parse_interval_weeks(cell.text, default_unit)
+
+
+def _derive_interval_weeks(row: Row, dates: DateParser) -> int | None:
+    """Return the weeks from the row's last-shod date to its due date, if it has both."""
+    last_shod_date, due_date = (
+        max(filter(None, (_parse_date_cell(cell, dates) for cell in row.list_cells(field))), default=None)
+        for field in ("lastShodDate", "nextDueDate")
+    )
+    if last_shod_date is None or due_date is None:
+        return None
+    return convert_to_interval_weeks((due_date - last_shod_date).days)
+
+
+def _parse_date_cell(cell: Cell, dates: DateParser) -> dt.date | None:
+    return dates.parse_date(cell.text, dates.today + _DUE_DATE_LOOKAHEAD * (cell.field == "nextDueDate"))
 
 
 def _read_last_shod_date(row: Row, dates: DateParser, interval_weeks: int, notes: list[str]) -> dt.date | None:
@@ -61,7 +83,7 @@ def _read_last_shod_date(row: Row, dates: DateParser, interval_weeks: int, notes
     past_dates = []
     for cell in row.list_cells("lastShodDate") or row.list_cells("nextDueDate"):
         is_due_date = cell.field == "nextDueDate"
-        date = dates.parse_date(cell.text, dates.today + _DUE_DATE_LOOKAHEAD * is_due_date)
+        date = _parse_date_cell(cell, dates)
         if date is None:
             row.reject_cell("invalid_value", cell, notes)
             continue

@@ -8,7 +8,7 @@ _NUMBER_WORDS = ["one", "two", "three", "four", "five", "six", "seven", "eight",
 _DAYS_PER_UNIT = {"d": 1, "w": 7, "fortnight": 14, "m": 28}
 _INTERVAL = re.compile(
     r"(?:(?:every|each|approx\.?|about|c\.?|~) ?)*"
-    r"(?:(?P<count>\d{1,3})(?:[.,]\d+)?(?:/52| ?(?:-|–|/|to|or) ?\d{1,3})?)?[ -]?"
+    r"(?:(?P<count>\d{1,3}(?:[.,]\d+)?)(?:/52| ?(?:-|–|/|to|or) ?\d{1,3})?)?[ -]?"
     r"(?:(?P<unit>d|w|fortnight|m)(?:ays?|eeks?|eekly|ks?|kly|onths?|onthly|ths?|o|s|ly)?\.?)?(?: ?ish| cycle)?"
 )
 _AGE = re.compile(r"(\d{1,2})(?:[.,]\d+)? ?(?:y|yo|y/o|yrs?|years?)?\.?(?: old)?", re.IGNORECASE)
@@ -33,7 +33,12 @@ def parse_interval_weeks(text: str, default_unit: str = "w") -> int | None:
     match = _INTERVAL.fullmatch(" ".join(words))
     if match is None or not (match["count"] or match["unit"]):
         return None
-    week_count = round(int(match["count"] or 1) * _DAYS_PER_UNIT[match["unit"] or default_unit] / 7)
+    unit_count = float((match["count"] or "1").replace(",", "."))
+    return convert_to_interval_weeks(int(unit_count * _DAYS_PER_UNIT[match["unit"] or default_unit]))
+
+
+def convert_to_interval_weeks(day_count: int) -> int | None:
+    week_count = round(day_count / 7)
     return week_count if 1 <= week_count <= MAX_INTERVAL_WEEKS else None
 
 

@@ -21,6 +21,26 @@ def test_an_interval_is_read_in_weeks(text):
     assert get_horse(preview_cell("Interval", text)).interval_weeks == 6
 
 
+@pytest.mark.parametrize(("text", "expected_weeks"), [("1.5 months", 6), ("2,5 months", 10), ("6.5 weeks", 6)])
+def test_an_interval_may_have_a_fraction(text, expected_weeks):
+    assert get_horse(preview_cell("Interval", text)).interval_weeks == expected_weeks
+
+
+@pytest.mark.parametrize(
+    ("header", "text"), [("Interval (months)", "2"), ("Cycle in months", "2"), ("Interval (days)", "56")]
+)
+def test_a_header_gives_the_unit_of_a_bare_interval(header, text):
+    assert get_horse(preview_cell(header, text)).interval_weeks == 8
+
+
+@pytest.mark.parametrize(
+    ("interval_text", "due_text", "expected_weeks"), [("", "8 March", 5), ("6", "8 March", 6), ("", "1/1/2027", 7)]
+)
+def test_a_missing_interval_is_the_time_from_last_shod_to_due(interval_text, due_text, expected_weeks):
+    preview = preview_file(f"Client,Horse,Weeks,Last shod,Due\nJo,Ace,{interval_text},1 February,{due_text}")
+    assert get_horse(preview).interval_weeks == expected_weeks
+
+
 @pytest.mark.parametrize("text", ["when she rings", "0", "52", "6 years"])
 def test_an_invalid_interval_is_reported_kept_in_the_notes_and_replaced_by_the_default(text):
     preview = preview_cell("Interval", text)
