@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { HOOF_NAMES, type Hoof } from '@/domain/horses/hooves';
 import { findShoe, isShod } from '@/domain/horses/shoes';
 import type { Photo, Visit } from '@/domain/records';
-import { createThemedStyles, spacing } from '@/shared/theme';
+import { createThemedStyles, spacing, useIsLargeText } from '@/shared/theme';
 import { Button, Horseshoe, Text } from '@/shared/ui';
 import { PhotoGrid } from './PhotoGrid';
 import { describeHoofWork } from './visit-text';
@@ -19,6 +19,7 @@ interface VisitHoofSectionProps {
 /** Renders nothing when the visit has no work, shoe or photo for `hoof`. */
 export function VisitHoofSection({ visit, hoof, photos }: VisitHoofSectionProps): ReactElement | null {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   const navigation = useNavigation();
   const hoofPhotos = photos.filter(({ section }) => section === hoof);
   const workText = describeHoofWork(visit, hoof);
@@ -26,9 +27,9 @@ export function VisitHoofSection({ visit, hoof, photos }: VisitHoofSectionProps)
   if (!workText && hoofPhotos.length === 0) return null;
   return (
     <View role="group" aria-label={HOOF_NAMES[hoof]} style={styles.section}>
-      <View style={styles.titleRow}>
+      <View style={[styles.titleRow, isLargeText && styles.wrappingRow]}>
         <Horseshoe variant={shoe && isShod(shoe.type) ? 'solid' : 'dotted'} />
-        <View style={styles.lines}>
+        <View style={[styles.lines, isLargeText && styles.wideLines]}>
           <Text role="heading" variant="bodyStrong">
             {HOOF_NAMES[hoof]}
           </Text>
@@ -57,5 +58,7 @@ export function VisitHoofSection({ visit, hoof, photos }: VisitHoofSectionProps)
 const useStyles = createThemedStyles(({ colours }) => ({
   section: { gap: spacing.sm, paddingVertical: spacing.md, borderBottomWidth: 1, borderBottomColor: colours.divider },
   titleRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  wrappingRow: { flexWrap: 'wrap', rowGap: 0 },
   lines: { flex: 1 },
+  wideLines: { minWidth: '70%' },
 }));
