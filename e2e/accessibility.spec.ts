@@ -1,20 +1,25 @@
 import { expect, test } from './support';
 import { listContrastViolations, listControlViolations, listWcagViolations } from './support/accessibility';
-import { SCREEN_TOURS, seedTourPractice } from './support/screen-tours';
+import { listLargeTextViolations } from './support/large-text';
+import { SCREEN_TOURS, startTour } from './support/screen-tours';
 import { waitUntilSettled } from './support/screenshots';
 
-for (const [tourName, runTour] of Object.entries(SCREEN_TOURS)) {
-  test(`the ${tourName} screens meet WCAG AA in both themes, with 48 pt targets`, async ({ account, openDevice }) => {
-    test.slow();
-    await seedTourPractice(account);
-    const page = await openDevice();
+/** A calendar block is as tall as its appointment is long, and shows as much of its text as fits. */
+const SCREENS_WITH_TRUNCATED_TEXT = ['calendar-day', 'calendar-week'];
 
-    await runTour(page, async (screenName) => {
+for (const [tourName, tour] of Object.entries(SCREEN_TOURS)) {
+  test(`the ${tourName} screens meet WCAG AA and hold their layout at 200% text`, async ({ account, openDevice }) => {
+    test.slow();
+    const page = await startTour(tour, account, openDevice);
+
+    await tour.visitScreens(page, account, async (screenName) => {
       await waitUntilSettled(page);
       const violations = [...(await listWcagViolations(page)), ...(await listControlViolations(page))];
       await page.emulateMedia({ colorScheme: 'dark' });
       violations.push(...(await listContrastViolations(page)));
       await page.emulateMedia({ colorScheme: 'light' });
+      const allowsTruncation = SCREENS_WITH_TRUNCATED_TEXT.includes(screenName);
+      violations.push(...(await listLargeTextViolations(page, { allowsTruncation })));
       expect.soft(violations, `violations on ${screenName}`).toEqual([]);
     });
   });

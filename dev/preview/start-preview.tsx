@@ -3,6 +3,7 @@ import { createRoot } from 'react-dom/client';
 import type { Device } from '@/platform/device';
 import { Panel } from '../panel/Panel';
 import { createDeviceStorage, DEFAULT_DEVICE_NAME } from '../stand-ins/device-storage';
+import { installFontScaling, setFontScale } from '../stand-ins/font-scale';
 import './globals';
 import { createPreviewDevice } from './preview-device';
 
@@ -19,6 +20,8 @@ export function startPreview(Root: ComponentType<{ device: Device }>, defaultDev
   acquireDeviceLock(deviceName);
   const device = createPreviewDevice(createDeviceStorage(deviceName), previewSettings.apiUrl);
   globalThis.previewDevice = device;
+  globalThis.setPreviewFontScale = setFontScale;
+  installFontScaling();
 
   createRoot(document.getElementById('root')!).render(<Root device={device} />);
 

@@ -1,22 +1,30 @@
-import type { Page } from '@playwright/test';
-import type { Account } from '../../dev/api-client';
+import { expect, type Page } from '@playwright/test';
+import { listEmails, type Account } from '../../dev/api-client';
 import { SAMPLE_PRACTICE_SIZE } from '../../dev/seed/practice';
 import { seedPractice } from '../../dev/seed/seed-practice';
 import { openCalendar, selectView } from './calendar';
-import { openClientsTab, pressButton } from './client-steps';
+import { fillField, openClientsTab, pressButton } from './client-steps';
+import { setAirplaneMode } from './device-controls';
+import { buildFile, chooseFile, openImport } from './imports';
 import { takeQuickPhotos } from './photos';
-import { openSetting, openSubscription } from './settings';
+import { openSetting, openSubscription, signIn, signOut } from './settings';
 import { getTimelineRows, openHorse } from './visit-steps';
 
 /** Called on each screen or sheet of a tour. */
 export type InspectScreen = (screenName: string) => Promise<void>;
 
-/** Starts on the Hub of an account seeded by `seedTourPractice`. */
-type Tour = (page: Page, inspectScreen: InspectScreen) => Promise<void>;
+type VisitScreens = (page: Page, account: Account, inspectScreen: InspectScreen) => Promise<void>;
 
-/** Seeds the sample practice with few photos, since their uploads take most of the time. */
-export async function seedTourPractice(account: Account): Promise<void> {
-  await seedPractice(account, { ...SAMPLE_PRACTICE_SIZE, photoCount: 20 });
+interface Tour {
+  /** Starts on the page that `startTour` returns. */
+  visitScreens: VisitScreens;
+  needsPractice: boolean;
+}
+
+/** Opens the Hub of `account`. The sample practice gets few photos, since their uploads take most of the time. */
+export async function startTour(tour: Tour, account: Account, openDevice: () => Promise<Page>): Promise<Page> {
+  if (tour.needsPractice) await seedPractice(account, { ...SAMPLE_PRACTICE_SIZE, photoCount: 20 });
+  return openDevice();
 }
 
 function pressFirstButton(page: Page, name: RegExp): Promise<void> {
@@ -27,7 +35,7 @@ function dismissSheet(page: Page): Promise<void> {
   return page.getByRole('button', { name: 'Dismiss' }).click({ position: { x: 5, y: 5 } });
 }
 
-const tourPlanning: Tour = async (page, inspectScreen) => {
+const tourPlanning: VisitScreens = async (page, _account, inspectScreen) => {
   await inspectScreen('hub');
   await pressFirstButton(page, /^Overdue/);
   await inspectScreen('overdue');
@@ -56,7 +64,7 @@ const tourPlanning: Tour = async (page, inspectScreen) => {
   await inspectScreen('loadout');
 };
 
-const tourRecords: Tour = async (page, inspectScreen) => {
+const tourRecords: VisitScreens = async (page, _account, inspectScreen) => {
   await openClientsTab(page);
   await inspectScreen('clients');
   await openHorse(page, 'Hannah Price', 'Bramble');
@@ -85,7 +93,7 @@ const tourRecords: Tour = async (page, inspectScreen) => {
   await inspectScreen('client-form');
 };
 
-const tourPhotos: Tour = async (page, inspectScreen) => {
+const tourPhotos: VisitScreens = async (page, _account, inspectScreen) => {
   await takeQuickPhotos(page, 1, 'LF');
   await inspectScreen('capture');
   await pressFirstButton(page, /^Review /);
@@ -119,7 +127,7 @@ const SETTINGS_SCREENS = [
   { screenName: 'delete-account', rowName: /^Delete account/ },
 ];
 
-const tourSettings: Tour = async (page, inspectScreen) => {
+const tourSettings: VisitScreens = async (page, _account, inspectScreen) => {
   await openSubscription(page);
   await inspectScreen('subscription');
   await pressButton(page, 'Back');
@@ -131,18 +139,98 @@ const tourSettings: Tour = async (page, inspectScreen) => {
   }
   await openSetting(page, /^Country/);
   await inspectScreen('country-sheet');
-  await dismissSheet(page);
-  await openSetting(page, 'Sign out');
-  await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click();
-  await pressButton(page, 'Sign in');
-  await inspectScreen('sign-in');
-  await pressButton(page, 'Create an account');
-  await inspectScreen('create-account');
 };
 
-export const SCREEN_TOURS = {
-  planning: tourPlanning,
-  records: tourRecords,
-  photos: tourPhotos,
-  settings: tourSettings,
+const SHEET_WITH_PROBLEMS = `Client,Phone,Horse,Interval,Last shod
+Jo Shaw,07700 900123,Dolly,6,03/04/2026
+Mia Kerr,7.7009E+09,Milo,when she rings,spring
+,07700 900199,,6,
+`;
+
+const tourImport: VisitScreens = async (page, _account, inspectScreen) => {
+  await openImport(page);
+  await chooseFile(page, buildFile('Horses.csv', ''));
+  await page.getByRole('button', { name: 'Choose another file' }).waitFor();
+  await inspectScreen('import-refused');
+  await chooseFile(page, buildFile('Horses.csv', SHEET_WITH_PROBLEMS), 'Choose another file');
+  for (const name of ['Clients', 'Problems', 'Columns']) {
+    await page.getByRole('radio', { name }).click();
+    await inspectScreen(`import-${name.toLowerCase()}`);
+  }
+  await pressFirstButton(page, /^Phone column/);
+  await inspectScreen('import-field-sheet');
+  await dismissSheet(page);
+  await pressFirstButton(page, /^Import \d/);
+  await page.getByRole('button', { name: 'Undo import' }).waitFor();
+  await inspectScreen('import-result');
+};
+
+const tourErrors: VisitScreens = async (page, _account, inspectScreen) => {
+  await page.getByRole('tab', { name: 'Settings' }).click();
+  const deletedRow = page.getByRole('button', { name: /^Recently deleted/ });
+  await deletedRow.waitFor();
+  await page.evaluate(() => previewDevice.sql.setReadMode('failing'));
+  await deletedRow.click();
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await inspectScreen('failed-read');
+  await page.evaluate(() => previewDevice.sql.setReadMode('normal'));
+  await pressButton(page, 'Back');
+  await openCalendar(page);
+  await pressButton(page, 'New appointment');
+  await pressButton(page, 'Save appointment');
+  await page.getByRole('alert').first().waitFor();
+  await inspectScreen('appointment-form-errors');
+  await pressButton(page, 'Close');
+  await openClientsTab(page);
+  await pressButton(page, 'Add client');
+  await fillField(page, 'Email', 'not-an-address');
+  await pressButton(page, 'Save client');
+  await page.getByRole('alert').first().waitFor();
+  await inspectScreen('client-form-errors');
+  await pressButton(page, 'Close');
+  await inspectScreen('discard-sheet');
+  await pressFirstButton(page, /^Discard/);
+  await setAirplaneMode(page, true);
+  await openSetting(page, /^Sync$/);
+  await inspectScreen('sync-offline');
+  await pressButton(page, 'Back');
+  await openSetting(page, /^Export/);
+  await inspectScreen('export-offline');
+};
+
+const tourSignIn: VisitScreens = async (page, { apiUrl, email }, inspectScreen) => {
+  await signOut(page);
+  await pressButton(page, 'Create an account');
+  await pressButton(page, 'Create account');
+  await inspectScreen('create-account-errors');
+  await pressButton(page, 'Back');
+  await inspectScreen('sign-in');
+  await setAirplaneMode(page, true);
+  await signIn(page, { email, password: 'not-the-password' });
+  await page.getByText('Needs connection').waitFor();
+  await inspectScreen('sign-in-offline');
+  await setAirplaneMode(page, false);
+  await pressButton(page, 'Email me a code');
+  await pressButton(page, 'Sign in with code');
+  await inspectScreen('enter-code-error');
+  await setAirplaneMode(page, true);
+  await pressButton(page, 'Send a new code');
+  await inspectScreen('enter-code-offline');
+  await setAirplaneMode(page, false);
+  await expect.poll(() => listEmails(apiUrl, email)).toHaveLength(1);
+  const [message] = await listEmails(apiUrl, email);
+  await fillField(page, '6-digit code', message!.text.match(/\d{6}/)![0]);
+  await pressButton(page, 'Sign in with code');
+  await pressButton(page, 'Save password');
+  await inspectScreen('set-password-error');
+};
+
+export const SCREEN_TOURS: Record<string, Tour> = {
+  planning: { visitScreens: tourPlanning, needsPractice: true },
+  records: { visitScreens: tourRecords, needsPractice: true },
+  photos: { visitScreens: tourPhotos, needsPractice: true },
+  settings: { visitScreens: tourSettings, needsPractice: true },
+  import: { visitScreens: tourImport, needsPractice: false },
+  error: { visitScreens: tourErrors, needsPractice: true },
+  'sign-in': { visitScreens: tourSignIn, needsPractice: false },
 };

@@ -4,7 +4,7 @@ import { PROJECT_DIRECTORY } from '../../dev/scripts/paths';
 
 export const PHONE_VIEWPORTS = { 320: { width: 320, height: 568 }, 390: { width: 390, height: 844 } };
 
-const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'screenshots');
+export const OUTPUT_DIRECTORY = path.join(PROJECT_DIRECTORY, 'screenshots');
 /** Covers the re-render, list measurement and animation that follow a change of theme or size. */
 const SETTLE_DURATION_MS = 400;
 
