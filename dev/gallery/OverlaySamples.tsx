@@ -1,10 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { HOOVES } from '@/domain/horses/hooves';
+import { HOOF_OPTIONS } from '@/shared/records/hoof-options';
 import { Button, ChipGroup, ConfirmSheet, OptionSheet, Sheet, toaster } from '@/shared/ui';
 import { GalleryRow, GallerySection, showPressedToast } from './GallerySection';
 
 const OVERLAYS = ['Sheet', 'Options', 'Confirm'] as const;
-const HOOF_OPTIONS = HOOVES.map((hoof) => ({ value: hoof, label: hoof }));
 const HORSE_OPTIONS = ['Bramble', 'Otto', 'Tilly'].map((name) => ({
   value: name,
   label: name,

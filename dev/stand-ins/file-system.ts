@@ -84,7 +84,6 @@ export function createSimulatedFileSystem(backend: FileBackend, network: Network
         path,
         Uint8Array.from(atob(base64), (character) => character.charCodeAt(0)),
       ),
-    writeText: (path, text) => writeBytes(path, new TextEncoder().encode(text)),
     async move(sourcePath, targetPath) {
       await backend.set(targetPath, await getFile(sourcePath));
       await backend.delete(sourcePath);

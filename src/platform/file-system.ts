@@ -31,8 +31,6 @@ export interface FileSystem {
   exists(path: string): Promise<boolean>;
   readBase64(path: string): Promise<string>;
   writeBase64(path: string, base64: string): Promise<void>;
-  /** Writes UTF-8. */
-  writeText(path: string, text: string): Promise<void>;
   /** Replaces any file at `targetPath`. */
   move(sourcePath: string, targetPath: string): Promise<void>;
   /** Removes a file or a directory tree. Resolves when `path` does not exist. */

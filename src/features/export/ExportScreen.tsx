@@ -36,7 +36,7 @@ export function ExportScreen(): ReactElement {
   }
 
   if (!summary && error && !isFetching) {
-    const retry = () => void refetch();
+    const reloadSummary = () => void refetch();
     return (
       <Screen header={header}>
         {error instanceof ConnectionError ? (
@@ -45,10 +45,10 @@ export function ExportScreen(): ReactElement {
             tone="warning"
             title="Needs connection"
             message="An export syncs first, so that it has your latest work. Try again when you have signal."
-            action={{ label: 'Retry', onPress: retry }}
+            action={{ label: 'Retry', onPress: reloadSummary }}
           />
         ) : (
-          <ErrorState message="Your records are safe. Try again in a moment." onRetry={retry} />
+          <ErrorState message="Your records are safe. Try again in a moment." onRetry={reloadSummary} />
         )}
       </Screen>
     );

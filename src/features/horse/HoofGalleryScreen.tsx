@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import Camera from 'lucide-react-native/icons/camera';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { HOOF_NAMES, HOOF_VIEW_NAMES, HOOF_VIEWS, HOOVES, type Hoof, type HoofView } from '@/domain/horses/hooves';
+import { HOOF_NAMES, HOOF_VIEW_NAMES, HOOF_VIEWS, type Hoof, type HoofView } from '@/domain/horses/hooves';
 import type { Horse, Photo } from '@/domain/records';
 import { recordQueries } from '@/queries/records';
 import { useStoreQuery } from '@/queries/store-query';
 import { visitQueries } from '@/queries/visits';
 import { joinDetails, useFormatter } from '@/shared/format';
 import type { ScreenProps } from '@/shared/navigation/routes';
+import { HOOF_OPTIONS } from '@/shared/records/hoof-options';
 import { MAX_BAR_FONT_SCALE, sizes, spacing } from '@/shared/theme';
 import {
   ChipGroup,
@@ -27,7 +28,6 @@ import type { HoofHistoryEntry } from '@/storage/photos/hoof-history';
 import { PhotoGrid } from './PhotoGrid';
 import { describeHoofWork } from './visit-text';
 
-const HOOF_OPTIONS = HOOVES.map((hoof) => ({ value: hoof, label: hoof }));
 const VIEW_OPTIONS: { value: HoofView | 'all'; label: string }[] = [
   { value: 'all', label: 'All' },
   ...HOOF_VIEWS.map((view) => ({ value: view, label: HOOF_VIEW_NAMES[view] })),

@@ -4,13 +4,11 @@ import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { HOOVES } from '@/domain/horses/hooves';
 import type { TimelineFilter } from '@/domain/visits/visit-timeline';
 import { PhotoTagChips } from '@/shared/photos';
+import { HOOF_OPTIONS } from '@/shared/records/hoof-options';
 import { sizes, spacing } from '@/shared/theme';
 import { Button, ChipGroup, IconButton, SearchField, Text } from '@/shared/ui';
-
-const HOOF_OPTIONS = HOOVES.map((hoof) => ({ value: hoof, label: hoof }));
 
 interface TimelineHeaderProps {
   horseId: string;

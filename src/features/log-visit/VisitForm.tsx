@@ -78,7 +78,7 @@ export function VisitForm({ target, context, onSelectTarget, onFinish }: VisitFo
     else onFinish(savedVisit);
   }
 
-  function close(): void {
+  function closeForm(): void {
     if (hasDraft) toaster.show({ message: `Draft kept for ${horse.name}` });
     navigation.goBack();
   }
@@ -92,7 +92,7 @@ export function VisitForm({ target, context, onSelectTarget, onFinish }: VisitFo
             title={
               isNarrow ? `${horse.name}'s visit` : `${target.editedVisitId ? 'Edit visit' : 'Log visit'}: ${horse.name}`
             }
-            onLeave={close}
+            onLeave={closeForm}
             trailing={
               <DiscardDraftAction
                 isVisible={hasDraft}

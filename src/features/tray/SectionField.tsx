@@ -4,10 +4,10 @@ import { HOOF_VIEW_NAMES, HOOF_VIEWS, HOOVES } from '@/domain/horses/hooves';
 import type { SectionChoice } from '@/domain/photos/photo-assignment';
 import type { PhotoSection } from '@/domain/photos/photos';
 import { formatCount } from '@/shared/format';
+import { HOOF_OPTIONS } from '@/shared/records/hoof-options';
 import { spacing } from '@/shared/theme';
 import { ChipGroup, SwitchRow } from '@/shared/ui';
 
-const HOOF_OPTIONS = HOOVES.map((hoof) => ({ value: hoof, label: hoof }));
 const VIEW_OPTIONS = HOOF_VIEWS.map((view) => ({ value: view, label: HOOF_VIEW_NAMES[view] }));
 
 interface SectionFieldProps {

@@ -14,9 +14,9 @@ async function removePath(path: string): Promise<void> {
   if (await RNFS.exists(path)) await RNFS.unlink(path);
 }
 
-async function writeFile(path: string, contents: string, encoding: 'base64' | 'utf8'): Promise<void> {
+async function writeBase64(path: string, base64: string): Promise<void> {
   await createParentDirectory(path);
-  await RNFS.writeFile(path, contents, encoding);
+  await RNFS.writeFile(path, base64, 'base64');
 }
 
 /** Rejects as soon as `signal` aborts, because a stopped or interrupted job may never settle. */
@@ -41,8 +41,7 @@ export const nativeFileSystem: FileSystem = {
   cacheDirectory: RNFS.CachesDirectoryPath,
   exists: (path) => RNFS.exists(path),
   readBase64: (path) => RNFS.readFile(path, 'base64'),
-  writeBase64: (path, base64) => writeFile(path, base64, 'base64'),
-  writeText: (path, text) => writeFile(path, text, 'utf8'),
+  writeBase64,
   async move(sourcePath, targetPath) {
     await createParentDirectory(targetPath);
     // iOS refuses to move onto an existing file.

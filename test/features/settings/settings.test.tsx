@@ -100,7 +100,7 @@ describe('deleting the account', () => {
   async function deleteAccount(response: Response, password = 'anvil-and-rasp') {
     const device = createDeviceWithServer(farrier, { '/account/delete': () => response });
     const photoPath = `${getPhotoDirectory(device.files, farrier.id)}/note.txt`;
-    await device.files.writeText(photoPath, 'content');
+    await device.files.writeBase64(photoPath, btoa('content'));
     await openSetting('Delete account', { farrier, device });
     await pressLastButton('Delete account');
     await fillField('Password', password);
