@@ -71,3 +71,28 @@ test("a date in the week's header opens that day", async ({ openDevice }) => {
 
   await expect(page.getByText('Tomorrow · 1 stop · 1 horse')).toBeVisible();
 });
+
+test('a month whose read fails shows one error, and Retry loads it', async ({ openDevice }) => {
+  const page = await openDevice({ now: NOW });
+  await openCalendar(page);
+  await page.evaluate(() => previewDevice.sql.setReadMode('failing', 'appointments'));
+  await selectView(page, 'Month');
+  await expect(page.getByRole('button', { name: 'Retry' })).toHaveCount(1);
+
+  await page.evaluate(() => previewDevice.sql.setReadMode('normal'));
+  await page.getByRole('button', { name: 'Retry' }).click();
+
+  await expect(page.getByRole('radio', { name: /^Tomorrow, 13 January, 1 stop/ })).toBeVisible();
+});
+
+test('the grid shows a skeleton until its first read resolves', async ({ openDevice }) => {
+  const page = await openDevice({ now: NOW });
+  await page.evaluate(() => previewDevice.sql.setReadMode('stalled', 'appointments'));
+  await openCalendar(page);
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeVisible();
+
+  await page.evaluate(() => previewDevice.sql.setReadMode('normal'));
+
+  await expect(getBlock(page, 'Ada Okoro')).toBeVisible();
+  await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeHidden();
+});

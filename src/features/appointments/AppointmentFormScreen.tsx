@@ -6,7 +6,7 @@ import { appointmentQueries } from '@/queries/appointments';
 import { clientQueries } from '@/queries/clients';
 import { useDevice } from '@/queries/device-context';
 import { useStoreQuery } from '@/queries/store-query';
-import { useRetainedQuery } from '@/shared/forms';
+import { FormSkeleton, useRetainedQuery } from '@/shared/forms';
 import type { ScreenProps } from '@/shared/navigation/routes';
 import { EmptyState, Header, QueryView, Screen } from '@/shared/ui';
 import { AppointmentEditor } from './AppointmentEditor';
@@ -36,7 +36,7 @@ export function AppointmentFormScreen({ navigation, route }: ScreenProps<'Appoin
     );
   }
   return (
-    <QueryView query={draftQuery} recordName="appointment" renderFallback={renderScreen}>
+    <QueryView query={draftQuery} recordName="appointment" skeleton={<FormSkeleton />} renderFallback={renderScreen}>
       {(draft) => (
         <AppointmentEditor
           header={header}

@@ -13,7 +13,6 @@ import { useLocalDay } from '@/queries/account-context';
 import { calendarQueries } from '@/queries/calendar';
 import { useStoreQuery } from '@/queries/store-query';
 import { createThemedStyles, spacing } from '@/shared/theme';
-import { ErrorState } from '@/shared/ui';
 import { MonthCell } from './MonthCell';
 
 interface MonthGridProps {
@@ -30,8 +29,7 @@ function listWeeks({ firstDate, lastDate }: DateRange): DateRange[] {
 
 export function MonthGrid({ range, selectedDate, onSelectDate }: MonthGridProps): ReactElement {
   const styles = useStyles();
-  const { data: load, isError, refetch } = useStoreQuery(calendarQueries.monthLoad(useLocalDay(), range));
-  if (isError && !load) return <ErrorState onRetry={refetch} />;
+  const { data: load } = useStoreQuery(calendarQueries.monthLoad(useLocalDay(), range));
 
   return (
     <>

@@ -4,9 +4,13 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import { useReducedMotion } from 'react-native-reanimated';
 import { getPeriodRange } from '@/domain/appointments/calendar-periods';
 import { getWeekRange, listDates, type CalendarDate } from '@/domain/dates';
+import { useLocalDay } from '@/queries/account-context';
+import { calendarQueries } from '@/queries/calendar';
+import { useStoreQuery } from '@/queries/store-query';
 import { useFormatter } from '@/shared/format';
 import { createThemedStyles, radius, sizes, spacing, useTheme } from '@/shared/theme';
 import { FLOATING_BUTTON_CLEARANCE, Horseshoe, Text } from '@/shared/ui';
+import { CalendarError } from './CalendarError';
 import { DayAgendaList } from './DayAgendaList';
 import { MonthGrid } from './MonthGrid';
 import { Pages } from './Pages';
@@ -33,6 +37,9 @@ export function MonthView({ date, onSelectDate, ...paging }: MonthViewProps): Re
   const viewportHeight = useRef(0);
   const gridHeight = GRID_HEIGHT * Math.min(Math.max(fontScale, 1), MAX_COLUMN_FONT_SCALE);
   const isMotionReduced = useReducedMotion();
+  const loadQuery = useStoreQuery(
+    calendarQueries.monthLoad(useLocalDay(), getPeriodRange('month', paging.periodIndex)),
+  );
 
   function selectDate(nextDate: CalendarDate): void {
     if (pager.isMoving()) return;
@@ -41,6 +48,7 @@ export function MonthView({ date, onSelectDate, ...paging }: MonthViewProps): Re
     if (y > 0) scrollRef.current?.scrollTo({ y, animated: !isMotionReduced });
   }
 
+  if (loadQuery.isLoadingError) return <CalendarError onRetry={loadQuery.refetch} />;
   return (
     <ScrollView
       ref={scrollRef}

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { Block } from '@/domain/appointments/calendar-layout';
 import { getPeriodRange } from '@/domain/appointments/calendar-periods';
 import { getWeekRange, listDates, type CalendarDate, type DateRange } from '@/domain/dates';
+import { usePlan } from '@/queries/account-context';
 import { joinDetails, useFormatter } from '@/shared/format';
 import { formatWorkload } from '@/shared/planning';
 import { createThemedStyles, MAX_BAR_FONT_SCALE, sizes, spacing } from '@/shared/theme';
@@ -45,6 +46,7 @@ interface DayHeaderProps extends HeaderProps {
 export function DayHeader({ date, blocks, ...props }: DayHeaderProps): ReactElement {
   const styles = useStyles();
   const { formatRelativeDate } = useFormatter();
+  const emptyText = usePlan() === 'lapsed' ? 'Nothing booked' : 'Tap a time to book';
   const stops = blocks?.filter((block) => !block.isContinuation).map((block) => block.stop);
   return (
     <View style={styles.header}>
@@ -57,7 +59,7 @@ export function DayHeader({ date, blocks, ...props }: DayHeaderProps): ReactElem
         isTabular
         style={styles.summary}
       >
-        {joinDetails([formatRelativeDate(date), stops && (formatWorkload(stops) ?? 'Tap a time to book')])}
+        {joinDetails([formatRelativeDate(date), stops && (formatWorkload(stops) ?? emptyText)])}
       </LiveText>
     </View>
   );

@@ -52,7 +52,7 @@ export function TimelinePage({ range, metrics, dragStore, isPagerMoving }: Timel
           onPress={() => openAppointment(block)}
         />
       ))}
-      {dates.includes(today) && <NowLine dayIndex={dates.indexOf(today)} metrics={metrics} />}
+      {blocks && dates.includes(today) && <NowLine dayIndex={dates.indexOf(today)} metrics={metrics} />}
     </>
   );
 }

@@ -11,16 +11,17 @@ import { calendarQueries } from '@/queries/calendar';
 import { useDevice } from '@/queries/device-context';
 import { useStoreQuery } from '@/queries/store-query';
 import { durationsMs } from '@/shared/theme';
-import { ErrorState, FLOATING_BUTTON_CLEARANCE } from '@/shared/ui';
+import { FLOATING_BUTTON_CLEARANCE } from '@/shared/ui';
+import { CalendarError } from './CalendarError';
 import { createDragStore, getDropStart, IDLE_DRAG_STATE } from './drag-store';
 import { DraggedBlock, DropTimeLabel } from './DraggedBlock';
 import { toGridY, type DropTarget } from './grid-geometry';
-import { GridSkeleton } from './GridSkeleton';
 import { HourLines } from './HourLines';
 import { MoveConfirmation, type MoveConfirmationHandle } from './MoveConfirmation';
 import { Pages } from './Pages';
 import { DayHeader, WeekHeader } from './TimelineHeaders';
 import { TimelinePage } from './TimelinePage';
+import { TimelineSkeleton } from './TimelineSkeleton';
 import { useBlockDrag } from './use-block-drag';
 import { useGridMetrics, type TimelineViewName } from './use-grid-metrics';
 import { useGridScroll } from './use-grid-scroll';
@@ -78,7 +79,7 @@ export function TimelineView({ view, scrollResetKey, onSelectDate, ...paging }: 
     onDrop: dropBlock,
   });
 
-  if (blocksQuery.isError && !isLoaded) return <ErrorState onRetry={blocksQuery.refetch} />;
+  if (blocksQuery.isError && !isLoaded) return <CalendarError onRetry={blocksQuery.refetch} />;
   const gridHeight = toGridY(metrics.endHour * 60, metrics) + FLOATING_BUTTON_CLEARANCE;
   return (
     <>
@@ -118,7 +119,7 @@ export function TimelineView({ view, scrollResetKey, onSelectDate, ...paging }: 
                 />
                 <DraggedBlock store={dragStore} target={drag.target} firstDate={range.firstDate} metrics={metrics} />
               </Animated.ScrollView>
-              {blocksQuery.data === undefined && <GridSkeleton metrics={metrics} />}
+              {blocksQuery.data === undefined && <TimelineSkeleton metrics={metrics} />}
               <DropTimeLabel store={dragStore} firstDate={range.firstDate} />
             </View>
           </GestureDetector>

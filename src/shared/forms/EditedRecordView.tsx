@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Header, QueryView, Screen, type QueryViewProps } from '@/shared/ui';
 import { useRetainedQuery } from './edited-record';
+import { FormSkeleton } from './FormSkeleton';
 
 interface EditedRecordViewProps<Data> {
   query: QueryViewProps<Data>['query'];
@@ -16,6 +17,7 @@ export function EditedRecordView<Data>({ query, recordName, children }: EditedRe
     <QueryView
       query={retainedQuery}
       recordName={recordName}
+      skeleton={<FormSkeleton />}
       renderFallback={(state) => (
         <Screen header={<Header title={`Edit ${recordName}`} leading="close" />}>{state}</Screen>
       )}

@@ -16,7 +16,7 @@ const PLACEHOLDERS = [
 ];
 
 /** Overlays the grid until its first read resolves, so that it does not look like an empty diary. */
-export function GridSkeleton({ metrics }: { metrics: GridMetrics }): ReactElement {
+export function TimelineSkeleton({ metrics }: { metrics: GridMetrics }): ReactElement {
   const { gutterWidth, dayWidth, dayCount, hourHeight } = metrics;
   const frames = PLACEHOLDERS.filter(({ dayIndex }) => dayIndex < dayCount).map(
     ({ dayIndex, offsetHours, durationHours }) =>
