@@ -130,7 +130,6 @@ function ClientRows({ stop: { client } }: { stop: Stop }): ReactElement {
         <ListRow
           icon={MapPin}
           title="Address"
-          subtitle={address}
           action={
             <IconButton
               label={`Directions to ${name}`}
@@ -139,7 +138,11 @@ function ClientRows({ stop: { client } }: { stop: Stop }): ReactElement {
               onPress={() => links.openDirections(address)}
             />
           }
-        />
+        >
+          <Text variant="secondary" tone="secondary" selectable>
+            {address}
+          </Text>
+        </ListRow>
       )}
     </>
   );

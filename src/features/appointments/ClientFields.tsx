@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { selectHorsesToBook } from '@/domain/appointments/booking-suggestions';
-import { countDaysBetween } from '@/domain/dates';
+import { countDaysBetween, type CalendarDate } from '@/domain/dates';
 import { useAccount, useLocalDay } from '@/queries/account-context';
 import { recordQueries } from '@/queries/records';
 import { useStoreQuery } from '@/queries/store-query';
@@ -54,7 +54,13 @@ export function ClientFields({ form, draft, clients, isNew }: ClientFieldsProps)
         onChange={(clientId) => void selectClient(clientId)}
       />
       {field.value !== null && (
-        <HorseChecklist key={field.value} form={form} clientId={field.value} loggedHorseIds={draft.loggedHorseIds} />
+        <HorseChecklist
+          key={field.value}
+          form={form}
+          clientId={field.value}
+          loggedHorseIds={draft.loggedHorseIds}
+          editedDate={isNew ? null : draft.values.date}
+        />
       )}
     </View>
   );
@@ -64,9 +70,11 @@ interface HorseChecklistProps {
   form: AppointmentForm;
   clientId: string;
   loggedHorseIds: string[];
+  /** The saved date of the appointment being edited, whose booking is not repeated under each horse. */
+  editedDate: CalendarDate | null;
 }
 
-function HorseChecklist({ form, clientId, loggedHorseIds }: HorseChecklistProps): ReactElement {
+function HorseChecklist({ form, clientId, loggedHorseIds, editedDate }: HorseChecklistProps): ReactElement {
   const { field, fieldState } = useController({ control: form.control, name: 'horseIds' });
   const { horses, addHorse } = useHorseChoices(form, clientId, loggedHorseIds);
   return (
@@ -77,7 +85,9 @@ function HorseChecklist({ form, clientId, loggedHorseIds }: HorseChecklistProps)
         <Checkbox
           key={horse.id}
           label={horse.name}
-          subtitle={loggedHorseIds.includes(horse.id) ? 'Visit logged' : <DueSummary horse={horse} />}
+          subtitle={
+            loggedHorseIds.includes(horse.id) ? 'Visit logged' : <DueSummary horse={horse} editedDate={editedDate} />
+          }
           isChecked={field.value.includes(horse.id)}
           isDisabled={loggedHorseIds.includes(horse.id)}
           onChange={(isChecked) =>
@@ -90,9 +100,11 @@ function HorseChecklist({ form, clientId, loggedHorseIds }: HorseChecklistProps)
   );
 }
 
-function DueSummary({ horse: { status, nextDueDate, nextBookingDate } }: { horse: DueHorse }): ReactElement {
+function DueSummary({ horse, editedDate }: { horse: DueHorse; editedDate: CalendarDate | null }): ReactElement {
+  const { status, nextDueDate, nextBookingDate } = horse;
   const { today, formatShortWeekdayDate } = useFormatter();
-  const booking = nextBookingDate === null ? '' : ` · booked ${formatShortWeekdayDate(nextBookingDate)}`;
+  const hasOtherBooking = nextBookingDate !== null && nextBookingDate !== editedDate;
+  const booking = hasOtherBooking ? ` · booked ${formatShortWeekdayDate(nextBookingDate)}` : '';
   if (nextDueDate === null) return <Text>Never visited{booking}</Text>;
   if (status !== 'overdue') return <Text>{`Due ${formatShortWeekdayDate(nextDueDate)}${booking}`}</Text>;
   return (

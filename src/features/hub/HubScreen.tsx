@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import { TrialNotice } from '@/features/subscription';
 import { FirstSyncProgress, SyncChip } from '@/features/sync';
 import { useLocalDay } from '@/queries/account-context';
@@ -20,16 +20,17 @@ import { TodaySection } from './TodaySection';
 
 const INITIAL_UNLOGGED_STOP_LIMIT = 3;
 const UNLOGGED_STOP_PAGE_SIZE = 10;
+/** In a narrower window the long date would wrap beside the widest sync chip. */
+const MIN_LONG_DATE_WIDTH = 360;
 const EMPTY_TRAY = { photoCount: 0, pendingCount: 0 };
 
 export function HubScreen(): ReactElement {
-  const { today, formatLongWeekdayDate } = useFormatter();
+  const { today, formatLongWeekdayDate, formatShortWeekdayDate } = useFormatter();
+  const { width } = useWindowDimensions();
+  const date = width < MIN_LONG_DATE_WIDTH ? formatShortWeekdayDate(today) : formatLongWeekdayDate(today);
   const firstSyncQuery = useStoreQuery(syncQueries.hasCompletedFirstSync());
   return (
-    <Screen
-      header={<TabHeader title="Today" overline={formatLongWeekdayDate(today)} trailing={<SyncChip />} />}
-      isScrollable={false}
-    >
+    <Screen header={<TabHeader title="Today" overline={date} trailing={<SyncChip />} />} isScrollable={false}>
       <PullToSyncView>
         <TrialNotice style={styles.trialNotice} />
         <QueryView query={firstSyncQuery} skeleton={<HubSkeleton />}>

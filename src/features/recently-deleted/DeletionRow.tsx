@@ -5,6 +5,7 @@ import { TOMBSTONE_RETENTION_DAYS } from '@/domain/records';
 import { toLocalDate } from '@/domain/time-zones';
 import { formatCount, joinNames, useFormatter } from '@/shared/format';
 import { PhotoThumbnail } from '@/shared/photos';
+import { useIsNarrowScreen } from '@/shared/planning';
 import { describeSubject } from '@/shared/records/describe-subject';
 import { createThemedStyles, radius, sizes, useTheme } from '@/shared/theme';
 import { Button, ListRow, Text, type Icon } from '@/shared/ui';
@@ -20,6 +21,7 @@ interface DeletionRowProps {
 
 export function DeletionRow({ deletion, onRestore }: DeletionRowProps): ReactElement {
   const formatter = useFormatter();
+  const isNarrow = useIsNarrowScreen();
   const { subject } = deletion;
   const { icon, title, detail } = describeSubject(subject, formatter);
   const descendants = deletion.descendantCounts.map(({ entity, recordCount }) => formatCount(recordCount, entity));
@@ -31,7 +33,7 @@ export function DeletionRow({ deletion, onRestore }: DeletionRowProps): ReactEle
         subject.entity === 'photo' ? (
           <PhotoThumbnail photo={subject.record} size={TILE_SIZE} hasBadges={false} />
         ) : (
-          <IconTile icon={icon} />
+          !isNarrow && <IconTile icon={icon} />
         )
       }
       title={title}

@@ -31,9 +31,11 @@ export function FirstSyncProgress(): ReactElement {
           />
         )}
       </View>
-      <View style={styles.progress}>
-        <ProgressBar label="Download progress" progress={pullProgress} />
-      </View>
+      {(!isPaused || pullProgress > 0) && (
+        <View style={styles.progress}>
+          <ProgressBar label="Download progress" progress={pullProgress} />
+        </View>
+      )}
     </View>
   );
 }

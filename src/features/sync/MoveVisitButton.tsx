@@ -19,7 +19,12 @@ export function MoveVisitButton({ visitId }: { visitId: string }): ReactElement 
   }));
   return (
     <>
-      <Button label="Move to another horse" isCompact onPress={guardWrite(() => setIsChoosing(true))} />
+      <Button
+        label="Move to another horse"
+        variant="secondary"
+        isCompact
+        onPress={guardWrite(() => setIsChoosing(true))}
+      />
       <OptionSheet
         isOpen={isChoosing}
         title="Move visit to"

@@ -25,7 +25,7 @@ export function NoticeCard({ notice }: { notice: FlaggedChange }): ReactElement 
       <Text variant="secondary">{message}</Text>
       <ButtonRow>
         <Button label="Dismiss" variant="neutral" isCompact onPress={() => dismiss.mutate(notice)} />
-        <Button label="Show me" isCompact onPress={() => navigation.navigate(routeName)} />
+        <Button label="Show me" variant="secondary" isCompact onPress={() => navigation.navigate(routeName)} />
       </ButtonRow>
     </ChangeCard>
   );

@@ -14,7 +14,7 @@ export function PhotoUploads(): ReactElement | null {
     <>
       <SectionHeader title="Photo uploads" />
       {uploads.length === 0 ? (
-        <ListRow icon={Check} title="No photos waiting" />
+        <ListRow icon={Check} tone="secondary" title="No photos waiting" />
       ) : (
         <ListRow
           icon={ImageUp}

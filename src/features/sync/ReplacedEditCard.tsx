@@ -48,6 +48,7 @@ export function ReplacedEditCard({ edit }: { edit: ReplacedEdit }): ReactElement
         {isRestorable && (
           <Button
             label={hasChoice ? 'Restore all' : 'Restore'}
+            variant="secondary"
             isCompact
             onPress={() => restoreDifferences(differences)}
           />

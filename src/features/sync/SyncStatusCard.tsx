@@ -11,7 +11,7 @@ function getHeadline(status: SyncStatus, pendingCount: number, attentionCount: n
   const headlines: Record<SyncStatus, string> = {
     offline: 'No connection',
     needsAttention: `${formatCount(attentionCount, 'thing needs', 'things need')} a look`,
-    pending: `Sending ${formatCount(pendingCount, 'change')}`,
+    pending: `${formatCount(pendingCount, 'thing')} to upload`,
     syncing: 'Syncing',
     failed: 'Trying again shortly',
     synced: 'Everything is synced',

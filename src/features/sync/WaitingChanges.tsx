@@ -12,8 +12,8 @@ export function WaitingChanges({ report: { waitingChanges, waitingCount } }: { r
   const unlistedCount = waitingCount - waitingChanges.length;
   return (
     <>
-      <SectionHeader title="Waiting to upload" />
-      {waitingCount === 0 && <ListRow icon={Check} title="No changes waiting" />}
+      <SectionHeader title="Changes" />
+      {waitingCount === 0 && <ListRow icon={Check} tone="secondary" title="No changes waiting" />}
       {waitingChanges.map(({ entityId, subject }) => {
         const { icon, title, detail } = describeSubject(subject, formatter);
         const isDeletion = subject.record.deleted && subject.entity !== 'syncConflict';

@@ -60,7 +60,11 @@ export function PickerField({
             {detail}
           </Text>
         )}
-        {!LeadingIcon && !isClearable && <ChevronDown size={20} color={colours.textSecondary} />}
+        {!LeadingIcon && !isClearable && (
+          <View>
+            <ChevronDown size={20} color={colours.textSecondary} />
+          </View>
+        )}
       </Touchable>
       {isClearable && (
         <IconButton

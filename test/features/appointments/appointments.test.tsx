@@ -93,6 +93,14 @@ describe('the appointment page', () => {
     expect(await screen.findByText('Book the next appointment?')).toBeOnTheScreen();
   });
 
+  test('its edit form does not repeat the booking under each horse', async () => {
+    await openAppointment([{ name: 'Ace', dueDate: '2027-01-12' }], booking);
+
+    await pressButton('Edit');
+
+    expect(await screen.findByText('Due Tue 12 Jan')).toBeOnTheScreen();
+  });
+
   test('Undo reverses a no-show', async () => {
     await openAppointment(horses, booking);
     await pressButton('Mark as no-show');

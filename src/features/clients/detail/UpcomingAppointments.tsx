@@ -20,8 +20,8 @@ export function UpcomingAppointments({ stops }: { stops: Stop[] }): ReactElement
           icon={Calendar}
           title={formatter.formatDateTime(appointment.start)}
           subtitle={joinDetails([
-            horses.map(({ name }) => name).join(', ') || 'No horses',
             formatDuration(appointment.durationMin),
+            horses.map(({ name }) => name).join(', ') || 'No horses',
           ])}
           trailing={pendingIds.has(appointment.id) && <PendingBadge />}
           hasChevron
