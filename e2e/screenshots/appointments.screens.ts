@@ -3,6 +3,7 @@ import { fromWallClock, toLocalDate } from '@/domain/time-zones';
 import { getDevTime } from '../../dev/clock';
 import { buildAppointment, buildClient, buildHorse, buildShoeConfig, buildVisit } from '../../test/support/factories';
 import { pickTime, pushRecords, takeScreenshots, test } from '../support';
+import { openCalendar } from '../support/calendar';
 
 const TIME_ZONE = 'Europe/London';
 const today = toLocalDate(getDevTime(), TIME_ZONE);
@@ -53,6 +54,13 @@ test('appointment form with errors', async ({ account, openDevice }) => {
   await page.getByRole('button', { name: 'Book an appointment' }).click();
   await page.getByRole('button', { name: 'Save appointment' }).click();
   await takeScreenshots(page, 'appointment-form-errors');
+});
+
+test('appointment form with no clients', async ({ openDevice }) => {
+  const page = await openDevice();
+  await openCalendar(page);
+  await page.getByRole('button', { name: 'New appointment' }).click();
+  await takeScreenshots(page, 'appointment-form-empty');
 });
 
 test('appointment page', async ({ account, openDevice }) => {

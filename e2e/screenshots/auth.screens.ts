@@ -3,6 +3,8 @@ import { fillField, pressButton } from '../support/client-steps';
 
 test('sign-in', async ({ account, openDevice }) => {
   const page = await openDevice({ account: null });
+  await page.getByRole('textbox', { name: 'Email' }).waitFor();
+  await takeScreenshots(page, 'sign-in');
   await fillField(page, 'Email', account.email);
   await fillField(page, 'Password', 'not-the-password');
   await pressButton(page, 'Sign in');

@@ -3,8 +3,8 @@ import { buildYards, type Yard } from '../../test/support/yards';
 
 export const NOW = '2027-01-12T09:41:00.000Z';
 
-const LONG_CLIENT_NAME = 'The Honourable Philippa Featherstonehaugh-Cholmondeley Stud';
-const LONG_HORSE_NAME = 'Ballynahinch Midnight Serenade of the Western Isles the Third';
+export const LONG_CLIENT_NAME = 'The Honourable Philippa Featherstonehaugh-Cholmondeley Stud';
+export const LONG_HORSE_NAME = 'Ballynahinch Midnight Serenade of the Western Isles the Third';
 const STEEL_1 = { type: 'steel', size: '1' } as const;
 const STEEL_2 = { type: 'steel', size: '2' } as const;
 
@@ -120,4 +120,29 @@ export function buildCrowdedDay() {
   }));
   const dueHorses = ['2025-11-03', '2027-01-12', '2027-01-13'].map((dueDate) => ({ name: LONG_HORSE_NAME, dueDate }));
   return buildYards(...yards, { ...longYard, horses: dueHorses });
+}
+
+/** One client with appointments today and tomorrow, and long text in every field. */
+export function buildLongTextYard() {
+  const notes = 'Use the second gate past the church, not the one the satnav suggests, and shut it behind you. '.repeat(
+    2,
+  );
+  return buildYards({
+    name: LONG_CLIENT_NAME,
+    email: 'philippa.featherstonehaugh-cholmondeley@upperbrockhampton.example.com',
+    addressLine1: 'The Old Coach House, Upper Brockhampton Estate',
+    town: 'Llanfairpwllgwyngyll',
+    notes,
+    horses: [
+      {
+        name: LONG_HORSE_NAME,
+        dueDate: '2026-11-03',
+        handlingWarning: 'bites, pulls back when tied and must be held by the owner',
+        shoes: { type: 'therapeutic', size: '5 1/4" heart bar' },
+        notes,
+      },
+      { name: 'Ballymoney Morning Star of the Glens of Antrim' },
+    ],
+    bookings: [12, 13, 19].map((dayOfMonth) => ({ start: toStart(dayOfMonth, '10:00'), durationMin: 90, notes })),
+  });
 }

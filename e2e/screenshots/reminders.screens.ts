@@ -34,7 +34,7 @@ test('reminders in every state', async ({ account, openDevice }) => {
   await setAirplaneMode(page, true);
   await page.getByRole('button', { name: 'Send to Ada Okoro' }).click();
   await expect(page.getByRole('status')).toContainText('Needs connection');
-  await takeScreenshots(page, 'reminders-offline');
+  await takeScreenshots(page, 'reminders-needs-connection');
 });
 
 test('reminders with nothing booked, and the template', async ({ account, openDevice }) => {

@@ -13,19 +13,10 @@ import { fillField, openClient, pressButton } from '../support/client-steps';
 import { pushDeletion } from '../support/deletions';
 import { takeQuickPhotos } from '../support/photos';
 
-test('Sync: synced and offline', async ({ openDevice }) => {
+test('Sync: synced', async ({ openDevice }) => {
   const page = await openDevice();
   await page.getByRole('button', { name: 'Sync: Synced' }).click();
   await takeScreenshots(page, 'sync-synced');
-
-  await page.getByRole('button', { name: 'Back' }).click();
-  await setAirplaneMode(page, true);
-  await page.getByRole('button', { name: 'Add your first client' }).click();
-  await page.getByRole('textbox', { name: 'Name' }).fill('Hannah Price');
-  await page.getByRole('button', { name: 'Save client' }).click();
-  await page.getByRole('button', { name: 'Back' }).click();
-  await page.getByRole('button', { name: /^Sync: Offline/ }).click();
-  await takeScreenshots(page, 'sync-offline');
 });
 
 test('Sync: replaced edits', async ({ account, openDevice }) => {

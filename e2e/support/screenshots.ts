@@ -50,6 +50,7 @@ export async function takeScreenshots(
   if (!keepsPointer) await page.mouse.move(0, 0);
   for (const width of widths) {
     await page.setViewportSize({ width, height: height ?? PHONE_VIEWPORTS[width].height });
+    await page.waitForTimeout(SETTLE_DURATION_MS);
     for (const theme of themes) {
       await page.emulateMedia({ colorScheme: theme });
       await page.waitForTimeout(SETTLE_DURATION_MS);
@@ -66,13 +67,13 @@ export async function takeLoadingAndErrorScreenshots(
   page: Page,
   name: string,
   opener: Locator,
-  options?: ScreenshotOptions,
+  { tableName, ...options }: ScreenshotOptions & { tableName?: string } = {},
 ): Promise<void> {
   await opener.waitFor();
-  await page.evaluate(() => previewDevice.sql.setReadMode('stalled'));
+  await page.evaluate((table) => previewDevice.sql.setReadMode('stalled', table), tableName);
   await opener.click();
   await takeScreenshots(page, `${name}-loading`, options);
-  await page.evaluate(() => previewDevice.sql.setReadMode('failing'));
+  await page.evaluate((table) => previewDevice.sql.setReadMode('failing', table), tableName);
   const retryButton = page.getByRole('button', { name: 'Retry' });
   await retryButton.waitFor();
   await takeScreenshots(page, `${name}-error`, options);
