@@ -4,7 +4,7 @@ import type { ReactElement } from 'react';
 import { useSettings } from '@/queries/account-context';
 import { createRequiredTextSchema, FormTextField, useJoiForm } from '@/shared/forms';
 import { useTheme } from '@/shared/theme';
-import { Avatar, Button, ListRow, Sheet, Text } from '@/shared/ui';
+import { Avatar, Button, ClampedText, ListRow, Sheet } from '@/shared/ui';
 import { useSettingSheet } from './setting-sheet';
 
 const nameSchema = Joi.object<{ displayName: string }>({ displayName: createRequiredTextSchema('Enter your name.') });
@@ -31,9 +31,9 @@ export function NameRow(): ReactElement {
         hasDivider={false}
         onPress={editName}
       >
-        <Text variant="secondary" tone="secondary" numberOfLines={1} ellipsizeMode="middle">
+        <ClampedText variant="secondary" tone="secondary" numberOfLines={1} ellipsizeMode="middle">
           {email}
-        </Text>
+        </ClampedText>
       </ListRow>
       <Sheet {...sheetProps} title="Your name" footer={<Button label="Save" onPress={submitForm} />}>
         <FormTextField
