@@ -1,5 +1,5 @@
 import { buildYards } from '../test/support/yards';
-import { expect, pushRecords, test } from './support';
+import { expect, expireEntitlement, pushRecords, test } from './support';
 import { getBlock, getCentre, openCalendar, selectView, swipeHorizontally, WEEK_HOUR_HEIGHT } from './support/calendar';
 
 const NOW = '2027-01-12T09:41:00.000Z';
@@ -95,4 +95,14 @@ test('the grid shows a skeleton until its first read resolves', async ({ openDev
 
   await expect(getBlock(page, 'Ada Okoro')).toBeVisible();
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toBeHidden();
+});
+
+test('an empty day does not invite a lapsed farrier to book', async ({ account, openDevice }) => {
+  await expireEntitlement(account);
+  const page = await openDevice({ now: NOW });
+  await openCalendar(page);
+
+  await selectView(page, 'Day');
+
+  await expect(page.getByText('Today · Nothing booked')).toBeVisible();
 });
