@@ -31,17 +31,18 @@ export function createInMemorySyncServer(farrier: Settings, clock: Clock) {
     entries.set(record.id, { entity, record, sequence: lastSequence });
   }
 
+  function listChildren(entity: Entity, id: string) {
+    return RELATIONS.filter(({ parent }) => parent === entity).flatMap(({ child, parentIdColumn }) =>
+      [...entries.values()].filter((entry) => entry.entity === child && entry.record[parentIdColumn.name] === id),
+    );
+  }
+
   /** Moves `record`, and the descendants in its present deletion set, to the set `deletionId`. Null means live. */
   function moveToDeletionSet(entity: Entity, record: StoredRecord, deletionId: string | null) {
     putRecord(entity, { ...record, deleted: deletionId !== null, deletionId, deletedAt: deletionId && getNow() });
     if (record.deletionId === deletionId) return;
-    for (const { child, parentIdColumn } of RELATIONS.filter(({ parent }) => parent === entity)) {
-      const children = [...entries.values()].filter(
-        (entry) => entry.entity === child && entry.record[parentIdColumn.name] === record.id,
-      );
-      for (const entry of children.filter((entry) => entry.record.deletionId === record.deletionId)) {
-        moveToDeletionSet(child, entry.record, deletionId);
-      }
+    for (const child of listChildren(entity, record.id)) {
+      if (child.record.deletionId === record.deletionId) moveToDeletionSet(child.entity, child.record, deletionId);
     }
   }
 
@@ -81,8 +82,12 @@ export function createInMemorySyncServer(farrier: Settings, clock: Clock) {
 
   function applyOp(op: Op): Outcome {
     const stored = findRecord(op.entityId);
-    const [updatedAt] = [String(op.payload.updatedAt), getNow()].sort();
+    const isConditional = stored !== null && op.payload.onlyIfEmpty === true;
+    const [updatedAt] = [isConditional ? stored.updatedAt : String(op.payload.updatedAt), getNow()].sort();
     const isConcurrent = stored !== null && stored.versionId !== op.baseVersionId;
+    if (isConditional && (isConcurrent || listChildren(op.entity, op.entityId).some(({ record }) => !record.deleted))) {
+      return { status: 'superseded', code: null };
+    }
     if (isConcurrent && updatedAt + op.id < stored.updatedAt + stored.versionId) {
       if (op.op === 'upsert') keepLosingVersion(op, op.payload, stored);
       return { status: 'superseded', code: null };

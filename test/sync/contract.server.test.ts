@@ -37,12 +37,17 @@ function buildDelete(base, hour = 9) {
   return { ...buildUpsert(base.entity, { id: base.entityId }, { hour, base }), op: 'delete' };
 }
 
+function buildConditionalDelete(base, hour = 9) {
+  const deletion = buildDelete(base, hour);
+  return { ...deletion, payload: { ...deletion.payload, onlyIfEmpty: true } };
+}
+
 describe.each(Object.entries(SERVERS))('%s', (_, connect) => {
   const client = buildClient();
   const horse = buildHorse(client.id);
   const visit = buildVisit(horse.id);
   const creations = [buildUpsert('client', client), buildUpsert('horse', horse), buildUpsert('visit', visit)];
-  const [clientCreation, horseCreation] = creations;
+  const [clientCreation, horseCreation, visitCreation] = creations;
   let api;
 
   const pushOps = async (...ops) => (await api.request((http) => http.POST('/sync/push', { body: { ops } }))).results;
@@ -156,5 +161,33 @@ describe.each(Object.entries(SERVERS))('%s', (_, connect) => {
     await pushOps(buildDelete(horseCreation, 9), editHorse('Thin soles', 10));
 
     expect((await pullPage()).changes.visits).toMatchObject([{ deleted: false, deletionId: null }]);
+  });
+
+  describe('a delete with onlyIfEmpty', () => {
+    const visitEdit = buildUpsert('visit', { ...visit, notes: 'Toe crack' }, { hour: 9, base: visitCreation });
+
+    test('applies to a record whose descendants are all deleted', async () => {
+      const [, result] = await pushOps(buildDelete(visitCreation), buildConditionalDelete(horseCreation));
+
+      expect(result).toMatchObject({ status: 'applied', record: { deleted: true } });
+    });
+
+    test('is superseded by a live descendant', async () => {
+      expect(await pushOps(buildConditionalDelete(horseCreation))).toMatchObject([
+        { status: 'superseded', record: { deleted: false } },
+      ]);
+    });
+
+    test.each([
+      ['first', [visitEdit, buildConditionalDelete(visitCreation, 10)]],
+      ['last', [buildConditionalDelete(visitCreation, 10), visitEdit]],
+    ])('loses to an earlier concurrent edit that arrives %s, with no conflict', async (_, ops) => {
+      for (const op of ops) await pushOps(op);
+
+      expect((await pullPage()).changes).toMatchObject({
+        visits: [{ deleted: false, notes: 'Toe crack' }],
+        syncConflicts: [],
+      });
+    });
   });
 });

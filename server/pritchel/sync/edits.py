@@ -22,8 +22,9 @@ class OpRejectedError(Exception):
         self.code = code
 
 
-class _VersionFields(Schema):
+class _ControlFields(Schema):
     updated_at: Instant | None = None
+    only_if_empty: bool = False
 
 
 @dataclass(frozen=True)
@@ -38,6 +39,8 @@ class Edit:
     """Clamped to the server's time."""
     payload: Schema | None
     """None for a delete."""
+    is_conditional: bool
+    """True for a delete that applies only to the version `base_version_id`, and only if it has no live descendant."""
 
 
 def dump_payload(entity: Entity, row: Row) -> dict[str, Any]:
@@ -60,8 +63,11 @@ def parse_edit(op: PushOp, stored: Row | None, now: datetime) -> Edit:
 
     fields = (dump_payload(entity, stored) if stored and is_upsert else {}) | (op.payload or {})
     try:
-        updated_at = _VersionFields.model_validate(fields).updated_at or op.created_at
+        control = _ControlFields.model_validate(fields)
         payload = entity.payload_schema.model_validate(fields, by_name=False) if is_upsert else None
     except ValidationError as error:
         raise OpRejectedError("invalid_payload", describe_validation_issues(error.errors())) from None
-    return Edit(op.id, entity, op.entity_id, op.base_version_id, min(updated_at, now), payload)
+    is_conditional = control.only_if_empty and not is_upsert
+    # A conditional delete takes the time of the version that it deletes, so that every concurrent edit wins over it.
+    updated_at = stored["updated_at"] if stored and is_conditional else control.updated_at or op.created_at
+    return Edit(op.id, entity, op.entity_id, op.base_version_id, min(updated_at, now), payload, is_conditional)

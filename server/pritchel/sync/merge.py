@@ -5,7 +5,7 @@ from datetime import datetime, timedelta
 from typing import Any
 
 from pritchel.schemas import Schema
-from pritchel.sync.deletion_sets import move_to_deletion_set
+from pritchel.sync.deletion_sets import find_descendants, move_to_deletion_set
 from pritchel.sync.edits import Edit, OpRejectedError, dump_payload
 from pritchel.sync.entities import PHOTO, Entity
 from pritchel.sync.lookup import Row
@@ -26,7 +26,7 @@ class Outcome:
 
 def merge_edit(cache: RecordCache, edit: Edit, now: datetime) -> Outcome:
     stored = cache.get_row(edit.entity, edit.record_id)
-    if stored is not None and not _wins_over(edit, stored):
+    if stored is not None and not _wins_over(cache, edit, stored):
         return Outcome("superseded", replaced_payload=_get_replaced_payload(edit, stored, has_won=False))
 
     code = None
@@ -45,7 +45,10 @@ def build_new_row(entity: Entity) -> Row:
     return defaults | {"deleted": False, "deletion_id": None, "deleted_at": None}
 
 
-def _wins_over(edit: Edit, stored: Row) -> bool:
+def _wins_over(cache: RecordCache, edit: Edit, stored: Row) -> bool:
+    if edit.is_conditional:
+        live_descendants = find_descendants(cache, {edit.entity: {edit.record_id}}, lambda row: not row["deleted"])
+        return edit.base_version_id == stored["version_id"] and not live_descendants
     # An edit of the stored version is later by definition, whatever the clocks or the clamp say.
     if edit.base_version_id == stored["version_id"]:
         return True

@@ -109,8 +109,18 @@ export function restoreRecords(transaction: Transaction, entity: Entity, ids: re
   return writeVersions(transaction, entity, changes);
 }
 
+interface DeleteOptions {
+  /** Has the server keep a record that another device has edited or given a descendant. */
+  onlyIfEmpty?: boolean;
+}
+
 /** Deletes each record with its descendants. `restoreRecords` undoes it. */
-export async function deleteRecords(transaction: Transaction, entity: Entity, ids: readonly string[]): Promise<void> {
+export async function deleteRecords(
+  transaction: Transaction,
+  entity: Entity,
+  ids: readonly string[],
+  options: DeleteOptions = {},
+): Promise<void> {
   const table = getEntityTable(entity);
   const storedRecords = await listStoredRecords(transaction.db, entity, ids);
   const ops: NewOp[] = [];
@@ -123,7 +133,7 @@ export async function deleteRecords(transaction: Transaction, entity: Entity, id
       id: opId,
       entityId: stored.id,
       op: 'delete',
-      payload: { updatedAt },
+      payload: { ...options, updatedAt },
       baseVersionId: stored.versionId,
       changesDeletion: true,
     });

@@ -18,7 +18,7 @@ export async function deleteEmptyPhotoVisits(transaction: Transaction, visitIds:
     const hasPhotos = (await listVisitPhotos(db, [id])).length > 0;
     if (!hasPhotos && !(await findDraftValues(db, getVisitDraftKey(horseId, id)))) emptyIds.push(id);
   }
-  await deleteRecords(transaction, 'visit', emptyIds);
+  await deleteRecords(transaction, 'visit', emptyIds, { onlyIfEmpty: true });
   return emptyIds.length;
 }
 
