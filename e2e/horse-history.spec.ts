@@ -1,7 +1,8 @@
 import { buildClient, buildHorse } from '../test/support/factories';
 import { buildLongHistory } from '../test/support/long-history';
 import { expect, pushRecords, test } from './support';
-import { pressButton } from './support/client-steps';
+import { openClient, pressButton } from './support/client-steps';
+import { getTimelinePhotos, openBramble, seedCrackHistory } from './support/markup';
 import { getTimelineRows, openHorse } from './support/visit-steps';
 
 const client = buildClient();
@@ -33,4 +34,32 @@ test('the Shoe picker sets one hoof and copies it to all four', async ({ account
   await pressButton(page, 'Save shoes');
 
   await expect(page.getByRole('button', { name: 'Shoes, All four: Aluminium 00, 1 clip' })).toBeVisible();
+});
+
+test('one Retry loads both the horse and its visits', async ({ account, openDevice }) => {
+  await seedCrackHistory(account, { hasFiles: false });
+  const page = await openDevice();
+  await openClient(page, 'Hannah Price');
+  const horseRow = page.getByRole('button', { name: /^Bramble/ });
+  await horseRow.waitFor();
+  await page.evaluate(() => previewDevice.sql.setReadMode('failing'));
+  await horseRow.click();
+  await page.getByRole('button', { name: 'Retry' }).waitFor();
+  await page.evaluate(() => previewDevice.sql.setReadMode('normal'));
+
+  await pressButton(page, 'Retry');
+
+  await expect(getTimelineRows(page)).toHaveCount(3);
+});
+
+test('a gallery view with no photos leads back to all views', async ({ account, openDevice }) => {
+  await seedCrackHistory(account, { hasFiles: false });
+  const page = await openDevice();
+  await openBramble(page);
+  await pressButton(page, 'Hoof gallery');
+  await page.getByRole('radio', { name: 'Sole' }).click();
+
+  await pressButton(page, 'Show all views');
+
+  await expect(getTimelinePhotos(page)).toHaveCount(3);
 });

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { HOOF_VIEW_NAMES } from '@/domain/horses/hooves';
 import type { DatedPhoto, PhotoPair } from '@/domain/photos/photo-comparison';
 import { formatTagNames } from '@/domain/photos/photo-tags';
-import { describeSection } from '@/domain/photos/photos';
 import { joinDetails, useFormatter } from '@/shared/format';
 import { PhotoThumbnail } from '@/shared/photos';
 import { sizes, spacing, useIsLargeText, useTheme } from '@/shared/theme';
@@ -62,7 +62,11 @@ function Caption({ sideName, shown, kept, history, onChoose }: CaptionProps): Re
         options={choices.map(({ photo, date }) => ({
           value: photo.id,
           label: formatLongDateWithYear(date),
-          description: joinDetails([describeSection(photo), formatTime(photo.takenAt), formatTagNames(photo.tags)]),
+          description: joinDetails([
+            formatTime(photo.takenAt),
+            photo.hoofView && HOOF_VIEW_NAMES[photo.hoofView],
+            formatTagNames(photo.tags),
+          ]),
           leading: (
             <View aria-hidden>
               <PhotoThumbnail photo={photo} size={sizes.touchTarget} hasBadges={false} />

@@ -13,7 +13,7 @@ import { sizes, spacing } from '@/shared/theme';
 import { useZoomDoubleTap, useZoomPinch, type Zoom } from '@/shared/zoom';
 
 export const PANE_GAP = spacing.xs;
-const MAX_WINDOW_HEIGHT_RATIO = 0.62;
+const MAX_WINDOW_HEIGHT_RATIO = 0.7;
 /** Less than a scroll view's touch slop, so that a drag on a zoomed photo moves the photo and not the screen. */
 const MIN_PAN_DISTANCE = 4;
 

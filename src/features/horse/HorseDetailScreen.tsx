@@ -58,6 +58,11 @@ function HorseDetail({ horseId }: { horseId: string }): ReactElement {
   // While the unfiltered list reloads, the previous value may be a filter's empty result.
   const isFiltered = isTimelineFiltered(filter) || timelineQuery.isPlaceholderData;
 
+  function refetchQueries(): void {
+    void profileQuery.refetch();
+    void timelineQuery.refetch();
+  }
+
   function changeFilter(nextFilter: TimelineFilter): void {
     setFilter(nextFilter);
     setEntryCount(INITIAL_ENTRY_COUNT);
@@ -94,7 +99,7 @@ function HorseDetail({ horseId }: { horseId: string }): ReactElement {
 
   return (
     <QueryView
-      query={profileQuery}
+      query={{ data: profileQuery.data, isError: profileQuery.isError, refetch: refetchQueries }}
       recordName="horse"
       skeleton={<ProfileSkeleton />}
       renderFallback={(state) => <Screen header={<Header />}>{state}</Screen>}

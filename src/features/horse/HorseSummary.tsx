@@ -38,8 +38,8 @@ export function HorseSummary({ profile: { horse, due, shoes } }: { profile: Hors
               {due.clientName}
             </Text>
           </Touchable>
+          {isPending && <PendingBadge style={styles.pending} />}
         </View>
-        {isPending && <PendingBadge style={styles.pending} />}
       </View>
       {!!details && (
         <Text variant="secondary" tone="secondary" style={styles.details}>
@@ -68,5 +68,5 @@ const styles = StyleSheet.create({
   details: { marginTop: -spacing.xs, marginBottom: spacing.xs },
   // The target extends over the name, so one line of text is enough to fill it.
   owner: { minHeight: sizes.touchTarget, marginTop: -OWNER_TARGET_OVERLAP, paddingTop: OWNER_TARGET_OVERLAP },
-  pending: { alignSelf: 'center' },
+  pending: { marginTop: spacing.xs },
 });

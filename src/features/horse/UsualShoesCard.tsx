@@ -45,8 +45,8 @@ export function UsualShoesCard({ horseId, shoes }: { horseId: string; shoes: Sho
             {EMPTY_TEXT}
           </Text>
         )}
+        {isPending && <PendingBadge style={styles.pending} />}
       </View>
-      {isPending && <PendingBadge style={styles.pending} />}
       <ChevronRight size={20} color={colours.textSecondary} />
     </Card>
   );
@@ -55,5 +55,5 @@ export function UsualShoesCard({ horseId, shoes }: { horseId: string; shoes: Sho
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
   lines: { flex: 1 },
-  pending: { alignSelf: 'center' },
+  pending: { marginTop: spacing.sm },
 });

@@ -4,7 +4,8 @@ import { View } from 'react-native';
 import { HOOF_NAMES, type Hoof } from '@/domain/horses/hooves';
 import { findShoe, isShod } from '@/domain/horses/shoes';
 import type { Photo, Visit } from '@/domain/records';
-import { createThemedStyles, spacing, useIsLargeText } from '@/shared/theme';
+import { joinCountsToNouns } from '@/shared/format';
+import { createThemedStyles, spacing, useIsLargeText, useTheme } from '@/shared/theme';
 import { Button, Horseshoe, Text } from '@/shared/ui';
 import { PhotoGrid } from './PhotoGrid';
 import { describeHoofWork } from './visit-text';
@@ -20,6 +21,7 @@ interface VisitHoofSectionProps {
 export function VisitHoofSection({ visit, hoof, photos }: VisitHoofSectionProps): ReactElement | null {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
+  const { colours } = useTheme();
   const navigation = useNavigation();
   const hoofPhotos = photos.filter(({ section }) => section === hoof);
   const workText = describeHoofWork(visit, hoof);
@@ -28,14 +30,14 @@ export function VisitHoofSection({ visit, hoof, photos }: VisitHoofSectionProps)
   return (
     <View role="group" aria-label={HOOF_NAMES[hoof]} style={styles.section}>
       <View style={[styles.titleRow, isLargeText && styles.wrappingRow]}>
-        <Horseshoe variant={shoe && isShod(shoe.type) ? 'solid' : 'dotted'} />
+        <Horseshoe color={shoe && isShod(shoe.type) ? colours.accent : colours.border} />
         <View style={[styles.lines, isLargeText && styles.wideLines]}>
           <Text role="heading" variant="bodyStrong">
             {HOOF_NAMES[hoof]}
           </Text>
           {!!workText && (
             <Text variant="secondary" tone="secondary">
-              {workText}
+              {joinCountsToNouns(workText)}
             </Text>
           )}
           {!!shoe?.notes && <Text variant="secondary">{shoe.notes}</Text>}

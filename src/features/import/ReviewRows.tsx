@@ -64,7 +64,7 @@ export function ClientRow({ planned }: { planned: PlannedClient }): ReactElement
           existing && existing.name !== client.name && `Saved as ${existing.name}`,
           phone ?? 'No phone',
           client.town || client.addressLine1,
-          client.postcode,
+          client.postcode.replace(' ', '\u00a0'),
         ])}
         trailing={existing ? <Badge label={status} /> : <Badge label="New" tone="accent" />}
         hasDivider={false}

@@ -5,7 +5,7 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { describeSection } from '@/domain/photos/photos';
 import { useFormatter } from '@/shared/format';
 import { PhotoTagBadge } from '@/shared/photos';
-import { MAX_BAR_FONT_SCALE, spacing } from '@/shared/theme';
+import { MAX_BAR_FONT_SCALE, sizes, spacing } from '@/shared/theme';
 import { IconButton, LiveText, Text } from '@/shared/ui';
 import type { PhotoDetails } from '@/storage/photos/photo-viewer';
 
@@ -80,8 +80,8 @@ const styles = StyleSheet.create({
   date: { flex: 1 },
   pageButtons: { flexDirection: 'row', alignItems: 'center', marginRight: -spacing.md },
   count: { marginHorizontal: -spacing.xs },
-  detailsScroll: { marginTop: -spacing.sm },
-  details: { alignItems: 'center', gap: spacing.sm },
+  detailsScroll: { marginTop: -spacing.xs, marginHorizontal: -sizes.screenMargin },
+  details: { alignItems: 'center', gap: spacing.sm, paddingHorizontal: sizes.screenMargin },
   section: { paddingVertical: spacing.xs },
   tag: { alignSelf: 'center' },
 });

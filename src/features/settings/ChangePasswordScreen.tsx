@@ -6,8 +6,9 @@ import { useChangePassword, type PasswordChange } from '@/queries/account';
 import { useSettings } from '@/queries/account-context';
 import { FormTextField, NEW_PASSWORD_HINT, newPasswordSchema, useDiscardGuard, useJoiForm } from '@/shared/forms';
 import { spacing } from '@/shared/theme';
-import { Banner, Button, Header, Screen, Text, toaster } from '@/shared/ui';
+import { Button, Header, Screen, Text, toaster } from '@/shared/ui';
 import { describeAccountError } from './account-errors';
+import { AccountErrorBanner } from './AccountErrorBanner';
 
 const passwordChangeSchema = Joi.object<PasswordChange>({
   // The server decides whether the current password is needed: it is not, just after signing in with a code.
@@ -40,9 +41,7 @@ export function ChangePasswordScreen(): ReactElement {
       header={<Header title={hasPassword ? 'Change password' : 'Set a password'} leading="close" />}
       footer={
         <>
-          {changePassword.error && !hasErrorCode(changePassword.error, 'wrong_password') && (
-            <Banner message={describeAccountError(changePassword.error)} />
-          )}
+          <AccountErrorBanner error={changePassword.error} />
           <Button label="Save password" isLoading={changePassword.isPending} onPress={submitForm} />
         </>
       }

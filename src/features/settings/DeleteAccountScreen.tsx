@@ -9,6 +9,7 @@ import { useDevice } from '@/queries/device-context';
 import { spacing } from '@/shared/theme';
 import { Banner, Button, ConfirmSheet, EmptyState, Header, Screen, TextField, toaster } from '@/shared/ui';
 import { describeAccountError } from './account-errors';
+import { AccountErrorBanner } from './AccountErrorBanner';
 
 export function DeleteAccountScreen(): ReactElement {
   const navigation = useNavigation();
@@ -63,7 +64,7 @@ function DeletionSheet({ isOpen, onClose }: { isOpen: boolean; onClose(): void }
       onConfirm={() => deleteAccount.mutate(password || null)}
       onClose={onClose}
     >
-      {errorMessage && !isPasswordError && <Banner message={errorMessage} />}
+      <AccountErrorBanner error={deleteAccount.error} />
       {hasPassword && (
         <TextField
           label="Password"

@@ -6,7 +6,7 @@ import { completeShoes, copyShoe, formatShoe, isShod } from '@/domain/horses/sho
 import type { Shoe } from '@/domain/records';
 import { shoeQueries } from '@/queries/shoes';
 import { useStoreQuery } from '@/queries/store-query';
-import { joinDetails } from '@/shared/format';
+import { joinCountsToNouns, joinDetails } from '@/shared/format';
 import { useTheme } from '@/shared/theme';
 import { Horseshoe, ListRow, Text } from '@/shared/ui';
 import { ShoeCard } from './ShoeCard';
@@ -49,7 +49,7 @@ export function ShoeEditor({ shoes, initialHoof = 'LF', onChange }: ShoeEditorPr
                 </Text>
               </>
             }
-            subtitle={joinDetails([formatShoe(shoe), shoe.notes])}
+            subtitle={joinDetails([joinCountsToNouns(formatShoe(shoe)), shoe.notes])}
             indicator={<ChevronDown size={20} color={colours.textSecondary} />}
             onPress={() => setExpandedHoof(shoe.hoof)}
           />

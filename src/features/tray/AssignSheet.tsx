@@ -79,7 +79,9 @@ export function AssignSheet({ photos, isOpen, onClose, onAssigned }: AssignSheet
       isOpen={isOpen && photos.length > 0}
       title={`Assign ${photoCountText}`}
       onClose={onClose}
-      footer={hasNoHorses ? <Button label="Add a client" onPress={addClient} /> : footer}
+      footer={
+        hasNoHorses ? <Button label="Add a client" onPress={addClient} /> : !suggestionsQuery.isLoadingError && footer
+      }
     >
       <QueryView query={suggestionsQuery} skeleton={<GridSkeleton rows={SKELETON_ROWS} />}>
         {(suggestions) =>
