@@ -13,7 +13,7 @@ export default defineConfig({
   globalSetup: ['./e2e/support/adopt-server-clock.ts', './e2e/support/build-preview.ts'],
   projects: [
     { name: 'flows', testMatch: '**/*.@(spec|test).ts' },
-    { name: 'screenshots', testMatch: 'screenshots/*.screens.ts' },
+    { name: 'screenshots', testMatch: 'screenshots/*.screens.ts', timeout: 240_000 },
     { name: 'readme', testMatch: 'screenshots/readme-images.ts' },
   ],
   use: {

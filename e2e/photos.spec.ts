@@ -1,8 +1,10 @@
+import type { Page } from '@playwright/test';
 import { addMinutes } from '@/domain/dates';
 import { getDevTime } from '../dev/clock';
-import { buildAppointment, buildClient, buildHorse, buildVisit } from '../test/support/factories';
+import { buildAppointment, buildClient, buildHorse, buildPhoto, buildVisit } from '../test/support/factories';
 import { expect, pullRecords, pushRecords, setAirplaneMode, test, waitUntilSynced } from './support';
-import { expectImageLoaded, getTrayPhotos, openTray, takeQuickPhotos } from './support/photos';
+import { openBramble, readSharedImage } from './support/markup';
+import { expectImageLoaded, getTrayPhotos, openTray, rejectUploads, takeQuickPhotos } from './support/photos';
 
 const client = buildClient();
 const bramble = buildHorse(client.id, { name: 'Bramble' });
@@ -71,4 +73,56 @@ test('a horse that is not suggested is found by search', async ({ account, openD
   await page.getByRole('button', { name: 'Assign to Otto' }).click();
 
   await expect(page.getByText('1 photo assigned to Otto')).toBeVisible();
+});
+
+test.describe('a photo that the server rejects', () => {
+  let page: Page;
+
+  test.beforeEach(async ({ openDevice, consoleGuard }) => {
+    consoleGuard.allowMessage(/422/);
+    page = await openDevice();
+    await rejectUploads(page);
+    await takeQuickPhotos(page, 1);
+    await page.getByRole('button', { name: 'Done' }).click();
+    await page.getByRole('button', { name: 'Sync: Needs a look' }).click();
+  });
+
+  test('can be saved as a copy and then deleted', async () => {
+    await page.getByRole('button', { name: 'Save a copy' }).click();
+    expect((await readSharedImage(page)).width).toBeGreaterThan(0);
+
+    await page.getByRole('button', { name: 'Delete' }).click();
+
+    await expect(page.getByText('Everything is synced')).toBeVisible();
+  });
+
+  test('uploads on Retry once the server accepts it', async ({ account }) => {
+    await page.unrouteAll();
+
+    await page.getByRole('button', { name: 'Retry' }).click();
+
+    await waitUntilSynced(page);
+    expect((await pullRecords(account)).photos).toMatchObject([{ remotePath: expect.any(String) }]);
+  });
+});
+
+test("deleting a photo-only visit's last photo deletes the visit, and Undo restores both", async ({
+  account,
+  openDevice,
+}) => {
+  const visit = buildVisit(bramble.id, { origin: 'photos', notes: '', chargeNote: '' });
+  const photo = buildPhoto({ horseId: bramble.id, visitId: visit.id });
+  await pushRecords(account, { client: [client], horse: [bramble], visit: [visit], photo: [photo] });
+  const page = await openDevice();
+  await openBramble(page);
+  await page.getByRole('button', { name: /^Photo,/ }).click();
+
+  await page.getByRole('button', { name: 'Delete' }).click();
+  await expect(page.getByText('1 photo and 1 empty visit deleted')).toBeVisible();
+  await expect(page.getByText('No visits yet')).toBeVisible();
+  await page.getByRole('button', { name: 'Undo' }).click();
+
+  await expect(page.getByRole('button', { name: /^Photo,/ })).toBeVisible();
+  await waitUntilSynced(page);
+  expect(await pullRecords(account)).toMatchObject({ visits: [{ deleted: false }], photos: [{ deleted: false }] });
 });

@@ -34,3 +34,15 @@ test('an export with a photo still to upload', async ({ account, openDevice }) =
   await openSetting(page, 'Export everything');
   await takeScreenshots(page, 'export-waiting');
 });
+
+test('a summary that is loading and then fails', async ({ openDevice, consoleGuard }) => {
+  consoleGuard.allowMessage(/500/);
+  const page = await openDevice();
+  await page.route('**/exports/summary', async (route) => {
+    await takeScreenshots(page, 'export-loading');
+    await route.fulfill({ status: 500, json: { code: 'internal_error', message: 'Internal error.' } });
+  });
+  await openSetting(page, 'Export everything');
+  await page.getByRole('button', { name: 'Retry' }).waitFor({ timeout: 60_000 });
+  await takeScreenshots(page, 'export-error');
+});

@@ -2,9 +2,20 @@ import { writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import type { Page } from '@playwright/test';
 import { createId } from '@/domain/ids';
+import { PHOTO_TAGS } from '@/domain/photos/photo-tags';
 import { PROJECT_DIRECTORY } from '../../dev/scripts/paths';
-import { buildVisit } from '../../test/support/factories';
-import { expect, pushRecords, seedPractice, setAirplaneMode, takeScreenshots, test } from '../support';
+import { buildClient, buildHorse, buildPhoto, buildVisit } from '../../test/support/factories';
+import {
+  expect,
+  expireEntitlement,
+  pushRecords,
+  readSamplePhoto,
+  seedPractice,
+  setAirplaneMode,
+  takeScreenshots,
+  test,
+  uploadPhoto,
+} from '../support';
 import { fillField, pressButton } from '../support/client-steps';
 import {
   dragThrough,
@@ -15,6 +26,8 @@ import {
   seedCrackHistory,
 } from '../support/markup';
 import { openTray, takeQuickPhotos } from '../support/photos';
+import { takeLoadingAndErrorScreenshots } from '../support/screenshots';
+import { openHorse } from '../support/visit-steps';
 
 /** The viewer and the editor are dark in both themes. */
 const ONE_THEME = { themes: ['light' as const] };
@@ -124,11 +137,55 @@ test('photos that have not been downloaded, offline', async ({ account, openDevi
   const page = await openDevice();
   await setAirplaneMode(page, true);
   await openBramble(page);
+  await pressButton(page, 'Hoof gallery');
+  await takeScreenshots(page, 'hoof-gallery-offline');
+  await pressButton(page, 'Back');
   await pressButton(page, 'Compare');
   await pressButton(page, 'Share');
   await takeScreenshots(page, 'compare-offline');
   await pressButton(page, 'Back');
   await getTimelinePhotos(page).first().click();
+  await takeScreenshots(page, 'viewer-offline', ONE_THEME);
   await pressButton(page, 'Mark up');
   await takeScreenshots(page, 'markup-offline', ONE_THEME);
+});
+
+test('photos that are loading or failed to load', async ({ account, openDevice, consoleGuard }) => {
+  consoleGuard.allowMessage(/500/);
+  await seedCrackHistory(account);
+  const page = await openDevice();
+  await page.route('**/photos/*', (route) => route.fulfill({ status: 500 }));
+  await openBramble(page);
+  await pressButton(page, 'Compare');
+  await takeScreenshots(page, 'compare-download-failed');
+  await pressButton(page, 'Back');
+  await takeLoadingAndErrorScreenshots(page, 'viewer', getTimelinePhotos(page).first(), ONE_THEME);
+  await takeScreenshots(page, 'viewer-download-failed', ONE_THEME);
+});
+
+test('long text, for a lapsed farrier', async ({ account, openDevice }) => {
+  const client = buildClient();
+  const horse = buildHorse(client.id, { name: 'Ballyshannon Midnight Serenade III' });
+  const notes = 'Wall is breaking away at the outside quarter, so nailed well forward of it. '.repeat(3);
+  const visits = ['2026-09-22', '2026-11-30'].map((date) => buildVisit(horse.id, { date, notes }));
+  const photos = visits.map(({ id }) =>
+    buildPhoto({ horseId: horse.id, visitId: id, section: 'LF', hoofView: 'lateral', tags: PHOTO_TAGS }),
+  );
+  await pushRecords(account, { client: [client], horse: [horse], visit: visits, photo: photos });
+  for (const { id } of photos) await uploadPhoto(account, id, await readSamplePhoto('grey-lateral.jpg'));
+  await expireEntitlement(account);
+  const page = await openDevice();
+  await openHorse(page, 'Hannah Price', 'Ballyshannon');
+  await pressButton(page, 'Compare');
+  await takeScreenshots(page, 'compare-long-text-lapsed');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Hoof gallery');
+  await takeScreenshots(page, 'hoof-gallery-long-text-lapsed');
+  await page
+    .getByRole('button', { name: /^Photo/ })
+    .first()
+    .click();
+  await takeScreenshots(page, 'viewer-long-text', ONE_THEME);
+  await pressButton(page, 'Mark up');
+  await takeScreenshots(page, 'viewer-lapsed');
 });

@@ -1,15 +1,26 @@
 import type { Page } from '@playwright/test';
-import { addMinutes, toInstant } from '@/domain/dates';
+import { addMinutes } from '@/domain/dates';
+import { getDevTime } from '../../dev/clock';
 import { buildAppointment, buildClient, buildHorse, buildPhoto, buildVisit } from '../../test/support/factories';
-import { expect, pushRecords, readSamplePhoto, setAirplaneMode, takeScreenshots, test, uploadPhoto } from '../support';
-import { getTrayPhotos, openTray, takeQuickPhotos } from '../support/photos';
+import {
+  expect,
+  expireEntitlement,
+  pushRecords,
+  readSamplePhoto,
+  setAirplaneMode,
+  takeScreenshots,
+  test,
+  uploadPhoto,
+} from '../support';
+import { getTrayPhotos, openTray, rejectUploads, takeQuickPhotos } from '../support/photos';
+import { takeLoadingAndErrorScreenshots } from '../support/screenshots';
 
 const client = buildClient();
 const horses = ['Bramble', 'Otto', 'Tilly'].map((name) => buildHorse(client.id, { name }));
 const visits = ['2026-12-01', '2026-10-20', '2026-09-01'].map((date) => buildVisit(horses[0]!.id, { date }));
 
 function getPastInstant(minuteCount: number): string {
-  return addMinutes(toInstant(Date.now()), -minuteCount);
+  return addMinutes(getDevTime(), -minuteCount);
 }
 
 function pressButton(page: Page, name: string | RegExp): Promise<void> {
@@ -73,7 +84,7 @@ test('camera permission and hardware', async ({ openDevice }) => {
 test('empty tray', async ({ account, openDevice }) => {
   await pushRecords(account, { client: [client] });
   const page = await openDevice();
-  await openTray(page);
+  await takeLoadingAndErrorScreenshots(page, 'tray', page.getByRole('button', { name: /^Unassigned: / }));
   await takeScreenshots(page, 'tray-empty');
 });
 
@@ -112,17 +123,49 @@ test('assignment', async ({ account, openDevice }) => {
   await takeQuickPhotos(page, 3, 'LF');
   await pressButton(page, 'Review 3 photos');
 
-  await pressButton(page, /^Assign all/);
+  await takeLoadingAndErrorScreenshots(page, 'assign', page.getByRole('button', { name: /^Assign all/ }).first());
   await takeScreenshots(page, 'assign-start');
   await page.getByRole('radio', { name: 'Bramble' }).click();
   await takeScreenshots(page, 'assign');
   await pressButton(page, 'Assign to Bramble');
   await expect(getTrayPhotos(page)).toHaveCount(3);
-  await takeScreenshots(page, 'assign-done', { widths: [390] });
+  await takeScreenshots(page, 'assign-done');
 
+  await expect(page.getByRole('button', { name: 'Undo' })).toBeHidden();
   await pressButton(page, /^Assign all/);
   await page.getByRole('radio', { name: 'Bramble' }).click();
   await takeScreenshots(page, 'assign-older-mixed-hooves');
   await pressButton(page, 'Search horses');
   await takeScreenshots(page, 'assign-search');
+});
+
+test('long names, and a lapsed farrier', async ({ account, openDevice }) => {
+  const owner = buildClient({ name: 'Lady Henrietta Featherstonehaugh-Cholmondeley' });
+  const horse = buildHorse(owner.id, { name: 'Ballyshannon Midnight Serenade III' });
+  const appointment = buildAppointment(owner.id, [horse.id], { start: getPastInstant(3010) });
+  const photo = buildPhoto({ takenAt: getPastInstant(3000) });
+  await pushRecords(account, { client: [owner], horse: [horse], appointment: [appointment], photo: [photo] });
+  await uploadPhoto(account, photo.id, await readSamplePhoto('bay-sole.jpg'));
+  const page = await openDevice();
+  await openTray(page);
+  await pressButton(page, /^Assign all/);
+  await takeScreenshots(page, 'assign-long-text');
+
+  await expireEntitlement(account);
+  const lapsedPage = await openDevice();
+  await openTray(lapsedPage);
+  await takeScreenshots(lapsedPage, 'tray-lapsed');
+});
+
+test('a photo that the server rejects', async ({ openDevice, consoleGuard }) => {
+  consoleGuard.allowMessage(/422/);
+  const page = await openDevice();
+  await rejectUploads(page);
+  await takeQuickPhotos(page, 1, 'LF');
+  await pressButton(page, 'Review 1 photo');
+  await page.getByText('Not sent').waitFor();
+  await takeScreenshots(page, 'tray-rejected');
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Sync: Needs a look');
+  await takeScreenshots(page, 'photo-rejected');
 });

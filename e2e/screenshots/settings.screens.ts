@@ -1,4 +1,4 @@
-import { setAirplaneMode, setEntitlement, takeScreenshots, test } from '../support';
+import { expireEntitlement, setAirplaneMode, setEntitlement, takeScreenshots, test } from '../support';
 import { getInstantInDays, openSetting } from '../support/settings';
 
 const SHEET_ROWS = {
@@ -47,6 +47,9 @@ test('password', async ({ openDevice }) => {
   await page.getByLabel('New password', { exact: true }).fill('hot-fit-and-clench');
   await page.getByRole('button', { name: 'Save password' }).click();
   await takeScreenshots(page, 'settings-password');
+  await setAirplaneMode(page, true);
+  await page.getByRole('button', { name: 'Save password' }).click();
+  await takeScreenshots(page, 'settings-password-offline');
 });
 
 test('account deletion', async ({ account, openDevice }) => {
@@ -58,4 +61,27 @@ test('account deletion', async ({ account, openDevice }) => {
   await page.getByRole('textbox', { name: 'Type DELETE to confirm' }).fill('DELETE');
   await page.getByRole('button', { name: 'Delete everything' }).click();
   await takeScreenshots(page, 'settings-delete-account-confirmation');
+  await setAirplaneMode(page, true);
+  await page.getByRole('button', { name: 'Delete everything' }).click();
+  await takeScreenshots(page, 'settings-delete-account-offline');
+});
+
+test('long text, and a lapsed farrier', async ({ account, openDevice }) => {
+  const page = await openDevice();
+  await openSetting(page, SHEET_ROWS.name);
+  await page.getByRole('textbox', { name: 'Name' }).fill('Bartholomew Featherstonehaugh-Cholmondeley DipWCF');
+  await page.keyboard.press('Enter');
+  await openSetting(page, /^Equipment/);
+  await page.getByRole('button', { name: 'Add equipment' }).click();
+  await page.getByRole('textbox', { name: 'Item' }).fill('Copper-coated nails, slim, in the blue box by the forge');
+  await page.keyboard.press('Enter');
+  await takeScreenshots(page, 'settings-equipment-long-text');
+
+  await expireEntitlement(account);
+  const lapsedPage = await openDevice();
+  await lapsedPage.getByRole('tab', { name: 'Settings' }).click();
+  await takeScreenshots(lapsedPage, 'settings-long-text-lapsed');
+  await openSetting(lapsedPage, 'Export everything');
+  await lapsedPage.getByRole('button', { name: 'Export', exact: true }).waitFor();
+  await takeScreenshots(lapsedPage, 'export-lapsed');
 });

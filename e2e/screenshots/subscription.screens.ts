@@ -61,3 +61,16 @@ test('a device that cannot buy', async ({ account, openDevice }) => {
   await openSubscription(page);
   await takeScreenshots(page, 'subscription-android');
 });
+
+test('receipts that the server rejects', async ({ openDevice, consoleGuard }) => {
+  consoleGuard.allowMessage(/422/);
+  const page = await openDevice();
+  await page.evaluate(() => previewDevice.billing?.subscribeOnAnotherDevice());
+  await openSubscription(page);
+  for (const code of ['invalid_receipt', 'receipt_expired']) {
+    await page.route('**/billing/verify', (route) => route.fulfill({ status: 422, json: { code, message: code } }));
+    await page.getByRole('button', { name: 'Restore purchases' }).click();
+    await page.getByText(/couldn't confirm that|has ended or/).waitFor();
+    await takeScreenshots(page, `subscription-${code.replace('_', '-')}`);
+  }
+});

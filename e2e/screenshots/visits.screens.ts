@@ -10,7 +10,8 @@ import {
   takeScreenshots,
   test,
 } from '../support';
-import { fillField, pressButton } from '../support/client-steps';
+import { fillField, openClient, pressButton } from '../support/client-steps';
+import { takeLoadingAndErrorScreenshots, waitUntilSettled } from '../support/screenshots';
 import { getDateFromToday, getTimelineRows, openHorse, takeHoofPhoto } from '../support/visit-steps';
 
 const client = buildClient();
@@ -20,6 +21,7 @@ test('horse with a history', async ({ account, openDevice }) => {
   const page = await openDevice();
   await openHorse(page, 'Hannah Price', 'Bramble');
   await getTimelineRows(page).first().waitFor();
+  await waitUntilSettled(page);
   await takeScreenshots(page, 'horse');
 
   await page.getByRole('checkbox', { name: 'Search and filter' }).click();
@@ -47,6 +49,8 @@ test('new horse', async ({ account, openDevice }) => {
   await pressButton(page, 'Close');
   await pressButton(page, 'Log visit');
   await takeScreenshots(page, 'log-visit-first');
+  await pressButton(page, 'Attach photos');
+  await takeScreenshots(page, 'log-visit-attach-empty');
 });
 
 test('logging an appointment offline', async ({ account, openDevice }) => {
@@ -106,6 +110,7 @@ test('logging an appointment offline', async ({ account, openDevice }) => {
   await pressButton(page, 'Close');
   await takeScreenshots(page, 'horse-offline');
   await getTimelineRows(page).filter({ hasText: 'Pending' }).click();
+  await takeScreenshots(page, 'visit-offline');
   await pressButton(page, 'Delete visit');
   await takeScreenshots(page, 'visit-delete');
 });
@@ -145,11 +150,21 @@ test('long text, lapsed and archived', async ({ account, openDevice }) => {
   await takeScreenshots(page, 'horse-long-text', { height: 1200 });
   await pressButton(page, 'Log visit');
   await takeScreenshots(page, 'log-visit-long-text');
+  await pressButton(page, 'Close');
+  await page.getByRole('button', { name: /^Shoes,/ }).click();
+  await takeScreenshots(page, 'shoe-picker-long-text');
+  await pressButton(page, 'Close');
+  await getTimelineRows(page).filter({ hasText: 'Stands best' }).click();
+  await takeScreenshots(page, 'visit-long-text');
 
   await expireEntitlement(account);
   const lapsedPage = await openDevice();
   await openHorse(lapsedPage, 'Lady Henrietta', 'Old Tom');
   await takeScreenshots(lapsedPage, 'horse-archived-lapsed');
+  await pressButton(lapsedPage, 'Back');
+  await pressButton(lapsedPage, /^Ballyshannon/);
+  await getTimelineRows(lapsedPage).filter({ hasText: 'trimmed' }).click();
+  await takeScreenshots(lapsedPage, 'visit-lapsed');
 });
 
 test('visit deleted on another device', async ({ account, openDevice }) => {
@@ -164,4 +179,24 @@ test('visit deleted on another device', async ({ account, openDevice }) => {
   await pressButton(otherPage, 'Delete');
   await expect(page.getByText('This visit has been deleted')).toBeVisible();
   await takeScreenshots(page, 'visit-deleted');
+});
+
+test('screens that are loading or failed to load', async ({ account, openDevice }) => {
+  const horse = buildHorse(client.id);
+  await pushRecords(account, { client: [client], horse: [horse], visit: [buildVisit(horse.id)] });
+  const page = await openDevice();
+  await openClient(page, 'Hannah Price');
+  const getButton = (name: string | RegExp) => page.getByRole('button', { name });
+  await takeLoadingAndErrorScreenshots(page, 'horse', getButton(/^Bramble/));
+  const screens = [
+    ['visit', getTimelineRows(page), 'Back'],
+    ['hoof-gallery', getButton('Hoof gallery'), 'Back'],
+    ['compare', getButton('Compare'), 'Back'],
+    ['shoe-picker', getButton(/^Shoes,/), 'Close'],
+    ['log-visit', getButton('Log visit'), 'Close'],
+  ] as const;
+  for (const [name, opener, closeLabel] of screens) {
+    await takeLoadingAndErrorScreenshots(page, name, opener);
+    await pressButton(page, closeLabel);
+  }
 });

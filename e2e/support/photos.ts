@@ -24,3 +24,10 @@ export async function expectImageLoaded(thumbnail: Locator): Promise<void> {
     .poll(() => thumbnail.locator('img').evaluate((image: HTMLImageElement) => image.naturalWidth))
     .toBeGreaterThan(0);
 }
+
+/** Answers each photo upload as the API answers a damaged file. */
+export async function rejectUploads(page: Page): Promise<void> {
+  await page.route('**/photos/*/original', (route) =>
+    route.fulfill({ status: 422, json: { code: 'damaged_jpeg', message: 'The file is truncated.' } }),
+  );
+}
