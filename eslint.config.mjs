@@ -74,5 +74,14 @@ export default defineConfig([
       ],
     },
   },
+  {
+    files: ['test/**', 'e2e/**'],
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { object: 'Date', property: 'now', message: 'Use dev/clock.ts, so that the test passes on any day.' },
+      ],
+    },
+  },
   ...LAYERS.map(createLayerConfig),
 ]);

@@ -24,8 +24,9 @@ test('a burst taken during an appointment is assigned in four taps', async ({ ac
   await page.getByRole('button', { name: 'Assign to Otto' }).click();
 
   await expect(page.getByText('No photos to assign')).toBeVisible();
-  await waitUntilSynced(page);
-  expect((await pullRecords(account)).photos).toMatchObject(Array(3).fill({ horseId: otto.id, section: 'RH' }));
+  await expect
+    .poll(async () => (await pullRecords(account)).photos)
+    .toMatchObject(Array(3).fill({ horseId: otto.id, section: 'RH' }));
 });
 
 test('20 rapid shots taken offline survive a restart and then upload', async ({ account, openDevice }) => {
