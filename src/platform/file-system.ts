@@ -41,7 +41,7 @@ export interface FileSystem {
   getFreeByteCount(): Promise<number>;
   /** Returns a URI that `Image` and Skia can load. */
   getUri(path: string): Promise<string>;
-  /** Sends the JPEG at `path` with PUT, as the multipart field `file`. May reject instead of returning a 4xx or 5xx. */
+  /** Sends the JPEG at `path` with PUT, as the multipart field `file`. Resolves for any HTTP status. */
   upload(request: TransferRequest): Promise<UploadResponse>;
   /** Saves the response body at `path` and returns the HTTP status. The file is only meaningful when that is 200. */
   download(request: DownloadRequest): Promise<number>;

@@ -1,5 +1,5 @@
 import RNFS from 'react-native-fs';
-import type { FileSystem } from '@/platform/file-system';
+import type { FileSystem, TransferRequest, UploadResponse } from '@/platform/file-system';
 
 const PROGRESS_INTERVAL_MS = 200;
 /** The library's defaults, 15 seconds of silence and an hour in all, are too short for a large export. */
@@ -36,6 +36,18 @@ function awaitJob<Result>(
   });
 }
 
+function toFileUri(path: string): string {
+  return `file://${encodeURI(path)}`;
+}
+
+/** Uses `fetch`, because on Android react-native-fs rejects a 4xx response without its status or body. */
+async function uploadFile({ url, headers, path, signal }: TransferRequest): Promise<UploadResponse> {
+  const body = new FormData();
+  body.append('file', { uri: toFileUri(path), name: 'photo.jpg', type: 'image/jpeg' });
+  const response = await fetch(url, { method: 'PUT', headers, body, signal });
+  return { status: response.status, body: await response.text() };
+}
+
 export const nativeFileSystem: FileSystem = {
   documentsDirectory: RNFS.DocumentDirectoryPath,
   cacheDirectory: RNFS.CachesDirectoryPath,
@@ -57,13 +69,8 @@ export const nativeFileSystem: FileSystem = {
   },
   setModifiedAt: (path, epochMs) => RNFS.touch(path, new Date(epochMs)),
   getFreeByteCount: async () => (await RNFS.getFSInfo()).freeSpace,
-  getUri: async (path) => `file://${encodeURI(path)}`,
-  async upload({ url, headers, path, signal }) {
-    const files = [{ name: 'file', filename: 'photo.jpg', filepath: path, filetype: 'image/jpeg' }];
-    const job = RNFS.uploadFiles({ toUrl: url, method: 'PUT', headers, files });
-    const { statusCode, body } = await awaitJob(job, RNFS.stopUpload, signal);
-    return { status: statusCode, body };
-  },
+  getUri: async (path) => toFileUri(path),
+  upload: uploadFile,
   async download({ url, headers, path, signal, onProgress }) {
     await createParentDirectory(path);
     const job = RNFS.downloadFile({

@@ -3,13 +3,32 @@ import { launchImageLibrary } from 'react-native-image-picker';
 import { nativeFileSystem } from '@/platform/native/file-system';
 import { nativePhotoLibrary } from '@/platform/native/photo-library';
 
-jest.mock('react-native-fs', () => ({ uploadFiles: jest.fn(), stopUpload: jest.fn() }));
+jest.mock('react-native-fs', () => ({ mkdir: jest.fn(), downloadFile: jest.fn(), stopDownload: jest.fn() }));
 jest.mock('react-native-image-picker', () => ({ launchImageLibrary: jest.fn() }));
 
-test('an aborted upload stops its job and rejects, although the job never settles', async () => {
-  jest.mocked(RNFS.uploadFiles).mockReturnValue({ jobId: 7, promise: new Promise(() => undefined) });
+afterEach(() => jest.restoreAllMocks());
+
+test('an upload sends the file by its URI and returns the body of a 4xx response', async () => {
+  const appendPart = jest.spyOn(FormData.prototype, 'append').mockReturnValue(undefined);
+  const body = '{"code":"damaged_jpeg"}';
+  const fetchMock = jest.spyOn(globalThis, 'fetch').mockResolvedValue(new Response(body, { status: 422 }));
+  const options = { headers: { Authorization: 'Bearer token' }, signal: new AbortController().signal };
+
+  const response = await nativeFileSystem.upload({ url: 'https://api.pritchel.test', path: '/a b.jpg', ...options });
+
+  expect(response).toEqual({ status: 422, body });
+  expect(appendPart).toHaveBeenCalledWith('file', { uri: 'file:///a%20b.jpg', name: 'photo.jpg', type: 'image/jpeg' });
+  expect(fetchMock).toHaveBeenCalledWith('https://api.pritchel.test', {
+    method: 'PUT',
+    body: expect.any(FormData),
+    ...options,
+  });
+});
+
+test('an aborted download stops its job and rejects, although the job never settles', async () => {
+  jest.mocked(RNFS.downloadFile).mockReturnValue({ jobId: 7, promise: new Promise(() => undefined) });
   const controller = new AbortController();
-  const upload = nativeFileSystem.upload({
+  const download = nativeFileSystem.download({
     url: 'https://api.pritchel.test',
     headers: {},
     path: '/a.jpg',
@@ -18,8 +37,8 @@ test('an aborted upload stops its job and rejects, although the job never settle
 
   controller.abort();
 
-  await expect(upload).rejects.toThrow('transfer job 7 was aborted');
-  expect(RNFS.stopUpload).toHaveBeenCalledWith(7);
+  await expect(download).rejects.toThrow('transfer job 7 was aborted');
+  expect(RNFS.stopDownload).toHaveBeenCalledWith(7);
 });
 
 test('a picked photo has a plain path and its date taken in UTC', async () => {
