@@ -11,7 +11,7 @@ from pritchel.imports.values import convert_to_interval_weeks, parse_age_years, 
 
 _PLURAL_HEADERS = {"horses", "horse s", "horse names", "horses names", "horse name s"}
 _NAME_SEPARATOR = re.compile(r"[,;/&+\n]|\band\b")
-_UNITS_BY_HEADER_WORD = {"day": "d", "days": "d", "month": "m", "months": "m"}
+_UNITS_BY_HEADER_WORD = {"day": "d", "days": "d", "week": "w", "weeks": "w", "wks": "w", "month": "m", "months": "m"}
 # A due date with no year may be up to half a year ahead.
 _DUE_DATE_LOOKAHEAD = dt.timedelta(weeks=26)
 

@@ -27,7 +27,13 @@ def test_an_interval_may_have_a_fraction(text, expected_weeks):
 
 
 @pytest.mark.parametrize(
-    ("header", "text"), [("Interval (months)", "2"), ("Cycle in months", "2"), ("Interval (days)", "56")]
+    ("header", "text"),
+    [
+        ("Interval (months)", "2"),
+        ("Cycle in months", "2"),
+        ("Interval (days)", "56"),
+        ("Interval (weeks or months)", "8"),
+    ],
 )
 def test_a_header_gives_the_unit_of_a_bare_interval(header, text):
     assert get_horse(preview_cell(header, text)).interval_weeks == 8

@@ -15,7 +15,10 @@ const INVALID_VALUE_TEXTS: Partial<Record<ImportField, [expectation: string, out
   mobile: ['a phone number'],
   phone: ['a phone number'],
   email: ['an email address'],
-  intervalWeeks: ['an interval of 1 to 20 weeks', 'is kept in the notes, and your default interval is used.'],
+  intervalWeeks: [
+    'an interval of 1 to 20 weeks',
+    "is kept in the notes. The row's dates, or else your default, set the interval.",
+  ],
   lastShodDate: ['a full date', NO_DUE_DATE],
   nextDueDate: ['a full date', NO_DUE_DATE],
   ageYears: ['an age'],
