@@ -56,3 +56,8 @@ select:focus {
   overflow-wrap: anywhere;
   white-space: pre-wrap;
 }
+
+/* A multiline TextInput fits its text on iOS and Android. */
+textarea {
+  field-sizing: content;
+}

@@ -2,7 +2,7 @@ import Eye from 'lucide-react-native/icons/eye';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { sizes, spacing, typography } from '@/shared/theme';
+import { spacing, typography } from '@/shared/theme';
 import { BareInput, type BareInputProps } from './BareInput';
 import { FIELD_LABEL_OVERLAP, FieldFrame, type FieldProps } from './FieldFrame';
 import { IconButton } from './IconButton';
@@ -24,17 +24,13 @@ export function TextField({
 }: TextFieldProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
-  const [contentHeight, setContentHeight] = useState(0);
   return (
     <FieldFrame label={label} error={error} hint={hint} isFocused={isFocused} style={style}>
       <BareInput
         aria-label={label}
         accessibilityHint={error ?? hint}
         {...(isPassword && { secureTextEntry: !isRevealed, autoCapitalize: 'none', autoCorrect: false })}
-        {...(inputProps.multiline && {
-          scrollEnabled: false,
-          onContentSizeChange: (event) => setContentHeight(Math.floor(event.nativeEvent.contentSize.height)),
-        })}
+        {...(inputProps.multiline && { scrollEnabled: false })}
         {...inputProps}
         onFocus={(event) => {
           setIsFocused(true);
@@ -44,10 +40,7 @@ export function TextField({
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[
-          styles.input,
-          inputProps.multiline && [styles.multiline, { minHeight: Math.max(sizes.touchTarget, contentHeight) }],
-        ]}
+        style={[styles.input, inputProps.multiline && styles.multiline]}
       />
       {isPassword && (
         <IconButton
