@@ -2,6 +2,7 @@ import type { Page } from '@playwright/test';
 import { buildClient, buildHorse, buildVisit } from '../test/support/factories';
 import { expect, pullRecords, pushRecords, setAirplaneMode, test } from './support';
 import { pushDeletion } from './support/deletions';
+import { PHONE_VIEWPORTS } from './support/screenshots';
 
 const client = buildClient();
 const horse = buildHorse(client.id);
@@ -46,4 +47,17 @@ test('a client deleted elsewhere is restored offline, with its horse and visit',
   await setAirplaneMode(page, false);
 
   await expect.poll(async () => (await pullRecords(account)).visits).toMatchObject([{ deleted: false }]);
+});
+
+test("a replaced value uses the card's full width at 320 pt", async ({ account, openDevice }) => {
+  await pushRecords(account, { client: [{ ...client, notes: 'Use the second gate past the church.' }] });
+  const page = await openDevice();
+  await page.setViewportSize(PHONE_VIEWPORTS[320]);
+  await pushRecords(account, { client: [{ ...client, notes: 'Side gate.', town: 'Bosbury' }] });
+
+  await page.getByRole('button', { name: 'Sync: Needs a look' }).click();
+
+  const valueBox = (await page.getByText('Replaced: Use the second gate').boundingBox())!;
+  const lastButtonBox = (await page.getByRole('button', { name: 'Restore all' }).boundingBox())!;
+  expect(valueBox.x + valueBox.width).toBeCloseTo(lastButtonBox.x + lastButtonBox.width, 0);
 });

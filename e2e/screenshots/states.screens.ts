@@ -86,7 +86,10 @@ test('long text', async ({ account, openDevice }) => {
   await pushRecords(account, records);
   await pushDeletion(account, 'horse', records.horse.at(-1)!.id);
   const page = await openDevice({ now: NOW });
-  await takeTourScreenshots(page, 'long-text', createScreenPaths(page, LONG_CLIENT_NAME, LONG_HORSE_NAME), 1100);
+  const paths: Record<string, ScreenPath> = createScreenPaths(page, LONG_CLIENT_NAME, LONG_HORSE_NAME);
+  // Sync lists no record here. sync.screens.ts creates the changes that it needs.
+  delete paths.sync;
+  await takeTourScreenshots(page, 'long-text', paths, 1100);
 });
 
 test('a form whose record was deleted on another device', async ({ account, openDevice }) => {

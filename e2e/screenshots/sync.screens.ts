@@ -12,6 +12,8 @@ import {
 import { fillField, openClient, pressButton } from '../support/client-steps';
 import { pushDeletion } from '../support/deletions';
 import { takeQuickPhotos } from '../support/photos';
+import { buildLongTextYard, LONG_CLIENT_NAME, LONG_HORSE_NAME } from './planning-records';
+import { returnToHub } from './screen-paths';
 
 test('Sync: synced', async ({ openDevice }) => {
   const page = await openDevice();
@@ -62,6 +64,29 @@ test('Sync: a notice', async ({ account, openDevice }) => {
   await page.getByRole('tab', { name: 'Hub' }).click();
   await pressButton(page, 'Sync: Needs a look');
   await takeScreenshots(page, 'sync-notice');
+});
+
+test('Sync: long text in replaced, pending and rejected changes', async ({ account, openDevice }) => {
+  const records = buildLongTextYard();
+  await pushRecords(account, records);
+  const page = await openDevice();
+  await pushRecords(account, { client: [{ ...records.client[0]!, email: 'office@example.com', notes: 'Side gate.' }] });
+  await page.getByRole('button', { name: 'Sync: Needs a look' }).waitFor();
+  await setAirplaneMode(page, true);
+  await expireEntitlement(account);
+  await openClient(page, LONG_CLIENT_NAME);
+  await page.getByRole('button', { name: LONG_HORSE_NAME }).first().click();
+  await pressButton(page, 'Edit');
+  await fillField(page, 'Notes', 'Thin soles.');
+  await pressButton(page, 'Save horse');
+  await returnToHub(page);
+  await page.getByRole('button', { name: /^Sync: / }).click();
+  await page.getByText(/saved\. Next due/).waitFor({ state: 'hidden' });
+  await takeScreenshots(page, 'sync-long-text', { height: 1250 });
+
+  await setAirplaneMode(page, false);
+  await page.getByText('Not accepted').waitFor();
+  await takeScreenshots(page, 'sync-long-text-rejected', { height: 800 });
 });
 
 test('a photo whose upload failed', async ({ openDevice, consoleGuard }) => {

@@ -70,27 +70,39 @@ function DifferenceRow({
   return (
     <>
       <Divider />
-      <View style={styles.row}>
-        <View style={styles.versions}>
-          <Text variant="secondaryStrong">{label}</Text>
-          <Text variant="secondary">
-            <Text tone="secondary">Now: </Text>
-            {currentText}
+      <View style={styles.versions}>
+        <View style={styles.heading}>
+          <Text variant="secondaryStrong" style={styles.label}>
+            {label}
           </Text>
-          <Text variant="secondary">
-            <Text tone="secondary">Replaced: </Text>
-            {replacedText}
-          </Text>
+          {onRestore && (
+            <Button
+              label="Restore"
+              aria-label={`Restore ${label}`}
+              variant="text"
+              isCompact
+              onPress={onRestore}
+              style={styles.restoreButton}
+            />
+          )}
         </View>
-        {onRestore && (
-          <Button label="Restore" aria-label={`Restore ${label}`} variant="text" isCompact onPress={onRestore} />
-        )}
+        <Text variant="secondary">
+          <Text tone="secondary">Now: </Text>
+          {currentText}
+        </Text>
+        <Text variant="secondary">
+          <Text tone="secondary">Replaced: </Text>
+          {replacedText}
+        </Text>
       </View>
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  versions: { flex: 1, gap: spacing.xxs },
+  versions: { gap: spacing.xxs },
+  heading: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: spacing.md, zIndex: 1 },
+  label: { flexGrow: 1, flexShrink: 1 },
+  // The 48 pt target overflows the heading, whose zIndex keeps it above the text below.
+  restoreButton: { marginVertical: -spacing.md },
 });
