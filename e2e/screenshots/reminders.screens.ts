@@ -1,6 +1,17 @@
 import { setTextMode } from '../../dev/api-client';
-import { expect, pullRecords, pushRecords, requestJson, setAirplaneMode, takeScreenshots, test } from '../support';
+import {
+  expect,
+  expireEntitlement,
+  pullRecords,
+  pushRecords,
+  requestJson,
+  setAirplaneMode,
+  takeScreenshots,
+  test,
+} from '../support';
+import { fillField, pressButton } from '../support/client-steps';
 import { bookTomorrow, getTomorrowAt, openReminders } from '../support/reminders';
+import { LONG_CLIENT_NAME, LONG_HORSE_NAME } from './planning-records';
 
 test('reminders in every state', async ({ account, openDevice }) => {
   await bookTomorrow(account, '08:00', { name: 'Ada Okoro' }, ['Blue']);
@@ -57,4 +68,26 @@ test('reminders with nothing booked, and the template', async ({ account, openDe
     .fill('Hi {client}, see you at {time} on {date}. Please have {horses} in and dry. Siân');
   await page.getByRole('switch', { name: 'Send automatically' }).click();
   await takeScreenshots(page, 'reminder-template-problems', { height: 1050 });
+});
+
+// The template has no loading or error state: settings are read at launch, and the preview falls back to an example.
+test('the template: offline, long text and lapsed', async ({ account, openDevice }) => {
+  await bookTomorrow(account, '09:00', { name: LONG_CLIENT_NAME }, [LONG_HORSE_NAME, 'Blue']);
+  const page = await openDevice();
+  await openReminders(page);
+  await setAirplaneMode(page, true);
+  await pressButton(page, 'Template');
+  const automaticSwitch = page.getByRole('switch', { name: 'Send automatically' });
+  await automaticSwitch.click();
+  await takeScreenshots(page, 'reminder-template-offline', { height: 1050 });
+  await automaticSwitch.click();
+
+  const request = 'Please have them in, dry and with their feet picked out, and leave the yard gate unlocked. ';
+  await fillField(page, 'Message', `Hi {client}, I am coming at {time} for {horses}. ${request.repeat(2)}Siân`);
+  await takeScreenshots(page, 'reminder-template-long-text', { height: 1150 });
+
+  await expireEntitlement(account);
+  await setAirplaneMode(page, false);
+  await page.getByText('Trial ended. View only.').filter({ visible: true }).waitFor();
+  await takeScreenshots(page, 'reminder-template-lapsed');
 });

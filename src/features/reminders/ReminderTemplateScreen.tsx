@@ -1,10 +1,14 @@
+import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactElement, ReactNode } from 'react';
-import { useController, type Control } from 'react-hook-form';
+import { useController, useWatch, type Control } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
 import type { TimeOfDay } from '@/domain/dates';
 import { useSettings } from '@/queries/account-context';
+import { useIsOnline } from '@/queries/device-context';
 import { useStoreWrite } from '@/queries/store-query';
 import { pickDirtyValues, useDiscardGuard, useJoiForm } from '@/shared/forms';
-import { Button, Header, Screen, SectionHeader, SwitchRow, TimeField, toaster } from '@/shared/ui';
+import { spacing } from '@/shared/theme';
+import { Banner, Button, Header, Screen, SectionHeader, SwitchRow, TimeField, toaster } from '@/shared/ui';
 import { updateSettings } from '@/storage/account/update-settings';
 import { AlertPermissionBanner } from './AlertPermissionBanner';
 import { templateSchema, type TemplateValues } from './template-form';
@@ -18,6 +22,10 @@ export function ReminderTemplateScreen(): ReactElement {
     eveningAlertTime,
   });
   const { isDirty, dirtyFields } = formState;
+  const isOnline = useIsOnline();
+  const draftAutoReminderTime = useWatch({ control, name: 'autoReminderTime' });
+  // The server sends automatic reminders, so it uses its own copy of the settings until the next push.
+  const affectsServerSchedule = autoReminderTime !== null || draftAutoReminderTime !== null;
   const guard = useDiscardGuard(isDirty);
   const { mutate: saveSettings, isPending } = useStoreWrite(updateSettings, {
     onSuccess() {
@@ -42,6 +50,13 @@ export function ReminderTemplateScreen(): ReactElement {
         timeLabel="Send at"
         initialTime="17:00"
       />
+      {!isOnline && affectsServerSchedule && (
+        <Banner
+          icon={CloudOff}
+          message="No connection. Changes reach your automatic texts once you have signal."
+          style={styles.banner}
+        />
+      )}
       <OptionalTimeField
         control={control}
         name="eveningAlertTime"
@@ -85,3 +100,5 @@ function OptionalTimeField(props: OptionalTimeFieldProps): ReactElement {
     </>
   );
 }
+
+const styles = StyleSheet.create({ banner: { marginVertical: spacing.md } });

@@ -56,6 +56,20 @@ describe('the Reminders screen', () => {
   });
 });
 
+test.each([
+  { change: 'on', autoReminderTime: null },
+  { change: 'off', autoReminderTime: '17:00' },
+])('turning automatic sending $change while offline warns of the delay', async ({ autoReminderTime }) => {
+  const device = await renderApp({ records, farrier: { autoReminderTime } });
+  await pressButton(/Tomorrow's reminders/);
+  await pressButton('Template');
+  await act(async () => device.connectivity.setOnline(false));
+
+  await userEvent.press(await screen.findByRole('switch', { name: /Send automatically/ }));
+
+  expect(await screen.findByText(/^No connection. Changes reach your automatic texts/)).toBeOnTheScreen();
+});
+
 describe('the template editor', () => {
   let input;
 
