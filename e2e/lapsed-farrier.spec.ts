@@ -22,7 +22,7 @@ const ACCOUNT_VIEW_PATTERN = /^(Subscription|ChangePassword|DeleteAccount|Settin
 /** The tab bar's own route, and a route that opens only after a write. */
 const UNREACHABLE_ROUTES = ['Tabs', 'NextAppointment'];
 
-/** Leaves out the group of editing routes, which show the prompt instead of their screen. */
+/** Leaves out the group of editing routes, which open the prompt instead of their screen. */
 function listUngatedRouteNames(): string[] {
   const source = ['Stack', 'Tab'].map((kind) => readFileSync(`src/app/${kind}Navigator.tsx`, 'utf8')).join();
   const ungatedSource = source.replace(/<SubscriptionGate>.*?<\/Stack.Group>/gs, '');
@@ -68,7 +68,7 @@ test('a lapsed farrier reaches every screen, and no control starts an edit', asy
   const expectedRecords = await pullRecords(account);
   await expect(page.getByText('Trial ended. View only.')).toBeVisible();
   const crawler = createCrawler(page);
-  const visitedViewNames = new Set<string>();
+  const visitedRouteNames = new Set<string>();
   const promptPaths: string[] = [];
   const editablePaths: string[] = [];
 
@@ -76,7 +76,7 @@ test('a lapsed farrier reaches every screen, and no control starts an edit', asy
     await crawler.crawlTab({
       tabName,
       visitView({ name, headings, textFieldNames }, path) {
-        visitedViewNames.add(name);
+        visitedRouteNames.add(name.split(':')[0]!);
         if (ACCOUNT_VIEW_PATTERN.test(name)) return false;
         if (textFieldNames.length > 0) editablePaths.push(path.join(' > '));
         if (headings.includes(PROMPT_TITLE)) promptPaths.push(path.join(' > '));
@@ -86,7 +86,8 @@ test('a lapsed farrier reaches every screen, and no control starts an edit', asy
   }
 
   expect(editablePaths).toEqual([]);
-  expect(listUngatedRouteNames().filter((name) => !visitedViewNames.has(name))).toEqual(UNREACHABLE_ROUTES);
+  const expectedRouteNames = listUngatedRouteNames().filter((name) => !UNREACHABLE_ROUTES.includes(name));
+  expect(visitedRouteNames).toEqual(new Set(expectedRouteNames));
   expect(promptPaths).toContain('Clients > Add client');
   expect(await pullRecords(account)).toEqual(expectedRecords);
 });

@@ -1,6 +1,7 @@
 import type { Page } from '@playwright/test';
+import type { Account } from '../dev/api-client';
 import { buildClient, buildHorse, buildVisit } from '../test/support/factories';
-import { expect, pullRecords, pushRecords, test } from './support';
+import { expect, expireEntitlement, pullRecords, pushRecords, test } from './support';
 import { fillField, openClient, pressButton } from './support/client-steps';
 import { pushDeletion } from './support/deletions';
 import { resumeAt } from './support/device-controls';
@@ -21,6 +22,11 @@ test.beforeEach(async ({ account, openDevice }) => {
 
 async function expectDeletionBanner(recordName: string): Promise<void> {
   await expect(page.getByText(`This ${recordName} was deleted on another device`)).toBeVisible();
+}
+
+async function expirePlanOnDevice(account: Account): Promise<void> {
+  await expireEntitlement(account);
+  await page.getByText('Trial ended. View only.').filter({ visible: true }).waitFor();
 }
 
 test('the appointment form deselects a horse that another device archives', async ({ account }) => {
@@ -99,5 +105,34 @@ test('Log visit keeps its date and notes across midnight', async () => {
   await resumeAt(page, getTomorrowAt('00:05'));
 
   await expect(page.getByRole('button', { name: /^Date, Yesterday/ })).toBeVisible();
+  await expect(page.getByRole('textbox', { name: 'Notes', exact: true })).toHaveValue(NOTES);
+});
+
+test('a form keeps its values when the plan lapses, and saves them after subscribing', async ({ account }) => {
+  await openClient(page, 'Hannah Price');
+  await pressButton(page, 'Edit');
+  await fillField(page, 'Notes', NOTES);
+  await expirePlanOnDevice(account);
+
+  await pressButton(page, 'Save client');
+  await page.getByRole('dialog').getByRole('button', { name: 'Subscribe' }).click();
+  await page.getByRole('dialog').waitFor({ state: 'hidden' });
+  await pressButton(page, 'Subscribe');
+  await page.getByText("You're subscribed. Thank you.").waitFor();
+  await pressButton(page, 'Back');
+  await pressButton(page, 'Save client');
+
+  await expect.poll(() => pullRecords(account)).toMatchObject({ clients: [{ notes: NOTES }] });
+});
+
+test('after a lapse, a link to a second form opens the prompt and keeps the first form', async ({ account }) => {
+  await openClient(page, 'Hannah Price');
+  await pressButton(page, 'Book');
+  await fillField(page, 'Notes', NOTES);
+  await expirePlanOnDevice(account);
+
+  await page.getByRole('button', { name: /^Add (a )?horse/ }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Not now' }).click();
+
   await expect(page.getByRole('textbox', { name: 'Notes', exact: true })).toHaveValue(NOTES);
 });

@@ -9,7 +9,7 @@ import {
   takeScreenshots,
   test,
 } from '../support';
-import { getInstantInDays, openSetting, openSubscription, signIn, signOut } from '../support/settings';
+import { getInstantInDays, openSubscription, signIn, signOut } from '../support/settings';
 
 test('trial and purchase', async ({ account, openDevice }) => {
   await setEntitlement(account, { trialEndsAt: getInstantInDays(3), entitlementExpiresAt: null });
@@ -42,9 +42,6 @@ test('lapsed', async ({ account, openDevice }) => {
   await page.getByRole('tab', { name: 'Clients' }).click();
   await takeScreenshots(page, 'subscription-lapsed-banner');
   await page.getByRole('button', { name: 'Add client' }).click();
-  await takeScreenshots(page, 'subscription-gate');
-  await page.getByRole('button', { name: 'Not now' }).click();
-  await openSetting(page, /^Default interval/);
   await takeScreenshots(page, 'subscription-prompt');
   await page.evaluate(() => previewDevice.billing?.setReachable(false));
   await page.getByRole('button', { name: 'Subscribe', exact: true }).click();

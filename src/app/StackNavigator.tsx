@@ -59,7 +59,7 @@ export function StackNavigator(): ReactElement {
       <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
       <Stack.Screen name="DeleteAccount" getComponent={() => DeleteAccountScreen} />
 
-      {/* Screens that edit. A lapsed farrier gets the subscribe prompt in their place. */}
+      {/* Screens that edit. For a lapsed farrier, navigating to one opens the subscribe prompt instead. */}
       <Stack.Group
         screenOptions={{ animation: 'slide_from_bottom', gestureEnabled: false }}
         screenLayout={({ children }) => <SubscriptionGate>{children}</SubscriptionGate>}

@@ -15,7 +15,6 @@ import { useStoreQuery } from '@/queries/store-query';
 import { usePendingIds } from '@/queries/sync';
 import { visitQueries } from '@/queries/visits';
 import type { ScreenProps } from '@/shared/navigation/routes';
-import { useWriteGuard } from '@/shared/navigation/subscribe-prompt';
 import { sizes, spacing } from '@/shared/theme';
 import {
   Button,
@@ -45,7 +44,6 @@ export function HorseDetailScreen({ route }: ScreenProps<'HorseDetail'>): ReactE
 
 function HorseDetail({ horseId }: { horseId: string }): ReactElement {
   const navigation = useNavigation();
-  const guardWrite = useWriteGuard();
   const [filter, setFilter] = useState(NO_TIMELINE_FILTER);
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const [isNameScrolledAway, setIsNameScrolledAway] = useState(false);
@@ -106,7 +104,7 @@ function HorseDetail({ horseId }: { horseId: string }): ReactElement {
     >
       {(profile) => {
         const { horse } = profile;
-        const editHorse = guardWrite(() => navigation.navigate('HorseForm', { clientId: horse.clientId, horseId }));
+        const editHorse = () => navigation.navigate('HorseForm', { clientId: horse.clientId, horseId });
         return (
           <Screen
             isScrollable={false}
@@ -159,18 +157,17 @@ function HorseDetail({ horseId }: { horseId: string }): ReactElement {
 
 function HorseActions({ horse: { id: horseId, clientId } }: { horse: Horse }): ReactElement {
   const navigation = useNavigation();
-  const guardWrite = useWriteGuard();
   const { data: draft } = useStoreQuery(recordQueries.deviceValue(getVisitDraftKey(horseId, null)));
   return (
     <ButtonRow>
       <Button
         label="Book"
         variant="secondary"
-        onPress={guardWrite(() => navigation.navigate('AppointmentForm', { clientId, horseIds: [horseId] }))}
+        onPress={() => navigation.navigate('AppointmentForm', { clientId, horseIds: [horseId] })}
       />
       <Button
         label={draft ? 'Finish visit' : 'Log visit'}
-        onPress={guardWrite(() => navigation.navigate('LogVisit', { horseId }))}
+        onPress={() => navigation.navigate('LogVisit', { horseId })}
       />
     </ButtonRow>
   );

@@ -7,7 +7,6 @@ import { getShoeConfigId } from '@/domain/ids';
 import type { Shoe } from '@/domain/records';
 import { usePendingIds } from '@/queries/sync';
 import { joinCountsToNouns } from '@/shared/format';
-import { useWriteGuard } from '@/shared/navigation/subscribe-prompt';
 import { spacing, useTheme } from '@/shared/theme';
 import { Card, ClampedText, Horseshoe, PendingBadge, Text } from '@/shared/ui';
 
@@ -15,7 +14,6 @@ const EMPTY_TEXT = 'Set the usual shoes';
 
 export function UsualShoesCard({ horseId, shoes }: { horseId: string; shoes: Shoe[] }): ReactElement {
   const navigation = useNavigation();
-  const guardWrite = useWriteGuard();
   const { colours } = useTheme();
   const pendingIds = usePendingIds('shoeConfig');
   const isPending = shoes.some(({ hoof }) => pendingIds.has(getShoeConfigId(horseId, hoof)));
@@ -25,7 +23,7 @@ export function UsualShoesCard({ horseId, shoes }: { horseId: string; shoes: Sho
   return (
     <Card
       aria-label={`Shoes, ${spokenText || EMPTY_TEXT}${isPending ? ', Pending' : ''}`}
-      onPress={guardWrite(() => navigation.navigate('ShoePicker', { horseId }))}
+      onPress={() => navigation.navigate('ShoePicker', { horseId })}
       style={styles.card}
     >
       <Horseshoe size={34} variant={shoes.some(({ type }) => isShod(type)) ? 'solid' : 'dotted'} />

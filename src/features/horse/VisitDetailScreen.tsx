@@ -11,7 +11,6 @@ import { usePendingIds } from '@/queries/sync';
 import { visitQueries } from '@/queries/visits';
 import { joinDetails, useFormatter } from '@/shared/format';
 import type { ScreenProps } from '@/shared/navigation/routes';
-import { useWriteGuard } from '@/shared/navigation/subscribe-prompt';
 import { spacing } from '@/shared/theme';
 import { Banner, Card, GridSkeleton, Header, ListRow, QueryView, Screen, SectionHeader, Text } from '@/shared/ui';
 import type { VisitDetails } from '@/storage/visits/visit-details';
@@ -61,10 +60,9 @@ function VisitPage({ details, onSelectVisit }: VisitPageProps): ReactElement {
   const { visit, horse, appointment, photos, previousVisitDate, earlierVisit, laterVisit } = details;
   const navigation = useNavigation();
   const formatter = useFormatter();
-  const guardWrite = useWriteGuard();
   const isPending = usePendingIds('visit').has(visit.id);
   const otherPhotos = photos.filter(({ section }) => !isHoof(section));
-  const editVisit = guardWrite(() => navigation.navigate('LogVisit', { visitId: visit.id }));
+  const editVisit = () => navigation.navigate('LogVisit', { visitId: visit.id });
   const gapText = formatVisitGap(previousVisitDate, visit.date);
   return (
     <Screen
@@ -117,7 +115,7 @@ function VisitPage({ details, onSelectVisit }: VisitPageProps): ReactElement {
         icon={Camera}
         title="Take photos"
         hasChevron
-        onPress={guardWrite(() => navigation.navigate('Capture', { horseId: horse.id, visitId: visit.id }))}
+        onPress={() => navigation.navigate('Capture', { horseId: horse.id, visitId: visit.id })}
       />
       <DeleteVisitRow details={details} />
     </Screen>

@@ -1,26 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
-import Lock from 'lucide-react-native/icons/lock';
-import { useState, type ReactNode } from 'react';
+import { useLayoutEffect, useState, type ReactNode } from 'react';
 import { usePlan } from '@/queries/account-context';
-import { EmptyState, Screen } from '@/shared/ui';
-import { SUBSCRIBE_PROMPT_MESSAGE, SUBSCRIBE_PROMPT_TITLE } from './plan-text';
+import { openSubscribePrompt } from '@/shared/navigation/subscribe-prompt';
 
-/** Shows the subscribe prompt in place of an editing screen. A form that is already open stays, with what was typed. */
+/**
+ * Pops an editing route that a lapsed farrier navigates to, and opens the subscribe prompt over the previous screen.
+ * The plan is read only at mount, so a form that is already open keeps its values when the plan lapses.
+ */
 export function SubscriptionGate({ children }: { children: ReactNode }): ReactNode {
   const navigation = useNavigation();
-  const isEntitled = usePlan() !== 'lapsed';
-  const [hasOpened, setHasOpened] = useState(isEntitled);
-  if (isEntitled && !hasOpened) setHasOpened(true);
-  if (hasOpened) return children;
-  return (
-    <Screen isBannerHidden>
-      <EmptyState
-        icon={Lock}
-        title={SUBSCRIBE_PROMPT_TITLE}
-        message={SUBSCRIBE_PROMPT_MESSAGE}
-        action={{ label: 'Subscribe', onPress: () => navigation.navigate('Subscription') }}
-        secondaryAction={{ label: 'Not now', onPress: navigation.goBack }}
-      />
-    </Screen>
-  );
+  const [isBlocked] = useState(usePlan() === 'lapsed');
+
+  // A layout effect pops the route before its first frame is painted.
+  useLayoutEffect(() => {
+    if (!isBlocked) return;
+    navigation.goBack();
+    openSubscribePrompt();
+  }, [isBlocked, navigation]);
+
+  return isBlocked ? null : children;
 }

@@ -98,7 +98,7 @@ export function TrayScreen({ navigation }: ScreenProps<'Tray'>): ReactElement {
               icon={Images}
               title="No photos to assign"
               message="Photos you take with the camera button wait here until you choose their horse."
-              action={{ label: 'Open camera', onPress: guardWrite(() => navigation.navigate('Capture')) }}
+              action={{ label: 'Open camera', onPress: () => navigation.navigate('Capture') }}
               secondaryAction={libraryAction}
             />
           )
