@@ -14,8 +14,11 @@ export async function runTransfer<Result>(
 ): Promise<Result> {
   if (closeSignal.aborted) throw new ConnectionError('account is closed');
   const controller = new AbortController();
-  const abortTransfer = () => controller.abort();
   const timer = setTimeout(abortTransfer, TRANSFER_TIMEOUT_MS);
+  function abortTransfer(): void {
+    clearTimeout(timer);
+    controller.abort();
+  }
   closeSignal.addEventListener('abort', abortTransfer);
   try {
     return await send({ url: api.url + route, headers: api.headers, path, signal: controller.signal });
