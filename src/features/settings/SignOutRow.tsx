@@ -8,7 +8,7 @@ import { ConfirmSheet, ListRow } from '@/shared/ui';
 function describeSignOut(pendingCount: number, email: string): string {
   if (pendingCount === 0) return "All your work is synced. You'll need signal to sign in again.";
   const pendingChanges = formatCount(pendingCount, "change hasn't", "changes haven't");
-  return `${pendingChanges} synced yet. Your work stays on this phone, and uploads when you next sign in here as ${email}.`;
+  return `${pendingChanges} synced yet. Your work stays on this phone. To carry on syncing, sign in here again as ${email}.`;
 }
 
 export function SignOutRow(): ReactElement {
