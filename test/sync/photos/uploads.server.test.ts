@@ -17,7 +17,9 @@ beforeEach(async () => {
   phone = await openPhotoDevice(account);
 });
 
-const neverSettle = () => new Promise<never>(() => undefined);
+/** Only an abort settles it, so that an abandoned transfer clears its timeout. */
+const waitForAbort = (signal?: AbortSignal) =>
+  new Promise<never>((_resolve, reject) => signal?.addEventListener('abort', reject));
 const getUploadRoute = (photoId: string) => `/photos/${photoId}/original`;
 
 /** Returns whether the server's file equals the camera's, for each photo record on the server. */
@@ -49,7 +51,7 @@ describe('a restart loses and doubles nothing', () => {
         target[methodName] = method;
         if (isAfterCall) await method(firstArgument, ...otherArguments);
         resolve();
-        return neverSettle();
+        return waitForAbort(firstArgument.signal);
       };
     });
   }
