@@ -44,7 +44,7 @@ test('lapsed', async ({ account, openDevice }) => {
   await page.getByRole('button', { name: 'Add client' }).click();
   await takeScreenshots(page, 'subscription-prompt');
   await page.evaluate(() => previewDevice.billing?.setReachable(false));
-  await page.getByRole('button', { name: 'Subscribe', exact: true }).click();
+  await page.getByRole('dialog').getByRole('button', { name: 'Subscribe', exact: true }).click();
   await takeScreenshots(page, 'subscription-no-price');
   await setAirplaneMode(page, true);
   await takeScreenshots(page, 'subscription-offline');
