@@ -1,7 +1,8 @@
 import { expect, type Page } from '@playwright/test';
-import { listEmails, type Account } from '../../dev/api-client';
+import { expireEntitlement, listEmails, pushRecords, type Account } from '../../dev/api-client';
 import { SAMPLE_PRACTICE_SIZE } from '../../dev/seed/practice';
 import { seedPractice } from '../../dev/seed/seed-practice';
+import { buildClient } from '../../test/support/factories';
 import { openCalendar, selectView } from './calendar';
 import { fillField, openClientsTab, pressButton } from './client-steps';
 import { setAirplaneMode } from './device-controls';
@@ -198,6 +199,26 @@ const tourErrors: VisitScreens = async (page, _account, inspectScreen) => {
   await inspectScreen('export-offline');
 };
 
+const tourSyncProblems: VisitScreens = async (page, account, inspectScreen) => {
+  const client = buildClient();
+  await pushRecords(account, { client: [client] });
+  await pushRecords(account, { client: [{ ...client, phone: '+447700900456', notes: 'Use the side gate.' }] });
+  await pressButton(page, 'Sync: Needs a look');
+  await inspectScreen('sync-replaced-edit');
+  await pressButton(page, 'Back');
+  await setAirplaneMode(page, true);
+  await expireEntitlement(account);
+  await openClientsTab(page);
+  await pressButton(page, 'Add client');
+  await fillField(page, 'Name', 'Ada Okoro');
+  await pressButton(page, 'Save client');
+  await pressButton(page, 'Back');
+  await setAirplaneMode(page, false);
+  await openSetting(page, /^Sync$/);
+  await page.getByText('Not accepted').waitFor();
+  await inspectScreen('sync-rejected-change');
+};
+
 const tourSignIn: VisitScreens = async (page, { apiUrl, email }, inspectScreen) => {
   await signOut(page);
   await pressButton(page, 'Create an account');
@@ -232,5 +253,6 @@ export const SCREEN_TOURS: Record<string, Tour> = {
   settings: { visitScreens: tourSettings, needsPractice: true },
   import: { visitScreens: tourImport, needsPractice: false },
   error: { visitScreens: tourErrors, needsPractice: true },
+  sync: { visitScreens: tourSyncProblems, needsPractice: false },
   'sign-in': { visitScreens: tourSignIn, needsPractice: false },
 };
