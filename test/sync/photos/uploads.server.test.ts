@@ -17,9 +17,7 @@ beforeEach(async () => {
   phone = await openPhotoDevice(account);
 });
 
-/** Only an abort settles it, so that an abandoned transfer clears its timeout. */
-const waitForAbort = (signal?: AbortSignal) =>
-  new Promise<never>((_resolve, reject) => signal?.addEventListener('abort', reject));
+const neverSettle = () => new Promise<never>(() => undefined);
 const getUploadRoute = (photoId: string) => `/photos/${photoId}/original`;
 
 /** Returns whether the server's file equals the camera's, for each photo record on the server. */
@@ -51,7 +49,7 @@ describe('a restart loses and doubles nothing', () => {
         target[methodName] = method;
         if (isAfterCall) await method(firstArgument, ...otherArguments);
         resolve();
-        return waitForAbort(firstArgument.signal);
+        return neverSettle();
       };
     });
   }
