@@ -3,7 +3,8 @@ import { useEffect, useRef, useState } from 'react';
 import type { Schemas } from '@/api/client';
 import { ApiError, ConnectionError } from '@/api/errors';
 import type { Device } from '@/platform/device';
-import { getExportDirectory, type Account } from '@/sync/account';
+import type { Account } from '@/sync/account';
+import { getShareDirectory } from '@/sync/share-directory';
 import { useAccount, useLocalDay } from './account-context';
 import { useDevice } from './device-context';
 
@@ -54,7 +55,7 @@ async function downloadExport(account: Account, { files }: Device, options: Down
   const summary = await syncAndSummarize(account);
   if (signal.aborted) throw new Error('export was cancelled before its download');
   const expectedByteCount = summary.tableByteCount + (includesPhotos ? summary.photoByteCount : 0);
-  const directory = getExportDirectory(files, account.farrierId);
+  const directory = `${getShareDirectory(files, account.farrierId)}/export`;
   const path = `${directory}/${name}`;
   await files.remove(directory);
   if ((await files.getFreeByteCount()) < expectedByteCount) throw new InsufficientStorageError(expectedByteCount);

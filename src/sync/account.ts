@@ -8,6 +8,7 @@ import { createSyncEngine, type SyncEngine } from './engine';
 import { createEntitlementSync, type EntitlementSync } from './entitlement';
 import { getPhotoDirectory } from './photos/photo-paths';
 import { createPhotoService, type PhotoService } from './photos/photo-service';
+import { getShareDirectory } from './share-directory';
 
 /** Everything that belongs to the signed-in farrier on this device. */
 export interface Account {
@@ -65,16 +66,12 @@ export async function openAccount(
   };
 }
 
-export function getExportDirectory(files: Device['files'], farrierId: string): string {
-  return `${files.cacheDirectory}/exports/${farrierId}`;
-}
-
-/** Deletes the database, photo files and latest export of an account that is closed. */
+/** Deletes the database, photo files and shared copies of an account that is closed. */
 export async function eraseAccountFiles({ files, sql }: Device, farrierId: string): Promise<void> {
   await Promise.all([
     sql.delete(getDatabaseName(farrierId)),
     files.remove(getPhotoDirectory(files, farrierId)),
-    files.remove(getExportDirectory(files, farrierId)),
+    files.remove(getShareDirectory(files, farrierId)),
   ]);
 }
 

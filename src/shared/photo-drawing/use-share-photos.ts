@@ -4,6 +4,7 @@ import type { PhotoSource } from '@/domain/photos/photos';
 import { useAccount } from '@/queries/account-context';
 import { useDevice } from '@/queries/device-context';
 import { toaster } from '@/shared/ui';
+import { getShareDirectory } from '@/sync/share-directory';
 import { renderCaptionedImage, type CaptionedImage } from './captioned-image';
 
 const MAX_FILE_NAME_LENGTH = 60;
@@ -35,7 +36,7 @@ function buildFileName({ title, panels }: CaptionedImage): string {
 /** Renders the photos as one JPEG and opens the share sheet. It reports a failure in a toast. */
 export function useSharePhotos(): UseMutationResult<void, Error, CaptionedImage> {
   const { files, fonts, share } = useDevice();
-  const { photos } = useAccount();
+  const { farrierId, photos } = useAccount();
 
   async function sharePhotos(content: CaptionedImage): Promise<void> {
     const panels = [];
@@ -51,7 +52,7 @@ export function useSharePhotos(): UseMutationResult<void, Error, CaptionedImage>
     for (const { image } of panels) image.dispose();
 
     // The receiving app may read the file after the sheet closes, so a file is removed only by the next share.
-    const directory = `${files.cacheDirectory}/shared-photos`;
+    const directory = `${getShareDirectory(files, farrierId)}/picture`;
     const path = `${directory}/${buildFileName(content)}`;
     await files.remove(directory);
     await files.writeBase64(path, base64);

@@ -66,7 +66,7 @@ export function createPhotoCache(context: PhotoContext, onDownloaded: () => void
         status: error instanceof ConnectionError ? 'needsConnection' : 'failed',
       })),
     async copyOriginal(photoId) {
-      const path = `${files.cacheDirectory}/original-photos/${photoId}.jpg`;
+      const path = paths.getSharedCopyPath(photoId);
       await files.writeBase64(path, await files.readBase64(paths.getImagePath(photoId, 'original')));
       return path;
     },

@@ -1,5 +1,6 @@
 import type { PhotoSize } from '@/domain/photos/photos';
 import type { FileSystem } from '@/platform/file-system';
+import { getShareDirectory } from '@/sync/share-directory';
 
 /** No path is stored: each one is derived from the current documents directory and a photo's id. */
 export interface PhotoPaths {
@@ -8,6 +9,8 @@ export interface PhotoPaths {
   imageDirectory: string;
   getRawPath(photoId: string): string;
   getImagePath(photoId: string, size: PhotoSize): string;
+  /** Where the original is copied for the share sheet. */
+  getSharedCopyPath(photoId: string): string;
 }
 
 export function getPhotoDirectory(files: FileSystem, farrierId: string): string {
@@ -26,5 +29,6 @@ export function createPhotoPaths(files: FileSystem, farrierId: string): PhotoPat
     imageDirectory,
     getRawPath: (photoId) => `${rawDirectory}/${photoId}.jpg`,
     getImagePath: (photoId, size) => `${imageDirectory}/${photoId}.${size}.jpg`,
+    getSharedCopyPath: (photoId) => `${getShareDirectory(files, farrierId)}/originals/${photoId}.jpg`,
   };
 }

@@ -6,7 +6,7 @@ import { SAMPLE_JPEG, writeTemporaryPhoto } from '../../fakes/photo-devices';
 import { getSharedApiServer } from '../../support/api-server';
 import { buildClient } from '../../support/factories';
 import { openPhotoDevice, type PhotoDevice } from '../../support/photo-device';
-import { dropRequest, dropResponse } from '../../support/sync-device';
+import { closeSyncDevices, dropRequest, dropResponse } from '../../support/sync-device';
 import { waitUntil } from '../../support/wait-until';
 
 let account: Account;
@@ -163,6 +163,14 @@ describe('a file that the server rejects', () => {
     const path = await phone.getAccount().photos.copyOriginal(photoId);
 
     expect(await phone.files.readBase64(path)).toBe(truncatedBase64);
+  });
+
+  test('leaves no shared copy after its account is erased', async () => {
+    const path = await phone.getAccount().photos.copyOriginal(photoId);
+
+    await closeSyncDevices();
+
+    expect(await phone.files.exists(path)).toBe(false);
   });
 
   test('uploads on a retry that the server accepts', async () => {
